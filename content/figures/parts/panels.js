@@ -1,0 +1,54 @@
+import { palette } from '../../drawing/palette.js';
+import { createRect } from '../../drawing/svg.js';
+import { createFigure, FIGURE_WIDTH } from './figure.js';
+import { createLabel } from './label.js';
+
+const PANEL_GAP = 8;
+
+/** Gives "A" for index 0. Letters name tap targets that have no name of their own. */
+export function getLetter(index) {
+  return String.fromCharCode('A'.charCodeAt(0) + index);
+}
+
+/**
+ * Lays out lettered panels in a grid. Each panel is a tap region whose id is its letter.
+ * @param {object} options
+ * @param {Array} options.items One per panel.
+ * @param {(item, box) => { elements: Array, description: string }} options.drawItem Draws an item
+ *   inside `box`, an `{ x, y, width, height }` below the panel's letter.
+ * @param {string} options.noun Starts each region label, as in "Shape A".
+ */
+export function createPanelFigure({
+  type,
+  items,
+  drawItem,
+  noun,
+  panelHeight = 128,
+  columnCount = 2,
+}) {
+  const width = (FIGURE_WIDTH - 2 - PANEL_GAP * (columnCount - 1)) / columnCount;
+  const panels = items.map((item, index) => {
+    const letter = getLetter(index);
+    const x = 1 + (index % columnCount) * (width + PANEL_GAP);
+    const y = 1 + Math.floor(index / columnCount) * (panelHeight + PANEL_GAP);
+    const frame = { x, y, width, height: panelHeight };
+    const innerBox = { x: x + 8, y: y + 22, width: width - 16, height: panelHeight - 30 };
+    const { elements, description } = drawItem(item, innerBox);
+    return {
+      region: { id: letter, label: `${noun} ${letter}`, ...frame },
+      altText: `${noun} ${letter}: ${description}.`,
+      elements: [
+        createRect({ ...frame, rx: 12, stroke: palette.gridLine, strokeWidth: 1.5 }),
+        createLabel(letter, { x: x + 14, y: y + 13, color: palette.mutedInk }),
+        elements,
+      ],
+    };
+  });
+  return createFigure({
+    type,
+    height: panels.at(-1).region.y + panelHeight + 1,
+    elements: panels.map((panel) => panel.elements),
+    altText: panels.map((panel) => panel.altText).join(' '),
+    regions: panels.map((panel) => panel.region),
+  });
+}
