@@ -103,8 +103,8 @@ export function drawChartFrame(layout, rowBottomYs) {
   const { columns, header, bodyY } = layout;
   const bottomY = rowBottomYs.at(-1);
   const box = { x: CHART_INSET, y: CHART_INSET, width: CHART_WIDTH, height: bottomY - CHART_INSET };
-  const columnLines = columns.slice(1).map(({ x }) => [
-    { x, y: header === 'periods' ? bodyY : CHART_INSET },
+  const columnLines = columns.slice(1).map(({ x, period }, index) => [
+    { x, y: header === 'periods' && period === columns[index].period ? bodyY : CHART_INSET },
     { x, y: bottomY },
   ]);
   const rowLines = [bodyY, ...rowBottomYs.slice(0, -1)].map((y) => [

@@ -1,0 +1,2 @@
+export { drawPatternSequence } from './termSequence.js';
+export { drawTilePattern } from './tilePattern.js';
