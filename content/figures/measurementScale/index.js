@@ -1,0 +1,3 @@
+export { drawBeaker } from './beaker.js';
+export { drawDial } from './dial.js';
+export { drawRuler } from './ruler.js';
