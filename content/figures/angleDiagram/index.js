@@ -1,0 +1,2 @@
+export { drawAngleDiagram, drawAngleDiagramGallery, drawAngleDiagramPanels } from './rays.js';
+export { drawPointerDial, drawTurnCircle, drawTurnCircleGallery } from './turns.js';

@@ -1,0 +1,2 @@
+export { drawMirrorGrid } from './mirrorGrid.js';
+export { drawPolygon, drawPolygonGallery, drawPolygonGroups, drawPolygonPanels } from './shapes.js';
