@@ -1,0 +1,2 @@
+export { drawPartialProducts, drawPartialQuotients } from './partialLayouts.js';
+export { drawColumnArithmetic } from './standardLayout.js';
