@@ -1,0 +1,64 @@
+// A `placeValue` is a power of ten from 1 to 1,000,000, and a `value` is a whole number.
+import { formatCount } from '../../src/domain/numberFormat.js';
+
+export const NONZERO_DIGITS = [1, 2, 3, 4, 5, 6, 7, 8, 9];
+
+const UNIT_NAMES = new Map([
+  [1, 'one'],
+  [10, 'ten'],
+  [100, 'hundred'],
+  [1000, 'thousand'],
+  [10_000, 'ten thousand'],
+  [100_000, 'hundred thousand'],
+  [1_000_000, 'million'],
+]);
+
+function getUnitName(placeValue) {
+  if (!UNIT_NAMES.has(placeValue)) {
+    throw new RangeError(`placeValue must be a power of ten up to 1000000, received ${placeValue}`);
+  }
+  return UNIT_NAMES.get(placeValue);
+}
+
+/** Gives "ten thousands" for 10,000. */
+export function getPlaceName(placeValue) {
+  return `${getUnitName(placeValue)}s`;
+}
+
+/** Gives unit form: "1 hundred", "4 ten thousands". */
+export function formatPlaceCount(count, placeValue) {
+  return formatCount(count, getUnitName(placeValue));
+}
+
+export function getDigit(value, placeValue) {
+  return Math.floor(value / placeValue) % 10;
+}
+
+/** Returns a `{ digit, placeValue }` for each digit of `value`, most significant first. */
+export function splitIntoPlaces(value) {
+  return [...String(value)].map((digitText, index, digitTexts) => ({
+    digit: Number(digitText),
+    placeValue: 10 ** (digitTexts.length - 1 - index),
+  }));
+}
+
+/** Returns the nonzero addends of expanded form: 4,062 gives `[4000, 60, 2]`. */
+export function getExpandedAddends(value) {
+  return splitIntoPlaces(value)
+    .map(({ digit, placeValue }) => digit * placeValue)
+    .filter((addend) => addend > 0);
+}
+
+/** Returns the number that `digits` spell, most significant first. */
+export function joinDigits(digits) {
+  return Number(digits.join(''));
+}
+
+export function replaceDigit(value, placeValue, digit) {
+  return value + (digit - getDigit(value, placeValue)) * placeValue;
+}
+
+/** Draws a number whose digits are nonzero and distinct, so that "the 7" is unambiguous. */
+export function drawDistinctDigitNumber(random, digitCount) {
+  return joinDigits(random.pickItems(NONZERO_DIGITS, digitCount));
+}
