@@ -162,7 +162,11 @@ function createStandard({ code, parentCode = null, summary, limits }) {
 /**
  * The Common Core standards of grade 4, and the two of grade 3 that the graph chapters review.
  * `summary` is written for parents. `parentCode` is set on lettered sub-standards.
- * `limits` is enforced by content/checks/rules/numberLimits.js.
+ * The rules in content/checks enforce `limits`.
  * @type {Array<{ code: string, parentCode: string | null, grade: number, domain: string, summary: string, limits: object }>}
  */
 export const standards = DEFINITIONS.map(createStandard);
+
+export function getStandard(code) {
+  return standards.find((standard) => standard.code === code);
+}

@@ -1,0 +1,8 @@
+import { createBankRule } from '../rule.js';
+
+const MIN_PICTURE_COUNT = 557;
+
+export default createBankRule('picture-count', ({ pictures }) => [
+  pictures.length < MIN_PICTURE_COUNT &&
+    `expected at least ${MIN_PICTURE_COUNT} pictures, found ${pictures.length}`,
+]);
