@@ -62,3 +62,11 @@ export function replaceDigit(value, placeValue, digit) {
 export function drawDistinctDigitNumber(random, digitCount) {
   return joinDigits(random.pickItems(NONZERO_DIGITS, digitCount));
 }
+
+/** Draws a number with distinct nonzero digits that has `digit`, from 1 to 9, at `placeValue`. */
+export function drawNumberWithDigit(random, { digitCount, digit, placeValue }) {
+  return random.drawUntil(
+    () => drawDistinctDigitNumber(random, digitCount),
+    (value) => getDigit(value, placeValue) === digit,
+  );
+}

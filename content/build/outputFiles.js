@@ -26,7 +26,11 @@ function createLoaderFile(name, loaders) {
 
 function createCatalogEntry({ lessonBlocks, summary, questions, ...entry }) {
   const { prerequisiteIds } = getChapterDefinition(entry.id);
-  return { ...entry, prerequisiteIds, questionCount: questions.length };
+  const distractors = questions.flatMap((question) => question.misconceptionResponses);
+  const misconceptionIds = [
+    ...new Set(distractors.map(({ misconceptionId }) => misconceptionId)),
+  ].sort();
+  return { ...entry, prerequisiteIds, misconceptionIds, questionCount: questions.length };
 }
 
 function listChapterFiles(chapters) {

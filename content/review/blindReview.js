@@ -15,6 +15,24 @@ function sampleQuestions(chapter) {
   return random.shuffleItems(sample);
 }
 
+/** A real region id, such as a place value, can give the answer away. */
+function getNeutralRegionId(regionIndex) {
+  return `r${regionIndex + 1}`;
+}
+
+function hideRegionIds({ figure, ...question }) {
+  if (!figure) return question;
+  const regions = figure.regions.map((region, index) => ({
+    ...region,
+    id: getNeutralRegionId(index),
+  }));
+  return { ...question, figure: { ...figure, regions } };
+}
+
+function restoreRegionId({ figure }, response) {
+  return figure?.regions.find((_, index) => getNeutralRegionId(index) === response)?.id ?? response;
+}
+
 function formatQuestion(question, index) {
   const fields = formatFields({
     prompt: question.prompt,
@@ -28,7 +46,7 @@ function formatQuestion(question, index) {
 /** Returns the `text` and `sheetEntries` of a sample, with only what a child sees before answering. */
 export function createBlindReview({ chapter, pictures }) {
   const picturesById = indexById(pictures);
-  const questions = sampleQuestions(chapter);
+  const questions = sampleQuestions(chapter).map(hideRegionIds);
   const sheetEntries = questions.flatMap((question, index) =>
     [picturesById[question.imageId], question.figure]
       .filter(Boolean)
@@ -45,7 +63,7 @@ export function createBlindReview({ chapter, pictures }) {
 export function gradeBlindResponses(chapter, responsesByNumber) {
   return sampleQuestions(chapter).map((question, index) => {
     const number = index + 1;
-    const response = String(responsesByNumber[number] ?? '');
+    const response = restoreRegionId(question, String(responsesByNumber[number] ?? ''));
     return { number, question, response, verdict: gradeAnswer(question, response).verdict };
   });
 }
