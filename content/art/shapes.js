@@ -2,7 +2,7 @@
 import { palette } from '../drawing/palette.js';
 import { createCircle, createGroup, createPath, serializeSvg } from '../drawing/svg.js';
 
-const OUTLINE_WIDTH = 3;
+export const OUTLINE_WIDTH = 3;
 const DETAIL_WIDTH = 2;
 
 /** Groups named parts, painted in key order: the first key is at the back. */
