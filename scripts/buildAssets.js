@@ -44,6 +44,7 @@ async function writeAppIcon(fileName, { size, background }) {
 async function writeSounds() {
   const channelCount = 1;
   for (const [name, samples] of Object.entries(sounds)) {
+    // eslint-disable-next-line import/no-named-as-default-member -- Node loads the CommonJS build.
     const waveFile = new wavefile.WaveFile();
     waveFile.fromScratch(channelCount, SAMPLE_RATE, '16', samples);
     await writeAsset(`sounds/${name}.wav`, waveFile.toBuffer());

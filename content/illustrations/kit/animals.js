@@ -1,4 +1,5 @@
 import { cat, dog, rabbit } from '../../art/avatars/domesticAnimals.js';
+import { bear } from '../../art/avatars/forestAnimals.js';
 import {
   drawDisc,
   drawDot,
@@ -152,4 +153,8 @@ export function drawCrab(transform) {
     shell: drawSmallShape(getOvalPath({ y: -9, width: 25, height: 15 }), palette.red),
     face: [mirrorParts(drawDot({ x: 4, y: -21, radius: 2.4 })), drawStroke('M-3-10q3 3 6 0')],
   });
+}
+
+export function drawTeddyBear(transform) {
+  return drawSittingAnimal({ face: bear, color: palette.brown }, transform);
 }

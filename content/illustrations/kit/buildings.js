@@ -34,6 +34,16 @@ export function drawTower({ floorCount, color, ...transform }) {
   });
 }
 
+/** The origin is the center. */
+export function drawHouse({ color, ...transform }) {
+  return positionParts(transform, {
+    walls: drawShape('M-14-2H14V16H-14Z', color),
+    roof: drawShape('M-18-2L0-16L18-2Z', palette.red),
+    door: drawSmallShape('M-9 16V4h7V16Z', palette.brown),
+    window: drawWindowPane({ x: 6, y: 3, scale: 0.8 }),
+  });
+}
+
 export function drawSkyline(transform) {
   return positionParts(transform, {
     middleTower: drawTower({ floorCount: 6, color: palette.purple }),

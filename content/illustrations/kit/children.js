@@ -64,6 +64,7 @@ const LEG_POSES = {
     pathData: 'M-4-26L-27-17M3-26L1-6',
     shoes: [{ x: -32, y: -15, rotation: 70 }, { x: 1 }],
   },
+  pedaling: { pathData: 'M-4-26Q10-18 0-9M3-26Q25-23 16-5', shoes: [{ y: -3 }, { x: 16, y: 1 }] },
   sitting: { pathData: 'M0-25H21L24-12', shoes: [{ x: 25, y: -6 }] },
 };
 
@@ -84,21 +85,20 @@ function drawSleeve({ elbow, hand }, color) {
   );
 }
 
-function drawChildHead({ skin, hair }, hat) {
-  return positionParts(
-    { y: -69 },
-    {
-      backHair: hair.back,
-      face: drawDisc({ radius: 17 }, skin),
-      cheeks: mirrorParts(
-        drawFill(getOvalPath({ x: 10.5, y: 6, width: 5.5, height: 4 }), palette.pink),
-      ),
-      eyes: mirrorParts(drawDot({ x: 6, y: 1, radius: 2.2 })),
-      smile: drawStroke('M-4 8Q0 12.5 4 8'),
-      frontHair: hair.front,
-      hat,
-    },
-  );
+/** Draws the head of the child called `name`, centered on the origin. */
+export function drawChildHead(name, { hat, ...transform }) {
+  const { skin, hair } = CHILDREN[name];
+  return positionParts(transform, {
+    backHair: hair.back,
+    face: drawDisc({ radius: 17 }, skin),
+    cheeks: mirrorParts(
+      drawFill(getOvalPath({ x: 10.5, y: 6, width: 5.5, height: 4 }), palette.pink),
+    ),
+    eyes: mirrorParts(drawDot({ x: 6, y: 1, radius: 2.2 })),
+    smile: drawStroke('M-4 8Q0 12.5 4 8'),
+    frontHair: hair.front,
+    hat,
+  });
 }
 
 function drawWheelchair() {
@@ -137,7 +137,7 @@ export function drawChild(
     sleeves: drawBothArms((pose) => drawSleeve(pose, child.shirt)),
     shirt: drawShape('M-13-24L-12-46Q-11-54 0-54T12-46L13-24Z', child.shirt),
     wheelchair: child.usesWheelchair && drawWheelchair(),
-    head: drawChildHead(child, hat),
+    head: drawChildHead(name, { y: -69, hat }),
     heldItem: heldItem && transformParts(heldItem, rightPose.hand),
     hands: drawBothArms((pose) => drawDisc({ ...pose.hand, radius: 4.4 }, child.skin)),
   });

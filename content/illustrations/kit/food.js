@@ -3,6 +3,8 @@ import {
   drawDisc,
   drawDot,
   drawFill,
+  drawOutlinedStroke,
+  drawShape,
   drawSmallShape,
   drawStroke,
   getOvalPath,
@@ -130,4 +132,13 @@ export function drawChocolateBar({ rowCount, columnCount, ...transform }) {
     }),
   ]);
   return transformParts(pieces, transform);
+}
+
+/** The spout is on the right and the handle on the left. */
+export function drawJug({ color = palette.white, drinkColor, ...transform }) {
+  return positionParts(transform, {
+    handle: drawOutlinedStroke('M-13-34C-29-36-29-12-15-12', palette.white, 2),
+    glass: drawShape('M-14 0Q-19-20-13-42H20L13-33Q19-16 14 0Z', color),
+    drink: drinkColor && drawSmallShape('M-14 0Q-17-14-16-26H15Q18-12 14 0Z', drinkColor),
+  });
 }

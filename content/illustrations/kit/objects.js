@@ -50,7 +50,7 @@ export function drawGift({ color, ...transform }) {
 }
 
 /** Draws a book lying flat, 11 pt thick. */
-export function drawBook({ color, ...transform }) {
+function drawBook({ color, ...transform }) {
   return positionParts(transform, {
     cover: drawSmallShape('M20 0H-17Q-23-5.5-17-11H20Z', color),
     pages: createPath('M20-3H-6V-8H20Z', { fill: palette.white, strokeWidth: 1.2 }),

@@ -21,8 +21,8 @@ export default function drawScaledBarGraphsScene() {
     parts: {
       room: [drawRoom(palette.lightTeal), drawBunting()],
       chart: drawEasel({ x: 180, y: 144, contents: barGraph }),
-      dog: drawPuppy({ x: 34, y: 148, scale: 1.1, isFlipped: true }),
-      cat: drawCat({ x: 92, y: 148, scale: 1.05 }),
+      dog: drawPuppy({ x: 39, y: 148, isFlipped: true }),
+      cat: drawCat({ x: 94, y: 148 }),
       fish: [
         drawTable({ x: 268, y: 146, width: 66, scale: 0.75 }),
         drawFishbowl({ x: 268, y: 115 }),

@@ -1,7 +1,6 @@
 import { createRange } from '../../../../src/domain/collections.js';
-import { drawFill, transformParts } from '../../../art/shapes.js';
+import { drawFill } from '../../../art/shapes.js';
 import { palette } from '../../../drawing/palette.js';
-import { createLine } from '../../../drawing/svg.js';
 import { drawPuppy } from '../../kit/animals.js';
 import { drawBackground, drawCloud, drawGround, drawSun } from '../../kit/backdrops.js';
 import { drawChild } from '../../kit/children.js';
@@ -10,12 +9,8 @@ import { drawBall } from '../../kit/objects.js';
 import { drawTree } from '../../kit/plants.js';
 import { createScene } from '../../kit/scene.js';
 
-function drawSideFence(backCorner, stepX) {
-  const pickets = createRange(7).map((index) => ({
-    x: backCorner.x + index * stepX,
-    y: backCorner.y + index * 11,
-  }));
-  return [transformParts(createLine(pickets), { y: -14 }), pickets.map(drawPicket)];
+function drawSideFence(x) {
+  return createRange(6).map((index) => drawPicket({ x, y: 70 + index * 14 }));
 }
 
 export default function drawRectanglePerimeterScene() {
@@ -25,18 +20,18 @@ export default function drawRectanglePerimeterScene() {
     parts: {
       backdrop: [
         drawBackground(),
-        drawSun({ x: 326, y: 28 }),
-        drawCloud({ x: 150, y: 34 }),
-        drawGround(62, palette.grass),
+        drawSun({ x: 326, y: 25, scale: 0.8 }),
+        drawCloud({ x: 150, y: 30, scale: 0.8 }),
+        drawGround(50, palette.grass),
         drawTree({ x: 30, y: 76, scale: 0.8 }),
       ],
-      penFloor: drawFill('M82 84H274L238 150H46Z', palette.lightGreen),
-      backFence: drawPicketFence({ x: 82, y: 84, picketCount: 13 }),
-      sideFences: [drawSideFence({ x: 82, y: 84 }, -6), drawSideFence({ x: 274, y: 84 }, -6)],
-      puppy: drawPuppy({ x: 152, y: 116, scale: 1.15 }),
+      penFloor: drawFill('M66 70H258V152H66Z', palette.lightGreen),
+      backFence: drawPicketFence({ x: 66, y: 70, picketCount: 13 }),
+      sideFences: [66, 258].map(drawSideFence),
+      puppy: drawPuppy({ x: 150, y: 117 }),
       ball: drawBall({ x: 212, y: 112, scale: 0.7 }),
-      frontFence: drawPicketFence({ x: 46, y: 150, picketCount: 13 }),
-      child: drawChild('ava', { x: 316, y: 150, isFlipped: true, rightArm: 'raised' }),
+      frontFence: drawPicketFence({ x: 66, y: 152, picketCount: 13 }),
+      child: drawChild('ava', { x: 314, y: 150, isFlipped: true, rightArm: 'raised' }),
     },
   });
 }
