@@ -1,7 +1,3 @@
-export function isTypedQuestion({ kind }) {
-  return kind === 'numeric' || kind === 'fraction';
-}
-
 export function getDistractors(question) {
   return question.misconceptionResponses.map(({ response }) => response);
 }

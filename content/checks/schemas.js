@@ -139,7 +139,11 @@ export const chapterSchema = baseChapterSchema.extend({
 export const catalogSchema = z.strictObject({
   themes: z.array(z.strictObject({ id: idSchema, title: textSchema, order: countSchema })),
   chapters: z.array(
-    baseChapterSchema.extend({ prerequisiteIds: z.array(idSchema), questionCount: countSchema }),
+    baseChapterSchema.extend({
+      prerequisiteIds: z.array(idSchema),
+      misconceptionIds: z.array(idSchema),
+      questionCount: countSchema,
+    }),
   ),
 });
 

@@ -31,7 +31,7 @@ export function collectTexts({ chapter, pictures }) {
 }
 
 export function removeBoldMarkup(text) {
-  return text.replaceAll('**', '');
+  return text.replace(/\*\*(.+?)\*\*/g, '$1');
 }
 
 /** Empties curly quotes, which mark math that is wrong on purpose. */

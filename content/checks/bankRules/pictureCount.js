@@ -1,6 +1,6 @@
 import { createBankRule } from '../rule.js';
 
-const MIN_PICTURE_COUNT = 557;
+export const MIN_PICTURE_COUNT = 557;
 
 export default createBankRule('picture-count', ({ pictures }) => [
   pictures.length < MIN_PICTURE_COUNT &&

@@ -1,5 +1,6 @@
+import { isTypedQuestion } from '../../../src/domain/grading.js';
 import { containsValue } from '../math/numbers.js';
-import { getAnswerText, getGivenText, getOptionTexts, isTypedQuestion } from '../questions.js';
+import { getAnswerText, getGivenText, getOptionTexts } from '../questions.js';
 import { createTemplateRule } from '../rule.js';
 import { splitWords } from '../texts.js';
 

@@ -1,6 +1,7 @@
+import { isTypedQuestion } from '../../../src/domain/grading.js';
 import { splitLines } from '../../../src/domain/mathText.js';
 import { containsValue } from '../math/numbers.js';
-import { getAnswerText, getOptionTexts, isTypedQuestion } from '../questions.js';
+import { getAnswerText, getOptionTexts } from '../questions.js';
 import { createQuestionRule } from '../rule.js';
 import { splitWords } from '../texts.js';
 

@@ -1,5 +1,6 @@
+import { isTypedQuestion } from '../../../src/domain/grading.js';
 import { canEnterOnKeypad } from '../../../src/domain/answerEntry.js';
-import { getDistractors, isTypedQuestion } from '../questions.js';
+import { getDistractors } from '../questions.js';
 import { createQuestionRule } from '../rule.js';
 
 export default createQuestionRule('keypad-entry', (question) => {

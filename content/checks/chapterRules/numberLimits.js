@@ -1,14 +1,9 @@
+import { isTypedQuestion } from '../../../src/domain/grading.js';
 import { formatNumber } from '../../../src/domain/numberFormat.js';
 import { getStandard } from '../../curriculum/standards.js';
 import { isQuantity } from '../math/expressions.js';
 import { findNumbers, parseNumber } from '../math/numbers.js';
-import {
-  getAnswerText,
-  getDistractors,
-  getGivenText,
-  getOptionTexts,
-  isTypedQuestion,
-} from '../questions.js';
+import { getAnswerText, getDistractors, getGivenText, getOptionTexts } from '../questions.js';
 import { createRule } from '../rule.js';
 import { removeQuotations, WATCH_OUT_PREFIX } from '../texts.js';
 

@@ -30,14 +30,14 @@ const PARTIAL_LEFT_SIDE_PATTERNS = [
   /[-+−×÷□\d] \(*$/, // n + 3
   /\b(times|plus|minus|divided by|multiplied by|than|twice|double|half of) $/i,
   /\d\S* ([a-z]+ ){0,2}(of|to) $/, // 3 groups of 4, 20° to 50°
-  /[\d□] [a-z]+ (?<!\band )$/, // 2 wholes 3/4
+  /[\d□] [a-z]+ (?<!\b(and|is|are|as|has|have|gives?|makes?|means|because) )$/, // 2 wholes 3/4
   /□( [a-z]+)? and $/, // □ tens and 4 ones
 ];
 // The same, for the text after a right side.
 const PARTIAL_RIGHT_SIDE_PATTERNS = [
   /^([\w□/?-]|[.,:][\d□])/, // 3:00, 6/□, 4,□52, or a question
   /^( [a-z]+){0,2} ?[-+−×÷]/, // 3 + n, 3 rows × 4
-  /^( and)? ([\d□]|[?a-z]\/)/, // 2 □/8
+  /^( and| R)? ([\d□]|[?a-z]\/)/, // 2 □/8, 7 R □
   /^ (times|plus|minus|divided by|multiplied by) (as \w+ as )?[$\d□]/,
   /^( [a-z]+){0,2} (of|than) [$\d□]/, // 3 groups of 4
 ];
