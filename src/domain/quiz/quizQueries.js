@@ -1,0 +1,78 @@
+import { countCorrect, isAnswered } from '../attempts.js';
+import { getQuestionChapterId } from '../contentLibrary.js';
+import { evaluateDiagnostic, MAX_DIAGNOSTIC_QUESTION_COUNT } from '../diagnostic.js';
+import { isChapterPlayable } from '../entitlements.js';
+import { STREAK_LENGTH_FOR_AWARD } from '../powerUps.js';
+import { QUIZ_QUESTION_COUNT } from '../quizStars.js';
+
+export function getQuizScore(quiz) {
+  return countCorrect(quiz.attempts);
+}
+
+/** Returns the attempt at the current question, or undefined before its first Check. */
+export function getCurrentAttempt(quiz) {
+  return quiz.attempts.find((attempt) => attempt.questionId === quiz.current.questionId);
+}
+
+/** Returns the 1-based `number` of the current question. A check-up may end before `total`. */
+export function getQuizPosition(quiz) {
+  const answeredCount = quiz.attempts.filter(isAnswered).length;
+  return {
+    number: getCurrentAttempt(quiz) ? answeredCount : answeredCount + 1,
+    total: quiz.mode === 'diagnostic' ? MAX_DIAGNOSTIC_QUESTION_COUNT : QUIZ_QUESTION_COUNT,
+  };
+}
+
+/** Returns the ids of the chapters that the quiz has asked about or still may. */
+export function getQuizChapterIds(quiz) {
+  const askedIds = [...quiz.attempts, quiz.current].flatMap((entry) => entry?.questionId ?? []);
+  return [...new Set([...askedIds, ...quiz.queuedQuestionIds].map(getQuestionChapterId))];
+}
+
+export function getDiagnosticState(quiz, library) {
+  const quizChapterIds = getQuizChapterIds(quiz);
+  const themeChapterIds = library.getThemeChapters(quiz.themeId).map((chapter) => chapter.id);
+  const chapterIds = themeChapterIds.filter((chapterId) => quizChapterIds.includes(chapterId));
+  return evaluateDiagnostic(chapterIds, quiz.attempts, library);
+}
+
+/** Returns undefined when the quiz has no further question. */
+export function getNextQuestionId(quiz, library) {
+  if (quiz.mode === 'diagnostic') {
+    const { nextChapterId } = getDiagnosticState(quiz, library);
+    return quiz.queuedQuestionIds.find((id) => getQuestionChapterId(id) === nextChapterId);
+  }
+  if (quiz.attempts.filter(isAnswered).length === QUIZ_QUESTION_COUNT) return undefined;
+  return quiz.queuedQuestionIds[0];
+}
+
+/** True when the latest answer completed a streak that earns a power-up. */
+export function hasCompletedStreak(quiz) {
+  const attempts = quiz.attempts.filter(isAnswered);
+  const streakLength = attempts.length - 1 - attempts.findLastIndex(({ correct }) => !correct);
+  return (
+    quiz.mode !== 'diagnostic' && streakLength > 0 && streakLength % STREAK_LENGTH_FOR_AWARD === 0
+  );
+}
+
+export function canUsePowerUp({ quiz, powerUps }, type, question) {
+  const { phase, powerUpUsed } = quiz.current;
+  if (quiz.mode === 'diagnostic' || powerUps[type] === 0 || powerUpUsed !== 'none') return false;
+  if (type === 'secondChance') return phase === 'offeringSecondChance';
+  if (phase !== 'answering') return false;
+  if (type === 'fiftyFifty') return question.kind === 'choice';
+  return quiz.queuedQuestionIds.length > QUIZ_QUESTION_COUNT - getQuizPosition(quiz).number;
+}
+
+/** True when `quiz`, which may be null, is unfinished and the bank still lets it be finished. */
+export function isQuizResumable(quiz, { library, entitlements }) {
+  if (quiz === null || quiz.finishedAt !== null) return false;
+  const chapters = getQuizChapterIds(quiz).map(library.getChapter);
+  if (!chapters.every((chapter) => isChapterPlayable(chapter, entitlements))) return false;
+
+  const remainingIds = [quiz.current.questionId, ...quiz.queuedQuestionIds];
+  const availableCount = remainingIds.filter((id) => library.getQuestion(id)).length;
+  // A check-up has no spare questions.
+  if (quiz.mode === 'diagnostic') return availableCount === remainingIds.length;
+  return availableCount > QUIZ_QUESTION_COUNT - getQuizPosition(quiz).number;
+}

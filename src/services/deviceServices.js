@@ -1,0 +1,22 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
+import { Share } from 'react-native';
+import { createNetworkService } from './network';
+import { createSoundService } from './sound';
+import { createSpeechService } from './speech';
+
+/** The services that the phone itself provides. Each entry point adds billing, ads and feedback. */
+export function createDeviceServices() {
+  return {
+    storage: AsyncStorage,
+    network: createNetworkService(),
+    speech: createSpeechService(),
+    sound: createSoundService(),
+    shareText: (message) => Share.share({ message }),
+    getAppVersion: () => Constants.expoConfig.version,
+    getCurrentDate: () => new Date(),
+    getRandom: Math.random,
+    createId: () => randomUUID(),
+  };
+}

@@ -1,0 +1,124 @@
+import { createWriteQueue } from './writeQueue.js';
+
+export const FORMAT_VERSION = 1;
+
+export class StorageError extends Error {
+  /** @param {'unreadable' | 'newerVersion' | 'writeFailed'} reason */
+  constructor(reason, key, options) {
+    super(`storage key "${key}" failed with reason "${reason}"`, options);
+    this.name = 'StorageError';
+    this.reason = reason;
+    this.key = key;
+  }
+}
+
+export function encodeValue(data) {
+  return JSON.stringify({ formatVersion: FORMAT_VERSION, data });
+}
+
+function parseJsonOrNull(text) {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return null;
+  }
+}
+
+/**
+ * Versioned, validated access to a key-value storage. A record can be saved only after it has
+ * loaded. A damaged value is never overwritten: the record continues under `<key>#1`, `<key>#2`, …
+ * @param {object} storage An implementation of AsyncStorage's interface.
+ * @param {object} listeners
+ * @param {(key: string) => void} listeners.onDamage Called when a load finds no intact value.
+ * @param {(isFailing: boolean) => void} listeners.onSaveStatusChange
+ */
+export function createDatabase(storage, { onDamage, onSaveStatusChange }) {
+  const writeQueue = createWriteQueue(onSaveStatusChange);
+  const writableKeysByRecordKey = new Map();
+  const queuedDataByRecordKey = new Map();
+
+  async function readText(key) {
+    try {
+      return await storage.getItem(key);
+    } catch (cause) {
+      throw new StorageError('unreadable', key, { cause });
+    }
+  }
+
+  /**
+   * @returns {Promise<{ data: object | null, isDamaged: boolean }>} `data` is null without a value.
+   * @throws {StorageError} When the value cannot be read, or a newer release wrote it.
+   */
+  async function load({ key, schema }) {
+    // While a save is queued, the stored value is out of date.
+    if (queuedDataByRecordKey.has(key)) {
+      return { data: queuedDataByRecordKey.get(key), isDamaged: false };
+    }
+    for (let damagedCount = 0; ; damagedCount += 1) {
+      const candidateKey = damagedCount === 0 ? key : `${key}#${damagedCount}`;
+      const text = await readText(candidateKey);
+      if (text === null) {
+        writableKeysByRecordKey.set(key, candidateKey);
+        if (damagedCount > 0) onDamage(key);
+        return { data: null, isDamaged: damagedCount > 0 };
+      }
+      const value = parseJsonOrNull(text);
+      if (value?.formatVersion > FORMAT_VERSION) throw new StorageError('newerVersion', key);
+      const result = schema.safeParse(value?.data);
+      if (result.success) {
+        writableKeysByRecordKey.set(key, candidateKey);
+        return { data: result.data, isDamaged: false };
+      }
+    }
+  }
+
+  function createWrite({ key }, data) {
+    const writableKey = writableKeysByRecordKey.get(key);
+    if (!writableKey) throw new StorageError('unreadable', key);
+    return () => storage.setItem(writableKey, encodeValue(data));
+  }
+
+  /** For a change that is already on screen. It is retried until it is written. */
+  function queueSave(record, data) {
+    const write = createWrite(record, data);
+    queuedDataByRecordKey.set(record.key, data);
+    return writeQueue.enqueue(async () => {
+      await write();
+      if (queuedDataByRecordKey.get(record.key) === data) queuedDataByRecordKey.delete(record.key);
+    });
+  }
+
+  /** Saves `defaultData` after a damaged value, so that the damage is reported only once. */
+  async function loadOrDefault(record, defaultData) {
+    const { data, isDamaged } = await load(record);
+    if (isDamaged) queueSave(record, defaultData);
+    return data ?? defaultData;
+  }
+
+  async function runOnce(key, write) {
+    try {
+      await writeQueue.runOnce(write);
+    } catch (cause) {
+      throw new StorageError('writeFailed', key, { cause });
+    }
+  }
+
+  async function listKeys() {
+    try {
+      return await storage.getAllKeys();
+    } catch (cause) {
+      throw new StorageError('unreadable', '*', { cause });
+    }
+  }
+
+  return {
+    load,
+    loadOrDefault,
+    listKeys,
+    flush: writeQueue.flush,
+    queueSave,
+    /** For a change that is shown only once it is written. Rejects with a StorageError. */
+    save: async (record, data) => runOnce(record.key, createWrite(record, data)),
+    removeKeys: (keys) => runOnce(keys[0], () => storage.multiRemove(keys)),
+  };
+}

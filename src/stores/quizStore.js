@@ -1,0 +1,135 @@
+import { createStore } from 'zustand/vanilla';
+import { addQuizToHistory, getAttemptedChapterIds } from '../domain/chapterHistory.js';
+import { refreshChapterSummaries } from '../domain/chapterSummary.js';
+import { getQuestionChapterId } from '../domain/contentLibrary.js';
+import { gradeAnswer } from '../domain/grading.js';
+import { getAffectedMisconceptionIds, refreshNeeds } from '../domain/needs.js';
+import {
+  createQuizPlan,
+  getRequestedChapterIds,
+  shouldResumeQuiz,
+} from '../domain/quiz/quizPlans.js';
+import { getQuizChapterIds } from '../domain/quiz/quizQueries.js';
+import * as transitions from '../domain/quiz/quizTransitions.js';
+import { loadHistories, queueSaveHistories } from '../storage/historyRepository.js';
+import { selectActivePlayer } from './playerStore.js';
+
+/** Runs the active player's quiz. The quiz itself is `player.quiz` in the player store. */
+export function createQuizStore({
+  database,
+  library,
+  services,
+  runStorageTask,
+  playerStore,
+  purchaseStore,
+}) {
+  // The open quiz's chapter histories, held so that an answer needs no read.
+  let quizHistories = {};
+
+  const getPlayer = () => selectActivePlayer(playerStore.getState());
+  const { updatePlayer } = playerStore.getState();
+
+  function createContext() {
+    const { createId, getRandom, getCurrentDate } = services;
+    const { entitlements } = purchaseStore.getState();
+    return { library, entitlements, now: getCurrentDate(), createId, getRandom };
+  }
+
+  async function updateNeeds(player, attempts) {
+    const misconceptionIds = getAffectedMisconceptionIds(player, attempts, library);
+    if (misconceptionIds.length === 0) return;
+    const chapterIds = library.chapters
+      .filter((chapter) => chapter.misconceptionIds.some((id) => misconceptionIds.includes(id)))
+      .map((chapter) => chapter.id);
+    const histories = await loadHistories(database, player, chapterIds);
+    updatePlayer(player.id, (latestPlayer) =>
+      refreshNeeds(latestPlayer, histories, library, misconceptionIds),
+    );
+  }
+
+  // The player's key is written first: it holds the quiz, from which a chapter's key can be redone.
+  async function saveAttempts(player) {
+    const { quiz } = player;
+    const latestAttempt = quiz.attempts.at(-1);
+    const chapterIds = quiz.finishedAt
+      ? getAttemptedChapterIds(quiz)
+      : [getQuestionChapterId(latestAttempt.questionId)];
+    const changedHistories = Object.fromEntries(
+      chapterIds.map((id) => [id, addQuizToHistory(quizHistories[id], quiz, id)]),
+    );
+    quizHistories = { ...quizHistories, ...changedHistories };
+    updatePlayer(player.id, () => refreshChapterSummaries(player, changedHistories, library));
+    queueSaveHistories(database, player.id, changedHistories);
+    await database.flush();
+    await runStorageTask(() => updateNeeds(player, [latestAttempt]));
+  }
+
+  /** The state changes at once. The promise resolves when the saves have been tried. */
+  async function applyTransition(transition) {
+    const player = getPlayer();
+    const nextPlayer = transition(player, createContext());
+    const { attempts, finishedAt } = nextPlayer.quiz;
+    if (attempts === player.quiz.attempts && finishedAt === player.quiz.finishedAt) {
+      updatePlayer(player.id, () => nextPlayer);
+    } else {
+      await saveAttempts(nextPlayer);
+    }
+  }
+
+  // The app may have been stopped between the saves of the quiz's latest answer.
+  async function repeatQuizSaves(player) {
+    const histories = await loadHistories(database, player, getAttemptedChapterIds(player.quiz));
+    queueSaveHistories(database, player.id, histories);
+    await updateNeeds(player, player.quiz?.attempts.slice(-1) ?? []);
+  }
+
+  async function loadQuiz(request) {
+    const player = getPlayer();
+    const context = createContext();
+    const isResuming = shouldResumeQuiz(player, request, context);
+    const chapterIds = isResuming
+      ? getQuizChapterIds(player.quiz)
+      : getRequestedChapterIds(player, request, context);
+    if (chapterIds.length === 0) return false;
+
+    await repeatQuizSaves(player);
+    quizHistories = await loadHistories(database, player, chapterIds);
+    updatePlayer(player.id, (latestPlayer) => {
+      if (isResuming) return transitions.resumeQuiz(latestPlayer, context);
+      const plan = createQuizPlan(latestPlayer, request, quizHistories, context);
+      return transitions.startQuiz(latestPlayer, plan, context);
+    });
+    return true;
+  }
+
+  return createStore((set, get) => ({
+    isOpening: false,
+
+    /**
+     * Starts the quiz that `request` describes (see quizPlans.js), or resumes it if it is unfinished.
+     * @returns {Promise<boolean>} Whether the quiz is ready to show.
+     */
+    async openQuiz(request) {
+      if (get().isOpening) return false;
+      set({ isOpening: true });
+      try {
+        return await runStorageTask(() => loadQuiz(request));
+      } finally {
+        set({ isOpening: false });
+      }
+    },
+
+    /** Returns the grade that `response` gets on the current question, without recording it. */
+    getGrade: (response) =>
+      gradeAnswer(library.getQuestion(getPlayer().quiz.current.questionId), response),
+
+    submitResponse: (response) =>
+      applyTransition((player, context) => transitions.submitResponse(player, response, context)),
+    spendPowerUp: (type) =>
+      applyTransition((player, context) => transitions.spendPowerUp(player, type, context)),
+    markAidUsed: (aid) => applyTransition((player) => transitions.markAidUsed(player, aid)),
+    submitNotLearned: () => applyTransition(transitions.submitNotLearned),
+    declineSecondChance: () => applyTransition(transitions.declineSecondChance),
+    advanceQuiz: () => applyTransition(transitions.advanceQuiz),
+  }));
+}
