@@ -1,13 +1,12 @@
-import { loadIllustration } from '../build/chapterSource.js';
 import { chapters } from '../curriculum/chapters.js';
 
-function loadAllScenes() {
-  return Promise.all(chapters.map((chapter) => loadIllustration(chapter.id)));
+function drawScene({ themeId, id }) {
+  return jest.requireActual(`./scenes/${themeId}/${id}.js`).default();
 }
 
 describe('chapter scenes', () => {
-  it.each(chapters)('draws a 360 × 160 illustration with alt text for $id', async (chapter) => {
-    expect(await loadIllustration(chapter.id)).toEqual({
+  it.each(chapters)('draws a 360 × 160 illustration with alt text for $id', (chapter) => {
+    expect(drawScene(chapter)).toEqual({
       type: 'illustration',
       svg: expect.stringContaining('viewBox="0 0 360 160"'),
       width: 360,
@@ -18,14 +17,14 @@ describe('chapter scenes', () => {
 
   it.each([{ field: 'svg' }, { field: 'altText' }])(
     'has a distinct $field in every scene',
-    async ({ field }) => {
-      const scenes = await loadAllScenes();
+    ({ field }) => {
+      const scenes = chapters.map(drawScene);
       expect(new Set(scenes.map((scene) => scene[field])).size).toBe(chapters.length);
     },
   );
 
-  it('serializes no NaN or undefined value', async () => {
-    const scenes = await loadAllScenes();
+  it('serializes no NaN or undefined value', () => {
+    const scenes = chapters.map(drawScene);
     const invalidScenes = scenes.filter((scene) => /NaN|undefined/.test(scene.svg));
     expect(invalidScenes.map((scene) => scene.altText)).toEqual([]);
   });
