@@ -1,5 +1,6 @@
 // The answer that a child is composing, before Check. A choice, a region id and a number are held
 // in `value`; a fraction is held in `whole`, `numerator` and `denominator`.
+import { formatNumber } from './numberFormat.js';
 
 // The longest entries are 8 digits or 7 with a decimal point, which fit a 320 pt screen.
 const MAX_FIELD_LENGTHS = { value: 8, whole: 3, numerator: 4, denominator: 4 };
@@ -19,6 +20,11 @@ export function applyKeypadKey(entry, key) {
   if (key === 'backspace') return { ...entry, [activeField]: text.slice(0, -1) };
   if (text.length >= MAX_FIELD_LENGTHS[activeField]) return entry;
   return { ...entry, [activeField]: text + key };
+}
+
+/** Adds thousands commas, which the keypad has no key for, unless `text` starts with 0 or a point. */
+export function formatTypedNumber(text) {
+  return /^[1-9]/.test(text) ? formatNumber(text) : text;
 }
 
 /** Returns the string that `gradeAnswer` takes. */

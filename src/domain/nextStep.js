@@ -11,7 +11,7 @@ function isStartChapterWaiting(player, { startChapterId, sequenceNumber }) {
 
 /**
  * Chooses the one next step that Home offers.
- * @returns {{ type: 'resume' | 'assignment' | 'review' | 'startHere' | 'lastChapter' | 'firstChapter', chapterId: string | null, assignment?: object }}
+ * @returns {{ type: 'resume' | 'assignment' | 'review' | 'startHere' | 'lastChapter' | 'firstChapter', chapterId: string | null }}
  */
 export function getNextStep(player, { library, entitlements, now }) {
   const chapters = library.chapters.filter((chapter) => isChapterPlayable(chapter, entitlements));
@@ -23,7 +23,7 @@ export function getNextStep(player, { library, entitlements, now }) {
   const assignment = player.assignments.find(
     (candidate) => getAssignmentStatus(candidate) === 'open' && isPlayable(candidate.chapterId),
   );
-  if (assignment) return { type: 'assignment', chapterId: assignment.chapterId, assignment };
+  if (assignment) return { type: 'assignment', chapterId: assignment.chapterId };
 
   if (getDueChapters(player, chapters, now).length > 0) return { type: 'review', chapterId: null };
 

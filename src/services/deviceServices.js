@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
-import { Share } from 'react-native';
+import { AccessibilityInfo, Share } from 'react-native';
 import { createNetworkService } from './network';
 import { createSoundService } from './sound';
 import { createSpeechService } from './speech';
@@ -14,6 +14,7 @@ export function createDeviceServices() {
     speech: createSpeechService(),
     sound: createSoundService(),
     shareText: (message) => Share.share({ message }),
+    moveAccessibilityFocus: (view) => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
     getAppVersion: () => Constants.expoConfig.version,
     getCurrentDate: () => new Date(),
     getRandom: Math.random,

@@ -1,4 +1,5 @@
 import { countCorrect, isAnswered } from '../attempts.js';
+import { sortBy } from '../collections.js';
 import { getQuestionChapterId } from '../contentLibrary.js';
 import { evaluateDiagnostic, MAX_DIAGNOSTIC_QUESTION_COUNT } from '../diagnostic.js';
 import { isChapterPlayable } from '../entitlements.js';
@@ -12,6 +13,13 @@ export function getQuizScore(quiz) {
 /** Returns the attempt at the current question, or undefined before its first Check. */
 export function getCurrentAttempt(quiz) {
   return quiz.attempts.find((attempt) => attempt.questionId === quiz.current.questionId);
+}
+
+/** Returns the choices in their shuffled order, less any that Fifty-fifty removed. */
+export function getVisibleChoices(question, { choiceOrder, removedChoices }) {
+  return sortBy(question.choices ?? [], (choice) =>
+    choiceOrder.indexOf(question.choices.indexOf(choice)),
+  ).filter((choice) => !removedChoices.includes(choice));
 }
 
 /** Returns the 1-based `number` of the current question. A check-up may end before `total`. */

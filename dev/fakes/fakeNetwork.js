@@ -1,0 +1,16 @@
+export function createFakeNetworkService() {
+  const listeners = new Set();
+  let isOnline = true;
+
+  return {
+    isOnline: async () => isOnline,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    setOnline(value) {
+      isOnline = value;
+      listeners.forEach((listener) => listener(isOnline));
+    },
+  };
+}

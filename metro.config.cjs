@@ -1,0 +1,3 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+module.exports = require('./scripts/withInlineRequires.cjs')(getDefaultConfig(__dirname));

@@ -1,0 +1,81 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { parseMathText, splitLines } from '@/domain/mathText';
+import { splitIntoWords } from '@/domain/mathWords';
+import { getSpokenText } from '@/domain/spokenText';
+import { useAccessibilityFocus } from '@/hooks/useAccessibilityFocus';
+import { useDisplay } from '@/hooks/useDisplay';
+import { colors, spacing } from '@/theme/tokens';
+import { textVariants } from '@/theme/typography';
+import AppText from './AppText';
+import BlankBox from './BlankBox';
+import StackedFraction from './StackedFraction';
+
+const SPACE_WIDTH_RATIO = 0.25;
+
+function renderTokens(tokens, textProps) {
+  return tokens.map((token, index) => {
+    const tokenProps = { ...textProps, isBold: token.isBold };
+    if (token.type === 'blank') return <BlankBox key={index} {...tokenProps} />;
+    if (token.type === 'fraction') {
+      return <StackedFraction key={index} fraction={token} {...tokenProps} />;
+    }
+    return (
+      <AppText key={index} {...tokenProps}>
+        {token.text}
+      </AppText>
+    );
+  });
+}
+
+function MathLine({ line, ...textProps }) {
+  const { textScale } = useDisplay();
+  const tokens = parseMathText(line);
+  if (tokens.every((token) => token.type === 'text')) {
+    return <AppText {...textProps}>{renderTokens(tokens, textProps)}</AppText>;
+  }
+
+  // Native text cannot center a view on its line, so such a line wraps word by word instead.
+  const columnGap = textVariants[textProps.variant].fontSize * textScale * SPACE_WIDTH_RATIO;
+  return (
+    <View style={[styles.line, { columnGap }]}>
+      {splitIntoWords(tokens).map((word, index) => (
+        <View key={index} style={styles.word}>
+          {renderTokens(word, textProps)}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+/** Shows math text with stacked fractions. Screen readers get `spokenSource` in words. */
+function MathText({
+  text,
+  spokenSource = text,
+  variant = 'body',
+  color = colors.text,
+  isFocusedOnMount = false,
+  style,
+}) {
+  const viewRef = useAccessibilityFocus(isFocusedOnMount);
+  return (
+    <View
+      ref={viewRef}
+      accessible
+      aria-label={getSpokenText(spokenSource)}
+      style={[styles.text, style]}
+    >
+      {splitLines(text).map((line, index) => (
+        <MathLine key={index} line={line} variant={variant} color={color} />
+      ))}
+    </View>
+  );
+}
+
+export default memo(MathText);
+
+const styles = StyleSheet.create({
+  text: { flexShrink: 1, gap: spacing.tiny },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  word: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
+});

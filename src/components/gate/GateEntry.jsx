@@ -1,0 +1,51 @@
+import { useCallback, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import AnswerBox from '@/components/common/AnswerBox';
+import Button from '@/components/common/Button';
+import Keypad from '@/components/common/Keypad';
+import Row from '@/components/common/Row';
+import Screen from '@/components/common/Screen';
+import StatusMessage from '@/components/common/StatusMessage';
+import { useDisplay } from '@/hooks/useDisplay';
+
+/** One step of the gate: `children` ask for a number, and `onSubmit` receives its digits. */
+export default function GateEntry({ maxLength, errorMessage, onSubmit, onClose, children }) {
+  const { isShort } = useDisplay();
+  const [digits, setDigits] = useState('');
+
+  const handleKeyPress = useCallback(
+    (key) =>
+      setDigits((text) =>
+        key === 'backspace' ? text.slice(0, -1) : (text + key).slice(0, maxLength),
+      ),
+    [maxLength],
+  );
+
+  function submitDigits() {
+    setDigits('');
+    onSubmit(digits);
+  }
+
+  const footer = (
+    <>
+      {errorMessage && <StatusMessage message={errorMessage} />}
+      <Row isSpread>
+        <View style={styles.field}>
+          <AnswerBox label="Your answer" text={digits} />
+        </View>
+        <Button label="Enter" disabled={digits === ''} onPress={submitDigits} />
+      </Row>
+      <Keypad isCompact={isShort} onKeyPress={handleKeyPress} />
+    </>
+  );
+
+  return (
+    <Screen title="Ask a grown-up" onBack={onClose} footer={footer}>
+      {children}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { flexGrow: 1 },
+});

@@ -1,0 +1,79 @@
+import { useState } from 'react';
+import Screen from '@/components/common/Screen';
+import { library } from '@/content/library';
+import { isTypedQuestion } from '@/domain/grading';
+import { getVisibleChoices } from '@/domain/quiz/quizQueries';
+import { useAnswerEntry } from '@/hooks/useAnswerEntry';
+import { useDisplay } from '@/hooks/useDisplay';
+import { useScrollIntoView } from '@/hooks/useScrollIntoView';
+import AnswerControls from './AnswerControls';
+import AnswerFeedback from './AnswerFeedback';
+import { ANSWER_INPUTS } from './answerInputs';
+import ClueCard from './ClueCard';
+import FeedbackControls from './FeedbackControls';
+import HelpBar from './HelpBar';
+import QuestionCard from './QuestionCard';
+import QuizToolOverlay from './QuizToolOverlay';
+
+/** One question of the quiz. It is keyed by question, so its answer and drawing last until Next. */
+export default function QuizQuestion({ player, header, tool, onCloseTool, onFinish }) {
+  const { quiz } = player;
+  const { current } = quiz;
+  const question = library.getQuestion(current.questionId);
+  const choices = getVisibleChoices(question, current);
+
+  const { isShort } = useDisplay();
+  const { scrollRef, scrollIntoView } = useScrollIntoView();
+  const answer = useAnswerEntry(question, current.removedChoices);
+  const [drawing, setDrawing] = useState();
+
+  if (tool) {
+    return (
+      <QuizToolOverlay
+        tool={tool}
+        header={header}
+        question={question}
+        choices={choices}
+        drawing={drawing}
+        onDrawingChange={setDrawing}
+        onClose={onCloseTool}
+      />
+    );
+  }
+
+  const { Input } = ANSWER_INPUTS[question.kind];
+  const isAnswering = current.phase === 'answering';
+  // A short screen has no room for the help bar among the fixed controls.
+  const helpBar = <HelpBar player={player} question={question} />;
+  const footer = isAnswering ? (
+    <AnswerControls question={question} answer={answer} helpBar={!isShort && helpBar} />
+  ) : (
+    <FeedbackControls quiz={quiz} onFinish={onFinish} />
+  );
+
+  return (
+    <Screen header={header} footer={footer} scrollRef={scrollRef}>
+      <QuestionCard
+        question={question}
+        speechText={[question.spokenPrompt ?? question.prompt, ...choices].join('\n')}
+        isReadAutomatically={player.autoReadOn && isAnswering}
+      />
+      {isAnswering ? (
+        <>
+          {current.clued && <ClueCard clue={question.clue} onLayout={scrollIntoView} />}
+          {!isTypedQuestion(question) && (
+            <Input
+              question={question}
+              choices={choices}
+              entry={answer.entry}
+              onChange={answer.changeEntry}
+            />
+          )}
+          {isShort && helpBar}
+        </>
+      ) : (
+        <AnswerFeedback quiz={quiz} question={question} onLayout={scrollIntoView} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,9 @@
+import catalog from '@content/generated/catalog.json';
+import chapterLoaders from '@content/generated/chapterLoaders';
+import { createContentLibrary } from '@/domain/contentLibrary';
+
+export const library = createContentLibrary({
+  catalog,
+  loadChapter: (chapterId) => chapterLoaders[chapterId](),
+  loadMisconceptions: () => require('@content/generated/misconceptions.json'),
+});

@@ -1,0 +1,21 @@
+import { useEffect } from 'react';
+import { useAppContext } from './useAppContext';
+import { useAppStateListener } from './useAppStateListener';
+
+/** Starts the work that the first screen does not wait for, and follows the app's state. */
+export function useAppLifecycle() {
+  const { gateStore, speechStore, flushSaves } = useAppContext();
+
+  useEffect(() => {
+    speechStore.getState().detectEngine();
+  }, [speechStore]);
+
+  useAppStateListener((appState) => {
+    flushSaves();
+    if (appState === 'active') gateStore.getState().handleForeground();
+    if (appState === 'background') {
+      gateStore.getState().handleBackground();
+      speechStore.getState().stopSpeaking();
+    }
+  });
+}

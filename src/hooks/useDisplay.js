@@ -1,0 +1,12 @@
+import { createContext, useContext } from 'react';
+
+export const DisplayContext = createContext(null);
+
+/**
+ * @returns {{ fontScale: number, textScale: number, isNarrow: boolean, isShort: boolean, isMotionReduced: boolean }}
+ *   `fontScale` is the app's setting, and `textScale` includes the operating system's. `isNarrow`
+ *   and `isShort` say that the window is small for its text, so a layout should stack or shrink.
+ */
+export function useDisplay() {
+  return useContext(DisplayContext);
+}
