@@ -1,4 +1,4 @@
-import Fraction from 'fraction.js';
+import { Fraction } from 'fraction.js';
 import { sortBy } from '../../../src/domain/collections.js';
 import { NUMBER, parseNumber } from './numbers.js';
 import { UNITS_BY_NAME } from './units.js';

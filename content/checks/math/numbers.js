@@ -1,4 +1,4 @@
-import Fraction from 'fraction.js';
+import { Fraction } from 'fraction.js';
 
 export const WHOLE_NUMBER = String.raw`\d+(?:,\d{3})*`;
 export const NUMBER = String.raw`(?:(?:\d+ )?\d+/[1-9]\d*(?:,\d{3})*|${WHOLE_NUMBER}(?:\.\d+)?)`;

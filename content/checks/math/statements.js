@@ -1,4 +1,4 @@
-import Fraction from 'fraction.js';
+import { Fraction } from 'fraction.js';
 import { splitLines } from '../../../src/domain/mathText.js';
 import { removeBoldMarkup, removeQuotations } from '../texts.js';
 import { compareExpressions, EXPRESSION, findUnits } from './expressions.js';
@@ -57,7 +57,7 @@ function hasUnknownUnit({ left, right }, followingText) {
   return (
     findUnits(left).length > 0 &&
     findUnits(right).length === 0 &&
-    /^ (?!and|so|because|but)[a-z]/.test(followingText)
+    /^ (?!(and|so|because|but|in) )[a-z]/.test(followingText)
   );
 }
 

@@ -1,4 +1,4 @@
-import Fraction from 'fraction.js';
+import { Fraction } from 'fraction.js';
 import { formatDenominatorWords } from '../../../src/domain/numberFormat.js';
 
 const FRACTION_UNITS = [1, 2, 3, 4, 5, 6, 8, 10, 12, 100].map((denominator) => ({
