@@ -1,0 +1,73 @@
+import {
+  createExampleBlock,
+  createFigureBlock,
+  createTextBlock,
+  createWatchOutBlock,
+} from '../../../authoring/index.js';
+import { formatOrdinal } from '../../../authoring/ordinalFormat.js';
+import { drawDataTable } from '../../../figures/dataTable/index.js';
+import { drawPatternSequence, drawTilePattern } from '../../../figures/patternSequence/index.js';
+
+const SHAPE_GROUP = ['star', 'circle', 'triangle'];
+const TERMS = [5, 8, 11, 14, 17];
+
+export default {
+  blocks: [
+    createTextBlock(
+      'Grab your magnifying glass! A trail of shapes leads down the path: star, circle, triangle, again and again. A good detective can tell what lies far ahead without walking there.',
+    ),
+    createFigureBlock({
+      picture: drawPatternSequence({ terms: [...SHAPE_GROUP, ...SHAPE_GROUP] }),
+      caption:
+        'Every third shape is a triangle. So the 30th shape is a triangle, and the 31st is a star.',
+    }),
+    createTextBlock(
+      'Numbers leave trails, too. A **rule** tells where to start and what to do next. Each number is a **term**. Try the rule “Start at 5 and add 3.”',
+    ),
+    createFigureBlock({
+      picture: drawPatternSequence({ terms: TERMS, ruleLabel: '+ 3' }),
+      caption: 'Count them: there are 5 terms, but only 4 jumps.',
+    }),
+    createExampleBlock({
+      problem: 'This pattern hides a secret that its rule never mentions. What is it?',
+      picture: drawDataTable({
+        headers: ['Position', 'Term', 'Odd or even?'],
+        rows: TERMS.slice(0, 4).map((term, index) => [
+          formatOrdinal(index + 1),
+          term,
+          term % 2 === 0 ? 'even' : 'odd',
+        ]),
+      }),
+      steps: [
+        'The terms go odd, even, odd, even. Will that last?',
+        'Adding 3 adds a pair and one extra. The extra either finds a partner or is left alone.',
+        'So the terms **switch between odd and even** forever.',
+      ],
+    }),
+    createExampleBlock({
+      problem:
+        'This design starts with 3 tiles and adds 2 at each step. How many tiles are in Step 10?',
+      picture: drawTilePattern({
+        steps: [
+          [2, 1],
+          [3, 1, 1],
+          [4, 1, 1, 1],
+        ],
+      }),
+      steps: [
+        'From Step 1 to Step 10, there are 9 jumps.',
+        'The jumps add 9 × 2 = 18 tiles.',
+        'Remember the start: 3 + 18 = **21** tiles.',
+      ],
+    }),
+    createWatchOutBlock(
+      'The starting number is already the 1st term. To reach the 10th term, use the rule 9 times, not 10.',
+    ),
+  ],
+  summary: [
+    'A rule tells how a pattern starts and how to get the next term.',
+    'The start is the 1st term, so the 10th term is 9 jumps away.',
+    'In a repeating pattern, skip-count the full groups. Then count on.',
+    'Look for secrets in the terms. Adding an odd number makes them switch between odd and even.',
+  ],
+};

@@ -1,0 +1,73 @@
+import {
+  createExampleBlock,
+  createFigureBlock,
+  createRange,
+  createTextBlock,
+  createWatchOutBlock,
+} from '../../../authoring/index.js';
+import { drawDotArrays } from '../../../figures/dotArray.js';
+import { drawNumberGrid } from '../../../figures/numberGrid.js';
+import { drawFactorArrays, isPrime } from '../shared/factors.js';
+
+const CHART_VALUES = createRange(30).map((index) => index + 1);
+
+export default {
+  blocks: [
+    createTextBlock(
+      'A band of 12 players marches in neat, equal rows. Then a new drummer joins. Now they try 2 rows, 3 rows, and 4 rows, but the drummer is always left over! What is so special about 13?',
+    ),
+    createFigureBlock({
+      picture: drawFactorArrays(12),
+      caption: 'Twelve players can make three different rectangles. The number 12 has six factors.',
+    }),
+    createFigureBlock({
+      picture: drawDotArrays({
+        arrays: [
+          { rowCount: 1, columnCount: 13, caption: '1 × 13' },
+          { rowCount: 2, columnCount: 6, remainderCount: 1, caption: '1 left over' },
+          { rowCount: 3, columnCount: 4, remainderCount: 1, caption: '1 left over' },
+        ],
+      }),
+      caption: 'For 13 players, only one long line works. The only factors are 1 and 13.',
+    }),
+    createTextBlock(
+      'A **prime** number has exactly two factors: 1 and itself. A **composite** number has more than two. What about 1? It has just one factor, so it is **neither** prime nor composite.',
+    ),
+    createFigureBlock({
+      picture: drawNumberGrid({
+        values: CHART_VALUES,
+        columnCount: 10,
+        highlightedIndexes: CHART_VALUES.filter(isPrime).map((prime) =>
+          CHART_VALUES.indexOf(prime),
+        ),
+      }),
+      caption:
+        'The primes are circled. The only even prime is 2, because every greater even number has 2 as an extra factor.',
+    }),
+    createExampleBlock({
+      problem: 'Is 51 prime or composite?',
+      steps: [
+        'Try 2. It is not a factor, because 51 is odd.',
+        'Try 3. It works: 3 × 17 = 51.',
+        'One extra factor pair is enough. 51 is **composite**.',
+      ],
+    }),
+    createExampleBlock({
+      problem: 'Is 43 prime or composite?',
+      steps: [
+        'Divide by 2, 3, 4, 5, and 6. Each leaves some over.',
+        '7 × 7 = 49 is already too big. A greater factor would need a small partner, and you tried those.',
+        'The only factors are 1 and 43, so 43 is **prime**.',
+      ],
+    }),
+    createWatchOutBlock(
+      'Odd does not mean prime. The numbers 9, 15, and 21 are odd, but each makes 3 equal rows. For a number up to 100, test 2, 3, 5, and 7 before you decide.',
+    ),
+  ],
+  summary: [
+    'A prime number has exactly two factors: 1 and itself.',
+    'A composite number has more than two factors.',
+    'The number 1 is neither prime nor composite. The least prime is 2.',
+    'Many odd numbers are composite. Up to 100, test 2, 3, 5, and 7 as factors.',
+  ],
+};
