@@ -37,7 +37,8 @@ const PARTIAL_LEFT_SIDE_PATTERNS = [
 const PARTIAL_RIGHT_SIDE_PATTERNS = [
   /^([\w□/?-]|[.,:][\d□])/, // 3:00, 6/□, 4,□52, or a question
   /^( [a-z]+){0,2} ?[-+−×÷]/, // 3 + n, 3 rows × 4
-  /^( and| R)? ([\d□]|[?a-z]\/)/, // 2 □/8, 7 R □
+  /^( R)? ([\d□]|[?a-z]\/)/, // 2 □/8, 7 R □
+  /^ and □/, // 3 tens and □ ones
   /^ (times|plus|minus|divided by|multiplied by) (as \w+ as )?[$\d□]/,
   /^( [a-z]+){0,2} (of|than) [$\d□]/, // 3 groups of 4
 ];
