@@ -2,6 +2,7 @@
 import { sortBySequence } from './attempts.js';
 import { indexById, sortBy } from './collections.js';
 import { getQuestionChapterId } from './contentLibrary.js';
+import { formatDate } from './dateFormat.js';
 import { isChapterPlayable } from './entitlements.js';
 import { detectMisconceptions, getTestedMisconceptionIds } from './misconceptions.js';
 
@@ -51,4 +52,8 @@ export function getNeedChapter(need, player, { library, entitlements }) {
     library.getPrerequisiteIds(seenChapterId).has(homeChapter.id);
   if (isHomeReached && isChapterPlayable(homeChapter, entitlements)) return homeChapter;
   return library.getChapter(seenChapterId) ?? homeChapter;
+}
+
+export function describeNeedFrequency({ matchCount, attemptCount, updatedAt }) {
+  return `Seen in ${matchCount} of ${attemptCount} recent questions that could show it, last on ${formatDate(updatedAt)}.`;
 }
