@@ -19,9 +19,14 @@ const CELL_FILLS = [
   palette.lightYellow,
 ];
 
+/** Counts the different parts before `index`, so that equal parts get equal sizes. */
+function getSizeRank(parts, index) {
+  return [...new Set(parts)].indexOf(parts[index]);
+}
+
 /** Cells narrow from left to right, as the places do. True scale would leave the ones no room. */
 function layOutColumns(columnParts, totalWidth) {
-  const weights = columnParts.map((_, index) => 1.2 ** -index);
+  const weights = columnParts.map((_, index) => 1.2 ** -getSizeRank(columnParts, index));
   const scale = totalWidth / sumBy(weights);
   const getEdgeX = (index) => Math.round(MODEL_LEFT + scale * sumBy(weights.slice(0, index)));
   return columnParts.map((part, index) => ({
@@ -34,8 +39,8 @@ function layOutColumns(columnParts, totalWidth) {
 function layOutRows(rowParts) {
   return rowParts.map((part, index) => ({
     part,
-    y: MODEL_TOP + sumBy(ROW_HEIGHTS.slice(0, index)),
-    height: ROW_HEIGHTS[index],
+    y: MODEL_TOP + index * ROW_HEIGHTS[0],
+    height: ROW_HEIGHTS[getSizeRank(rowParts, index)],
   }));
 }
 

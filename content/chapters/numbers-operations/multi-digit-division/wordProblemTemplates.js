@@ -1,0 +1,99 @@
+import { createNumericQuestion, formatText } from '../../../authoring/index.js';
+import { formatDivision } from '../shared/division.js';
+import { drawExactDivision, explainDivision, getQuotientDistractors } from './divisionWork.js';
+
+const SHARING_SITUATIONS = [
+  {
+    unit: 'beads',
+    divisor: 6,
+    formatStory: (total, count) =>
+      formatText`A craft club splits ${total} beads equally among ${count} jars. How many beads go in each jar?`,
+  },
+  {
+    unit: 'books',
+    divisor: 4,
+    formatStory: (total, count) =>
+      formatText`A book drive collects ${total} books. Then ${count} schools share them equally. How many books does each school get?`,
+  },
+  {
+    unit: 'miles',
+    divisor: 3,
+    formatStory: (total, count) =>
+      formatText`A train travels ${total} miles in ${count} days. It goes the same distance each day. How many miles does it go in one day?`,
+  },
+  {
+    unit: 'trees',
+    divisor: 7,
+    formatStory: (total, count) =>
+      formatText`A city plants ${total} trees in ${count} parks. Each park gets the same number. How many trees does each park get?`,
+  },
+  {
+    unit: 'tickets',
+    divisor: 5,
+    formatStory: (total, count) =>
+      formatText`At an arcade, ${count} cousins win ${total} tickets. They share them equally. How many tickets does each cousin get?`,
+  },
+];
+
+const GROUPING_SITUATIONS = [
+  {
+    unit: 'teams',
+    divisor: 4,
+    formatStory: (total, size) =>
+      formatText`A state math contest has ${total} students. They work in teams of ${size}. How many teams are there?`,
+  },
+  {
+    unit: 'packs',
+    divisor: 6,
+    formatStory: (total, size) =>
+      formatText`A factory puts ${total} juice boxes into packs of ${size}. How many packs does it make?`,
+  },
+  {
+    unit: 'cans',
+    divisor: 3,
+    formatStory: (total, size) =>
+      formatText`A machine puts ${size} tennis balls in each can. How many cans can it fill with ${total} balls?`,
+  },
+  {
+    unit: 'bags',
+    divisor: 8,
+    formatStory: (total, size) =>
+      formatText`A farm packs ${total} lemons in bags of ${size}. How many bags does it fill?`,
+  },
+];
+
+function createStoryQuestion(random, situations, formatClue) {
+  const { unit, divisor, formatStory } = random.pickInRotation(situations);
+  const shape = random.pickInRotation([{ digitCount: 3 }, { digitCount: 3, zeroPlaceValue: 10 }]);
+  const division = drawExactDivision(random, { ...shape, divisor });
+  return createNumericQuestion({
+    prompt: formatStory(division.dividend, divisor),
+    answer: division.quotient,
+    unit,
+    distractors: getQuotientDistractors(division),
+    clue: formatClue(division, unit),
+    steps: [
+      `The groups are equal, so find ${formatDivision(division)}.`,
+      ...explainDivision(division),
+      `The answer is ${division.quotient} ${unit}.`,
+    ],
+  });
+}
+
+export function createEqualShareQuestion(random) {
+  return createStoryQuestion(
+    random,
+    SHARING_SITUATIONS,
+    ({ dividend, divisor }, unit) =>
+      formatText`Split ${dividend} into ${divisor} equal parts. How many hundreds of ${unit} can go in each part?`,
+  );
+}
+
+export function createGroupCountQuestion(random) {
+  return createStoryQuestion(
+    random,
+    GROUPING_SITUATIONS,
+    ({ dividend, divisor }, unit) =>
+      formatText`It takes ${divisor * 100} to make 100 ${unit}. How many hundreds of ${unit} can you make from ${dividend}?`,
+  );
+}

@@ -1,0 +1,112 @@
+import {
+  capitalizeText,
+  createChoiceQuestion,
+  createTapFigureQuestion,
+  formatNumberWords,
+  formatText,
+  pickChild,
+} from '../../../authoring/index.js';
+import { drawDataTable } from '../../../figures/dataTable/index.js';
+import { getLetter } from '../../../figures/parts/panels.js';
+import {
+  applyIntermediateResultAsAnswer,
+  applyKeywordOperationInverted,
+} from '../../../misconceptions/rules/wordProblems.js';
+import { drawSupplyStory } from './supplyStories.js';
+
+const FUNDRAISER_SITUATIONS = [
+  { job: 'wash', items: 'cars', supplies: 'soap' },
+  { job: 'walk', items: 'dogs', supplies: 'treats' },
+  { job: 'sell', items: 'plants', supplies: 'pots' },
+];
+
+export function createReasonableAnswerQuestion(random) {
+  const child = pickChild(random);
+  const story = drawSupplyStory(random, random.pickInRotation(['−', '−', '+']));
+  const { groupCount, groupSize, product, operator, sign, change, roundedChange, result } = story;
+  const { claim, verdict, wrongVerdict } = random.pickInRotation([
+    { claim: result, verdict: 'Yes', wrongVerdict: 'No' },
+    { claim: product, verdict: 'No', wrongVerdict: 'Yes' },
+  ]);
+  const roundedSize = Math.round(groupSize / 10) * 10;
+  const roundedProduct = groupCount * roundedSize;
+  const estimate = roundedProduct + sign * roundedChange;
+  const inverted = applyKeywordOperationInverted(roundedProduct, operator, roundedChange);
+  const formatChoice = (opening, value) =>
+    formatText`${opening}. The answer should be about ${value}.`;
+  return createChoiceQuestion({
+    prompt: `${story.text}\n${child.name} gets ${claim}. Estimate. Does that make sense?`,
+    answer: formatChoice(verdict, estimate),
+    distractors: [
+      applyIntermediateResultAsAnswer(formatChoice(wrongVerdict, roundedProduct)),
+      { ...inverted, response: formatChoice('No', inverted.response) },
+    ],
+    wrongChoices: [formatChoice('No', estimate * 10)],
+    clue: `Round ${groupSize} and ${change} to the nearest ten. Then do both steps in your head.`,
+    steps: [
+      `${groupSize} is about ${roundedSize}, and ${change} is about ${roundedChange}.`,
+      `Estimate: (${groupCount} × ${roundedSize}) ${operator} ${roundedChange} = ${estimate}.`,
+      `Is ${claim} close to that? ${formatChoice(verdict, estimate)}`,
+    ],
+  });
+}
+
+/** Returns three steps of work in which step `wrongIndex`, if given, uses the wrong operation. */
+function formatFundraiserWork({ jobCount, price, cost, friendCount }, wrongIndex) {
+  const operations = [
+    { operand: price, operators: ['×', '+'] },
+    { operand: cost, operators: ['−', '+'] },
+    { operand: friendCount, operators: ['÷', '×'] },
+  ];
+  let value = jobCount;
+  return operations.map(({ operand, operators: [correctOperator, wrongOperator] }, index) => {
+    const operator = index === wrongIndex ? wrongOperator : correctOperator;
+    const results = {
+      '+': value + operand,
+      '−': value - operand,
+      '×': value * operand,
+      '÷': value / operand,
+    };
+    const equation = formatText`${value} ${operator} ${operand} = ${results[operator]}`;
+    value = results[operator];
+    return equation;
+  });
+}
+
+export function createWrongStepQuestion(random) {
+  const { job, items, supplies } = random.pickInRotation(FUNDRAISER_SITUATIONS);
+  const wrongIndex = random.pickInRotation([0, 1, 2]);
+  const friendCount = random.pickItem([3, 4]);
+  // Every amount is a multiple of `friendCount`, so the wrong work also divides exactly.
+  const amounts = {
+    jobCount: friendCount * random.drawInteger(6, 8),
+    price: friendCount * 2,
+    cost: friendCount * random.drawInteger(3, 5),
+    friendCount,
+  };
+  const purposes = [
+    'find all the money they earn',
+    `take away the cost of the ${supplies}`,
+    'share the money that is left',
+  ];
+  const correctWork = formatFundraiserWork(amounts);
+  return createTapFigureQuestion({
+    prompt: `${capitalizeText(formatNumberWords(friendCount))} friends ${job} ${amounts.jobCount} ${items} for $${amounts.price} apiece. They spend $${amounts.cost} on ${supplies} and share the rest equally. This work should find one share. Tap the first step that does not fit the story.`,
+    figure: drawDataTable({
+      headers: ['', 'Work'],
+      rows: formatFundraiserWork(amounts, wrongIndex).map((work, index) => [
+        `Step ${index + 1}`,
+        work,
+      ]),
+      tapTarget: 'row',
+    }),
+    answer: getLetter(wrongIndex),
+    clue: `Plan your own three steps first. Start with the money from the ${amounts.jobCount} ${items}.`,
+    steps: [
+      ...purposes.map(
+        (purpose, index) => `Step ${index + 1} should ${purpose}: ${correctWork[index]}.`,
+      ),
+      `The work uses the wrong operation in Step ${wrongIndex + 1}.`,
+    ],
+  });
+}

@@ -1,0 +1,93 @@
+import { drawNearbyNumber } from '../shared/nearbyNumber.js';
+import { formatProductEquation } from '../shared/products.js';
+
+const SITUATIONS = [
+  {
+    items: 'pencils',
+    groups: 'boxes',
+    groupSizes: [18, 32, 48, 72],
+    formatOpening: (count, size) => `A teacher buys ${count} boxes of ${size} pencils.`,
+    formatDecrease: (amount) => `She hands out ${amount} pencils.`,
+    formatIncrease: (amount) => `She finds ${amount} more in a closet.`,
+    question: 'How many pencils does she have now?',
+  },
+  {
+    items: 'rolls',
+    groups: 'trays',
+    groupSizes: [28, 32, 42, 48],
+    formatOpening: (count, size) => `A baker makes ${count} trays of ${size} rolls.`,
+    formatDecrease: (amount) => `He sells ${amount} rolls.`,
+    formatIncrease: (amount) => `Later he bakes ${amount} more rolls.`,
+    question: 'How many rolls does he have now?',
+  },
+  {
+    items: 'cards',
+    groups: 'packs',
+    groupSizes: [18, 21, 22, 32],
+    formatOpening: (count, size) => `You get ${count} packs of ${size} trading cards.`,
+    formatDecrease: (amount) => `You give ${amount} cards to a cousin.`,
+    formatIncrease: (amount) => `A cousin gives you ${amount} more cards.`,
+    question: 'How many cards do you have now?',
+  },
+  {
+    items: 'peaches',
+    groups: 'crates',
+    groupSizes: [39, 52, 58, 61],
+    formatOpening: (count, size) => `A market has ${count} crates of ${size} peaches.`,
+    formatDecrease: (amount) => `Shoppers buy ${amount} peaches.`,
+    formatIncrease: (amount) => `A farmer brings ${amount} more peaches.`,
+    question: 'How many peaches does the market have now?',
+  },
+  {
+    items: 'balloons',
+    groups: 'bags',
+    groupSizes: [42, 48, 72],
+    formatOpening: (count, size) => `A clown brings ${count} bags of ${size} balloons to a fair.`,
+    formatDecrease: (amount) => `She gives away ${amount} balloons.`,
+    formatIncrease: (amount) => `She buys ${amount} more balloons there.`,
+    question: 'How many balloons does she have now?',
+  },
+];
+
+/**
+ * Draws a story in which equal groups make a `product`, and then a `change` is added or taken away.
+ * `groupSize` and `change` are within 2 of a multiple of ten, so that an estimate is close.
+ * @param {'+' | '−'} operator
+ */
+export function drawSupplyStory(random, operator) {
+  const situation = random.pickInRotation(SITUATIONS);
+  const groupCount = random.drawInteger(4, 8);
+  const groupSize = random.pickItem(situation.groupSizes);
+  const product = groupCount * groupSize;
+  const roundedChange =
+    10 * random.drawInteger(Math.round(product * 0.03), Math.round(product * 0.07));
+  const change = drawNearbyNumber(random, roundedChange, 2);
+  const isIncrease = operator === '+';
+  const sign = isIncrease ? 1 : -1;
+  const formatChange = isIncrease ? situation.formatIncrease : situation.formatDecrease;
+  const text = `${situation.formatOpening(groupCount, groupSize)} ${formatChange(change)} ${situation.question}`;
+  const { items, groups } = situation;
+  const result = product + sign * change;
+  return {
+    text,
+    items,
+    groups,
+    groupCount,
+    groupSize,
+    product,
+    operator,
+    sign,
+    change,
+    roundedChange,
+    result,
+  };
+}
+
+export function explainSupplyStory(story) {
+  const { items, groups, groupCount, groupSize, product, operator, change, result } = story;
+  const action = operator === '+' ? 'add the extra ones' : 'subtract the ones that are gone';
+  return [
+    `First count the ${items} from all the ${groups}: ${formatProductEquation([groupCount, groupSize])}.`,
+    `Then ${action}: ${product} ${operator} ${change} = ${result} ${items}.`,
+  ];
+}

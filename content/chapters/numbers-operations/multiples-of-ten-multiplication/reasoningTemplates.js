@@ -1,0 +1,96 @@
+import {
+  createChoiceQuestion,
+  createRange,
+  createTapFigureQuestion,
+  formatPlaceCount,
+  formatText,
+  getPlaceName,
+  pickChild,
+  pickChildren,
+} from '../../../authoring/index.js';
+import { drawDataTable } from '../../../figures/dataTable/index.js';
+import { getLetter } from '../../../figures/parts/panels.js';
+import { applyTrailingZeroOmitted } from '../../../misconceptions/rules/multiplicationDivision.js';
+import { formatProduct } from '../shared/products.js';
+import {
+  drawOtherFact,
+  explainUnitProduct,
+  FACTS_ENDING_IN_ZERO,
+  scaleFact,
+} from './unitProducts.js';
+
+export function createExtraZeroQuestion(random) {
+  const children = pickChildren(random, 2);
+  const [correctChild, mistakenChild] = random.pickInRotation([children, children.toReversed()]);
+  const placeValue = random.pickInRotation([100, 1000, 100]);
+  const unitProduct = scaleFact(random.pickInRotation(FACTS_ENDING_IN_ZERO), [1, placeValue]);
+  const { factors, unitCount, product } = unitProduct;
+  const distractor = applyTrailingZeroOmitted(product);
+  const claims = children.map(
+    (child) =>
+      formatText`${child.name} gets ${child === correctChild ? product : distractor.response}.`,
+  );
+  const zeroCount = Math.log10(placeValue);
+  const formatUnitReason = ({ name }, count) =>
+    `${name}, because the product is ${formatPlaceCount(count, placeValue)}`;
+  const formatZeroReason = ({ name }, count) =>
+    `${name}, because ${getPlaceName(placeValue)} always give exactly ${count} zeros`;
+  return createChoiceQuestion({
+    prompt: `Two friends find ${formatProduct(factors)}. ${claims.join(' ')} Who is right, and why?`,
+    answer: formatUnitReason(correctChild, unitCount),
+    distractors: [{ ...distractor, response: formatZeroReason(mistakenChild, zeroCount) }],
+    wrongChoices: [
+      formatZeroReason(correctChild, zeroCount + 1),
+      formatUnitReason(mistakenChild, unitCount / 10),
+    ],
+    clue: `Work out ${formatProduct(unitProduct.fact)} first. Which digit does that fact end in?`,
+    steps: [
+      ...explainUnitProduct(unitProduct),
+      `${correctChild.name} is right. The ${unitCount} brings a zero of its own.`,
+    ],
+  });
+}
+
+export function createWrongRowQuestion(random) {
+  const child = pickChild(random);
+  const [zeroEndingRow, wrongRow, ...otherRows] = [
+    scaleFact(random.pickInRotation(FACTS_ENDING_IN_ZERO), [1, random.pickItem([10, 100])]),
+    ...random
+      .shuffleItems([
+        [1, 100],
+        [1, 1000],
+        [10, 10],
+      ])
+      .map((placeValues) => scaleFact(drawOtherFact(random), placeValues)),
+  ];
+  const wrongIndex = random.pickInRotation(createRange(4));
+  const rows = random
+    .shuffleItems([zeroEndingRow, ...otherRows])
+    .toSpliced(wrongIndex, 0, wrongRow);
+  const wrongProduct = applyTrailingZeroOmitted(wrongRow.product).response;
+  return createTapFigureQuestion({
+    prompt: `${child.name} made one mistake. Tap the row with the wrong product.`,
+    figure: drawDataTable({
+      headers: ['Row', 'Problem', 'Product'],
+      rows: rows.map((row, index) => [
+        getLetter(index),
+        formatProduct(row.factors),
+        row === wrongRow ? wrongProduct : row.product,
+      ]),
+      tapTarget: 'row',
+    }),
+    answer: getLetter(wrongIndex),
+    // To a child who only counts the zeros of the factors, this row has one zero too many.
+    distractors: [
+      {
+        response: getLetter(rows.indexOf(zeroEndingRow)),
+        misconceptionId: 'trailing-zero-omitted',
+      },
+    ],
+    clue: `Check each row with its basic fact and its unit. For the top row, start with ${formatProduct(rows[0].fact)}.`,
+    steps: [
+      ...explainUnitProduct(wrongRow),
+      formatText`${child.name} wrote ${wrongProduct}, so Row ${getLetter(wrongIndex)} is wrong.`,
+    ],
+  });
+}

@@ -1,0 +1,60 @@
+import {
+  createExampleBlock,
+  createFigureBlock,
+  createTextBlock,
+  createWatchOutBlock,
+} from '../../../authoring/index.js';
+import { drawPartialProducts } from '../../../figures/columnArithmetic/index.js';
+import { drawProductModel, getPartialFactors } from '../shared/products.js';
+import { drawColumnWork } from './multiplicationWork.js';
+
+export default {
+  blocks: [
+    createTextBlock(
+      'It is picking day at the orchard. The workers fill 6 crates with 134 apples each. Nobody knows 6 × 134 by heart! But you can split 134 into parts that are easy to multiply.',
+    ),
+    createFigureBlock({
+      picture: drawProductModel([6, 134]),
+      caption: 'This **area model** has one box for each place: 100, 30, and 4.',
+    }),
+    createTextBlock(
+      'Every crate holds 100 apples, 30 more, and 4 more. So 6 crates hold 6 of each part. The answer for one part is a **partial product**. Add them, and every apple is counted once.',
+    ),
+    createFigureBlock({
+      picture: drawPartialProducts({
+        factors: [134, 6],
+        rows: getPartialFactors([6, 134]).map((factors) => ({ factors })),
+        result: 804,
+      }),
+      caption: 'Each box becomes one row. There are 804 apples.',
+    }),
+    createExampleBlock({
+      problem: 'The orchard has 4 fields with 2,053 trees each. How many trees is that?',
+      picture: drawProductModel([4, 2053], { cellLabels: [['?', '?', '?']] }),
+      steps: [
+        'Split by place: 2,053 = 2,000 + 50 + 3. There are no hundreds.',
+        '4 × 2,000 = 8,000.',
+        '4 × 50 = 200. Then 4 × 3 = 12.',
+        '8,000 + 200 + 12 = **8,212** trees.',
+      ],
+    }),
+    createExampleBlock({
+      problem: 'You can also regroup as you go. Find 47 × 6 this shorter way.',
+      picture: drawColumnWork([47, 6]),
+      steps: [
+        'Ones: 6 × 7 = 42. Write the 2 ones and regroup the 4 tens.',
+        'Tens: 6 × 4 = 24. Add the 4 regrouped tens to get 28 tens.',
+        '28 tens and 2 ones make **282**.',
+      ],
+    }),
+    createWatchOutBlock(
+      'Multiply first, then add what you regrouped. The regrouped amount has already been multiplied. If you add it first, it gets multiplied twice.',
+    ),
+  ],
+  summary: [
+    'Split the greater factor by place: 134 = 100 + 30 + 4.',
+    'Multiply every part to get the partial products.',
+    'Add the partial products to get the whole product.',
+    'In the shorter way, multiply each digit first. Then add what you regrouped.',
+  ],
+};

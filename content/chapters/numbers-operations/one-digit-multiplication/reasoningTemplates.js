@@ -1,0 +1,88 @@
+import { getMultiplicationColumns } from '../../../authoring/columnWork.js';
+import {
+  capitalizeText,
+  createChoiceQuestion,
+  createNumericQuestion,
+  drawDistinctDigitNumber,
+  formatPlaceCount,
+  formatText,
+  pickChild,
+} from '../../../authoring/index.js';
+import {
+  applyCarryAddedBeforeMultiplying,
+  applyMultiplicationCarryOmitted,
+} from '../../../misconceptions/rules/multiplicationDivision.js';
+import { createColumnDiagnosisQuestion } from '../shared/columnDiagnosis.js';
+import { formatProduct, formatProductEquation, multiplyFactors } from '../shared/products.js';
+import { drawFactors, explainColumn, explainMultiplication } from './multiplicationWork.js';
+
+export function createNextStepQuestion(random) {
+  const child = pickChild(random);
+  const factors = drawFactors(random, () => random.drawInteger(23, 98));
+  const [onesColumn, tensColumn] = getMultiplicationColumns(factors);
+  const regroupedTens = formatPlaceCount(tensColumn.carry, 10);
+  const wrongProducts = [
+    applyMultiplicationCarryOmitted(...factors),
+    applyCarryAddedBeforeMultiplying(...factors),
+  ];
+  return createNumericQuestion({
+    prompt: `${child.name} starts ${formatProduct(factors)}. ${capitalizeText(child.subject)} writes ${onesColumn.total % 10} in the ones place and regroups ${regroupedTens}. How many tens in all will ${child.subject} have after the next step?`,
+    answer: tensColumn.total,
+    unit: 'tens',
+    distractors: wrongProducts.map((distractor) => ({
+      ...distractor,
+      response: Math.floor(distractor.response / 10),
+    })),
+    clue: `Multiply the ${tensColumn.digit} tens in ${factors[0]} first. What should happen to the regrouped ${regroupedTens}?`,
+    steps: [
+      explainColumn(tensColumn, factors[1]),
+      `${child.name} will have ${tensColumn.total} tens.`,
+    ],
+  });
+}
+
+export function createErrorDiagnosisQuestion(random) {
+  const factors = drawFactors(random, () => drawDistinctDigitNumber(random, 2));
+  return createColumnDiagnosisQuestion(random, {
+    work: { operator: '×', operands: factors, result: multiplyFactors(factors) },
+    mistakes: [
+      {
+        description: 'forgot to add the regrouped tens',
+        distractor: applyMultiplicationCarryOmitted(...factors),
+      },
+      {
+        description: 'added the regrouped tens before multiplying',
+        distractor: applyCarryAddedBeforeMultiplying(...factors),
+      },
+    ],
+    unusedDescription: 'multiplied the tens digit as if it were ones',
+    clue: `Work out ${formatProduct(factors)} yourself. Then compare the number of tens.`,
+    steps: [...explainMultiplication(factors), `So ${formatProductEquation(factors)}.`],
+  });
+}
+
+export function createProductRangeQuestion(random) {
+  const multiplier = random.pickInRotation([4, 6, 7, 8]);
+  const lowerHundred = random.drawInteger(3, 7) * 100;
+  const upperHundred = lowerHundred + 100;
+  const multiplicand = lowerHundred + random.drawInteger(21, 79);
+  const formatRange = (start, step) =>
+    formatText`Between ${multiplier * start} and ${multiplier * (start + step)}`;
+  const answer = formatRange(lowerHundred, 100);
+  return createChoiceQuestion({
+    prompt: `Estimate. Where is the product ${multiplier} × ${multiplicand}?`,
+    answer,
+    distractors: [
+      { response: formatRange(lowerHundred / 10, 10), misconceptionId: 'trailing-zero-omitted' },
+    ],
+    wrongChoices: random
+      .shuffleItems([-200, -100, 100, 200])
+      .map((offset) => formatRange(lowerHundred + offset, 100)),
+    clue: `Which two hundreds is ${multiplicand} between? Multiply each of them by ${multiplier}.`,
+    steps: [
+      `${multiplicand} is more than ${lowerHundred}, and ${formatProductEquation([multiplier, lowerHundred])}.`,
+      `${multiplicand} is less than ${upperHundred}, and ${formatProductEquation([multiplier, upperHundred])}.`,
+      `So the product is ${answer.toLowerCase()}.`,
+    ],
+  });
+}

@@ -1,0 +1,70 @@
+import {
+  createChoiceQuestion,
+  createRange,
+  createTapFigureQuestion,
+} from '../../../authoring/index.js';
+import { getLetter } from '../../../figures/parts/panels.js';
+import { drawTapeDiagram } from '../../../figures/tapeDiagram/index.js';
+import { formatDivisionEquation } from '../shared/division.js';
+import { drawStory, explainStoryDivision } from './stories.js';
+
+export function createResultMeaningQuestion(random) {
+  const story = drawStory(random);
+  const { quotient, remainder, group, groups, items } = story;
+  const meanings = [
+    { value: remainder, text: `The ${items} not in a full ${group}` },
+    { value: quotient, text: `The ${groups} that are completely full` },
+  ];
+  const [asked, other] = random.pickInRotation([meanings, meanings.toReversed()]);
+  const roundedUpText = `The ${groups} needed for all the ${items}`;
+  return createChoiceQuestion({
+    prompt: `${story.text}\n${formatDivisionEquation(story)}\nWhat does the **${asked.value}** count?`,
+    answer: asked.text,
+    distractors: [
+      { response: other.text, misconceptionId: 'quotient-remainder-swap' },
+      asked.value === quotient && {
+        response: roundedUpText,
+        misconceptionId: 'remainder-rounding-reversed',
+      },
+    ],
+    wrongChoices: [roundedUpText, `The ${items} in each full ${group}`],
+    clue: `Is the ${asked.value} the quotient or the remainder? Picture the ${groups} filling up.`,
+    steps: [explainStoryDivision(story), `The ${asked.value} counts ${asked.text.toLowerCase()}.`],
+  });
+}
+
+export function createMatchingTapeQuestion(random) {
+  const story = drawStory(random, { maxQuotient: 4 });
+  const { dividend, divisor, quotient, remainder, group, items } = story;
+  const createFullGroups = (count) => createRange(count).map(() => divisor);
+  const droppedSizes = createFullGroups(quotient);
+  const answerIndex = random.pickInRotation(createRange(4));
+  const sizeLists = random
+    .shuffleItems([
+      droppedSizes,
+      createFullGroups(quotient + 1),
+      [...createFullGroups(quotient - 1), remainder],
+    ])
+    .toSpliced(answerIndex, 0, [...droppedSizes, remainder]);
+  return createTapFigureQuestion({
+    prompt: `${story.text} Each part of a tape is one ${group}. Tap the tape that fits the story.`,
+    figure: drawTapeDiagram({
+      tapes: sizeLists.map((sizes) => ({
+        segments: sizes.map((value) => ({ value, label: value })),
+      })),
+      tapTarget: 'tape',
+    }),
+    answer: getLetter(answerIndex),
+    distractors: [
+      {
+        response: getLetter(sizeLists.indexOf(droppedSizes)),
+        misconceptionId: 'remainder-rounding-reversed',
+      },
+    ],
+    clue: `The parts must add up to ${dividend}. Will the last ${group} be full?`,
+    steps: [
+      explainStoryDivision(story),
+      `Tape ${getLetter(answerIndex)} has ${quotient} parts of ${divisor} and one short part of ${remainder}.`,
+    ],
+  });
+}

@@ -1,0 +1,96 @@
+/**
+ * @typedef {object} Situation A story about `items` that go into equal groups.
+ * @property {string} group The singular noun of one group, and `groups` its plural.
+ * @property {number[]} groupSizes The believable divisors.
+ * @property {(total: number, size: number) => string} formatStory
+ * @property {{ roundUp: string, roundDown: string, remainder: string, shortfall: string }} questions
+ *   One question for each way to use the remainder.
+ */
+
+/** @type {Situation[]} */
+export const SITUATIONS = [
+  {
+    items: 'campers',
+    group: 'tent',
+    groups: 'tents',
+    groupSizes: [4, 5, 6],
+    formatStory: (total, size) =>
+      `A camp has ${total} campers. They fill one tent at a time, with ${size} in a tent.`,
+    questions: {
+      roundUp: 'How many tents do they need for everyone?',
+      roundDown: 'How many tents are completely full?',
+      remainder: 'How many campers are in the last tent?',
+      shortfall: 'How many more campers could fit in the last tent?',
+    },
+  },
+  {
+    items: 'muffins',
+    group: 'box',
+    groups: 'boxes',
+    groupSizes: [4, 6, 8],
+    formatStory: (total, size) =>
+      `A baker has ${total} muffins. She fills boxes that hold ${size} muffins each.`,
+    questions: {
+      roundUp: 'How many boxes does it take to hold every muffin?',
+      roundDown: 'How many full boxes can she sell?',
+      remainder: 'How many muffins are not in a full box?',
+      shortfall: 'How many more muffins would fill one more box?',
+    },
+  },
+  {
+    items: 'students',
+    group: 'van',
+    groups: 'vans',
+    groupSizes: [6, 7, 8],
+    formatStory: (total, size) =>
+      `A school takes ${total} students to the zoo. They fill one van at a time, with ${size} in a van.`,
+    questions: {
+      roundUp: 'How many vans are needed so that all can go?',
+      roundDown: 'How many vans have no empty seats?',
+      remainder: 'How many students ride in the last van?',
+      shortfall: 'How many more students could ride in the last van?',
+    },
+  },
+  {
+    items: 'photos',
+    group: 'page',
+    groups: 'pages',
+    groupSizes: [4, 6, 9],
+    formatStory: (total, size) =>
+      `You put ${total} photos in an album. You fill each page with ${size} photos before you start the next.`,
+    questions: {
+      roundUp: 'How many pages do you use for all the photos?',
+      roundDown: 'How many pages do you fill completely?',
+      remainder: 'How many photos are on the last page you use?',
+      shortfall: 'How many more photos fit on the last page you use?',
+    },
+  },
+  {
+    items: 'riders',
+    group: 'raft',
+    groups: 'rafts',
+    groupSizes: [5, 6, 8],
+    formatStory: (total, size) =>
+      `At a water park, ${total} riders fill rafts one by one. Each raft holds ${size} riders.`,
+    questions: {
+      roundUp: 'How many rafts does it take to carry everyone?',
+      roundDown: 'How many rafts leave with every seat taken?',
+      remainder: 'How many riders are on the last raft?',
+      shortfall: 'How many more riders could join the last raft?',
+    },
+  },
+  {
+    items: 'plants',
+    group: 'row',
+    groups: 'rows',
+    groupSizes: [5, 7, 9],
+    formatStory: (total, size) =>
+      `A gardener has ${total} tomato plants. He fills one row at a time, with ${size} plants in a row.`,
+    questions: {
+      roundUp: 'How many rows does he need for all the plants?',
+      roundDown: 'How many complete rows can he make?',
+      remainder: 'How many plants end up in the short row?',
+      shortfall: 'How many more plants would finish the short row?',
+    },
+  },
+];
