@@ -4,7 +4,7 @@ import { getPolarPoint } from '../../drawing/geometry.js';
 import { palette } from '../../drawing/palette.js';
 import { createCircle, createLine, createLines } from '../../drawing/svg.js';
 import { createDot, createSector } from '../parts/geometryMarks.js';
-import { createLabel } from '../parts/label.js';
+import { createLabel, measureLabel } from '../parts/label.js';
 
 // A position on the dial is measured in minute marks, clockwise from the 12.
 const MARK_COUNT = 60;
@@ -69,9 +69,13 @@ function drawMarks({ center, radius, hasMinuteMarks }) {
 function drawNumerals({ center, radius }) {
   const numerals =
     radius < MIN_FULLY_NUMBERED_RADIUS ? [3, 6, 9, 12] : createRange(12).map((index) => index + 1);
-  return numerals.map((numeral) =>
-    createLabel(numeral, getDialPoint(center, radius - 15, numeral * MARKS_PER_NUMERAL)),
-  );
+  return numerals.map((numeral) => {
+    const getInsetPoint = (inset) =>
+      getDialPoint(center, radius - inset, numeral * MARKS_PER_NUMERAL);
+    // A two-digit numeral is wider, so it moves further from its mark.
+    const { x } = getInsetPoint(10 + measureLabel(numeral).width / 2);
+    return createLabel(numeral, { x, y: getInsetPoint(14).y });
+  });
 }
 
 /** Returns the elements of `clock` on `dial`, a `{ center, radius, hasMinuteMarks }`. */
@@ -80,7 +84,7 @@ export function drawFace(clock, dial) {
   const { hour, minute } = getHandPositions(clock.time);
   const sector = getShadedSector(clock);
   // The minute hand and the sector end before the numerals, so that they cover none.
-  const minuteHandLength = radius - 25;
+  const minuteHandLength = radius - 26;
   const drawHand = (position, length, style) =>
     createLine([center, getDialPoint(center, length, position)], style);
   return [
