@@ -32,7 +32,7 @@ function drawRing({ box, text }, { fontSize, ringInset }) {
 function describeGrid(cells, highlightedCells) {
   const listTexts = (items) => items.map((cell) => cell.text).join('; ');
   const suffix = highlightedCells.length > 0 ? ` Circled: ${listTexts(highlightedCells)}.` : '';
-  return `A grid of numbers: ${listTexts(cells)}.${suffix}`;
+  return `Number cards: ${listTexts(cells)}.${suffix}`;
 }
 
 /**

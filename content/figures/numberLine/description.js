@@ -4,6 +4,7 @@ import { areValuesEqual } from './scale.js';
 
 /** Names a tick by its label or, so that its value stays hidden, by its distance from a label. */
 function describeTick(ticks, tickIndex) {
+  if (ticks[tickIndex].label === '?') return 'the question mark';
   if (ticks[tickIndex].label) return ticks[tickIndex].label;
   const labeledIndex = ticks.findLastIndex((tick, index) => tick.label && index < tickIndex);
   const spaces = formatCount(tickIndex - Math.max(labeledIndex, 0), 'space');

@@ -82,11 +82,9 @@ export function drawProductJumps({
   resultText,
 }) {
   const endValue = pieceCount / denominator;
-  const line = createFractionLine(Math.ceil(endValue), denominator);
   return drawNumberLine({
-    ...line,
-    labeledTicks: [...line.labeledTicks, { value: endValue, label: resultText }],
-    points: [{ value: endValue }],
+    ...createFractionLine(Math.ceil(endValue), denominator),
+    points: [{ value: endValue, label: resultText }],
     jumps: createRange(multiplier).map((index) => ({
       from: (index * numerator) / denominator,
       to: ((index + 1) * numerator) / denominator,

@@ -46,7 +46,7 @@ export default {
       ],
     }),
     createWatchOutBlock(
-      'Do not multiply the denominator too. If you write “3 × 2/5 = 6/15,” you have only cut one jump into smaller pieces. The frog would still be on its first lily pad!',
+      'Do not multiply the denominator too. If you write “3 × 2/5 = 6/15,” you have only cut one jump into smaller pieces. Three jumps must go farther than one!',
     ),
   ],
   summary: [

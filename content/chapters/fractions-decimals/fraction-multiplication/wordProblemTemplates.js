@@ -16,7 +16,7 @@ const SITUATIONS = [
     group: 'bottle',
     measure: 'holds',
     unit: 'liter',
-    denominators: [4, 5, 10],
+    denominators: [10],
     question: 'How many liters do the bottles hold in all?',
   },
   {

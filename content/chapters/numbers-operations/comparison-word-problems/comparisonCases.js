@@ -24,7 +24,7 @@ const UNKNOWN_CASES = [
 /** Draws a fact whose smaller amount is also divisible by the multiplier, so either operation looks possible. */
 export function drawTwoWayFact(random) {
   const multiplier = random.pickInRotation([3, 4, 5]);
-  const smaller = multiplier * random.drawInteger(2, 5);
+  const smaller = multiplier * random.drawInteger(2, 7);
   return { multiplier, smaller, larger: multiplier * smaller };
 }
 

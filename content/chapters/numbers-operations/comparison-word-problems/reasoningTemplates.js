@@ -36,7 +36,7 @@ export function createTimesStoryQuestion(random) {
   });
 }
 
-export function createOperationClaimQuestion(random) {
+export function createOperationReasonQuestion(random) {
   const collectors = pickCollectors(random);
   const fact = drawTwoWayFact(random);
   const { multiplier } = fact;

@@ -3,7 +3,7 @@ import {
   createDiagramLetterQuestion,
   createLetterEquationQuestion,
 } from './conceptTemplates.js';
-import { createOperationClaimQuestion, createTimesStoryQuestion } from './reasoningTemplates.js';
+import { createOperationReasonQuestion, createTimesStoryQuestion } from './reasoningTemplates.js';
 import {
   createCombinedTotalQuestion,
   createLargerUnknownQuestion,
@@ -51,9 +51,9 @@ export default [
   },
   { id: 'times-story', difficulty: 2, questionCount: 3, createQuestion: createTimesStoryQuestion },
   {
-    id: 'operation-claim',
+    id: 'operation-reason',
     difficulty: 3,
     questionCount: 4,
-    createQuestion: createOperationClaimQuestion,
+    createQuestion: createOperationReasonQuestion,
   },
 ];

@@ -39,12 +39,12 @@ const DURATION = {
 
 const SITUATIONS = [
   { small: 'the kite', large: 'the scooter', ...COST },
-  { small: 'the puppy', large: 'the dog', ...WEIGHT },
+  { small: 'the lamb', large: 'the sheep', ...WEIGHT },
   { small: 'the apple tree', large: 'the pine tree', ...HEIGHT },
   { small: 'the bus ride', large: 'the train ride', ...DURATION },
   { small: 'the flashlight', large: 'the tent', ...COST },
   { small: 'the melon', large: 'the prize pumpkin', ...WEIGHT },
-  { small: 'the statue', large: 'the clock tower', ...HEIGHT },
+  { small: 'the statue', large: 'the flagpole', ...HEIGHT },
 ];
 
 export function createLargerUnknownQuestion(random) {
@@ -59,7 +59,7 @@ export function createLargerUnknownQuestion(random) {
     distractors: listComparisonDistractors(fact, 'larger'),
     clue: `Draw one unit of ${smaller} for ${small}. How many units does ${large} get?`,
     steps: [
-      `${capitalizeText(small)} is one unit of ${smaller}. ${capitalizeText(large)} is ${multiplier} units, so multiply.`,
+      `The tape for ${small} is one unit of ${smaller}. The tape for ${large} has ${multiplier} units, so multiply.`,
       `${multiplier} × ${smaller} = ${larger}, so ${formatAmount(large, larger)}.`,
     ],
   });
@@ -78,8 +78,8 @@ export function createSmallerUnknownQuestion(random) {
     distractors: listComparisonDistractors(fact, 'smaller'),
     clue: `Which gets the long tape, ${small} or ${large}? Write ${larger} on the tape where it belongs.`,
     steps: [
-      `${names.largerName} is ${multiplier} equal units that make ${larger}.`,
-      `${names.smallerName} is just one unit, so divide.`,
+      `The tape for ${large} has ${multiplier} equal units that make ${larger}.`,
+      `The tape for ${small} is just one unit, so divide.`,
       `${larger} ÷ ${multiplier} = ${smaller}, so ${formatAmount(small, smaller)}.`,
     ],
     explanationPicture: drawSolvedComparisonTapes(names, fact),

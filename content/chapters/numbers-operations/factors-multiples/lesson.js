@@ -10,11 +10,11 @@ import { drawFactorArrays, listMultiples } from '../shared/factors.js';
 export default {
   blocks: [
     createTextBlock(
-      'A baker has 12 warm muffins. She wants to set them out in equal rows, with none left over. Five rows will not work. What will?',
+      'A baker has 12 warm muffins. He wants to set them out in equal rows, with none left over. Five rows will not work. What will?',
     ),
     createFigureBlock({
       picture: drawFactorArrays(12),
-      caption: 'She can make 1, 2, or 3 rows. Turn the trays sideways to get 12, 6, or 4 rows.',
+      caption: 'He can make 1, 2, or 3 rows. Turn the trays sideways to get 12, 6, or 4 rows.',
     }),
     createTextBlock(
       'Each tray shows a **factor pair**: two whole numbers that multiply to make 12. So the **factors** of 12 are 1, 2, 3, 4, 6, and 12. Each one divides 12 with nothing left over.',

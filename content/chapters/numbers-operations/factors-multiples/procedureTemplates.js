@@ -102,10 +102,7 @@ export function createOnlyFactorQuestion(random) {
   const cards = sortBy([answer, multiple, ...nonFactors], Number);
   return createNumericQuestion({
     prompt: `Only one card shows a **factor** of ${value}. Write that number.`,
-    picture: {
-      ...drawNumberGrid({ values: cards, columnCount: cards.length }),
-      altText: `Cards with the numbers ${formatList(cards)}.`,
-    },
+    picture: drawNumberGrid({ values: cards, columnCount: cards.length }),
     answer,
     distractors: [{ response: multiple, misconceptionId: 'factor-multiple-swap' }],
     clue: `Which number divides ${value} with nothing left over?`,

@@ -37,7 +37,7 @@ export function createFullPacksQuestion(random) {
     answer,
     distractors: [{ response: packSize / 2, misconceptionId: 'factor-multiple-swap' }],
     wrongChoices: otherCounts.map((count) => count * packSize + 2),
-    clue: `Each time ${child.name} takes another one of the ${pack}, the total goes up by ${packSize}. List some totals.`,
+    clue: `How many ${items} are in two ${pack}? How many are in three? Keep going.`,
     steps: [
       `The total must be a multiple of ${packSize}: ${listMultiples(packSize, 3).join(', ')}, and so on.`,
       `${packCount} × ${packSize} = ${answer}, so ${packCount} full ${pack} hold ${answer} ${items}.`,

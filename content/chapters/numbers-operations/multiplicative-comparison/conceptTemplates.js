@@ -14,18 +14,18 @@ import { drawComparisonTapes } from '../shared/comparisonTapes.js';
 
 // Each product stays small enough for a child to count the parts of every tape.
 const TAPE_COMPARISONS = [
-  { partCount: 2, multiplier: 4 },
-  { partCount: 3, multiplier: 3 },
-  { partCount: 4, multiplier: 2 },
-  { partCount: 2, multiplier: 5 },
+  { partCount: 2, multiplier: 4, otherLength: 4 },
+  { partCount: 3, multiplier: 3, otherLength: 12 },
+  { partCount: 4, multiplier: 2, otherLength: 12 },
+  { partCount: 2, multiplier: 5, otherLength: 5 },
 ];
 
 export function createLongerTapeQuestion(random) {
   const { name } = pickChild(random);
-  const { partCount, multiplier } = random.pickInRotation(TAPE_COMPARISONS);
+  const { partCount, multiplier, otherLength } = random.pickInRotation(TAPE_COMPARISONS);
   const product = partCount * multiplier;
   const additive = applyAdditiveComparisonSubstituted(partCount, multiplier);
-  const lengths = random.shuffleItems([product, additive.response, product + partCount]);
+  const lengths = random.shuffleItems([product, additive.response, otherLength]);
   const getTapeLetter = (length) => getLetter(lengths.indexOf(length));
   const tapes = [
     { label: name, segments: createEqualSegments(partCount), isReference: true },

@@ -36,7 +36,7 @@ export function createMatchingSequenceQuestion(random) {
 export function createRepeatingShapeQuestion(random) {
   const shapes = random.pickItems(SHAPES, random.pickInRotation([4, 3, 4]));
   const getShape = (position) => shapes[(position - 1) % shapes.length];
-  const position = random.drawInteger(14, 35);
+  const position = random.pickInRotation([14, 17, 23, 28, 34]);
   const remainder = position % shapes.length;
   const groupEnd = position - remainder;
   const answer = getShape(position);

@@ -8,25 +8,25 @@ import { formatOrdinal } from '../../../authoring/ordinalFormat.js';
 import { drawDataTable } from '../../../figures/dataTable/index.js';
 import { drawPatternSequence, drawTilePattern } from '../../../figures/patternSequence/index.js';
 
-const SHAPE_GROUP = ['star', 'circle', 'triangle'];
-const TERMS = [5, 8, 11, 14, 17];
+const SHAPE_GROUP = ['circle', 'triangle', 'square'];
+const TERMS = [5, 8, 11, 14, 17, 20];
 
 export default {
   blocks: [
     createTextBlock(
-      'Grab your magnifying glass! A trail of shapes leads down the path: star, circle, triangle, again and again. A good detective can tell what lies far ahead without walking there.',
+      'Grab your magnifying glass! A trail of shapes leads down the path: circle, triangle, square, again and again. A good detective can tell what lies far ahead without walking there.',
     ),
     createFigureBlock({
       picture: drawPatternSequence({ terms: [...SHAPE_GROUP, ...SHAPE_GROUP] }),
       caption:
-        'Every third shape is a triangle. So the 30th shape is a triangle, and the 31st is a star.',
+        'Every third shape is a square. So the 30th shape is a square, and the 31st is a circle.',
     }),
     createTextBlock(
       'Numbers leave trails, too. A **rule** tells where to start and what to do next. Each number is a **term**. Try the rule “Start at 5 and add 3.”',
     ),
     createFigureBlock({
-      picture: drawPatternSequence({ terms: TERMS, ruleLabel: '+ 3' }),
-      caption: 'Count them: there are 5 terms, but only 4 jumps.',
+      picture: drawPatternSequence({ terms: TERMS, hiddenIndexes: [5], ruleLabel: '+ 3' }),
+      caption: 'Can you find the 6th term? It is only 5 jumps from the start.',
     }),
     createExampleBlock({
       problem: 'This pattern hides a secret that its rule never mentions. What is it?',

@@ -100,10 +100,10 @@ export function createTermPositionQuestion(random) {
   const answer = random.pickInRotation([8, 9, 11]);
   const lastTerm = getTerm(answer);
   return createNumericQuestion({
-    prompt: `This pattern keeps adding ${step}, and it stops at ${lastTerm}. How many terms does the whole pattern have?`,
+    prompt: `Here is the start of a pattern. It keeps adding ${step} until it ends at ${lastTerm}. How many terms does the whole pattern have?`,
     picture: drawPatternSequence({
       terms: listTerms(getTerm, 4),
-      hiddenIndexes: [3],
+
       ruleLabel: `+ ${step}`,
     }),
     answer,

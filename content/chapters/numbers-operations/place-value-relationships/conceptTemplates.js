@@ -88,7 +88,7 @@ export function createDigitReasonQuestion(random) {
   const shifted = applyPlaceValueOffByOne(digitValue, random.pickItem([-1, 1]));
   const answer = formatReason('times as much as', digitValue);
   return createChoiceQuestion({
-    prompt: formatText`The ${digit} in ${firstValue} is worth more than the ${digit} in ${secondValue}. Which sentence compares the values of these two digits?`,
+    prompt: formatText`The ${digit} in ${firstValue} is worth more than the ${digit} in ${secondValue}. Which sentence correctly compares the values of these two digits?`,
     answer,
     distractors: [
       { ...shifted, response: formatReason('times as much as', shifted.response) },

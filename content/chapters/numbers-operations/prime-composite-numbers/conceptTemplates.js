@@ -10,7 +10,7 @@ const PRIME_REASON = 'Prime, because it has exactly two factors.';
 const COMPOSITE_REASON = 'Composite, because it has more than two factors.';
 
 export function createClassifyArraysQuestion(random) {
-  const value = random.pickInRotation([9, 7, 15, 11]);
+  const value = random.pickInRotation([9, 13, 15, 11]);
   const answer = isPrime(value) ? PRIME_REASON : COMPOSITE_REASON;
   return createChoiceQuestion({
     prompt: `The picture shows every rectangle that ${value} dots can make. Is ${value} prime or composite, and why?`,

@@ -14,21 +14,21 @@ const CHART_VALUES = createRange(30).map((index) => index + 1);
 export default {
   blocks: [
     createTextBlock(
-      'A band of 12 players marches in neat, equal rows. Then a new drummer joins. Now they try 2 rows, 3 rows, and 4 rows, but the drummer is always left over! What is so special about 13?',
+      'A band of 6 players marches in neat, equal rows. Then a new drummer joins. Now they try 2 rows, 3 rows, and 4 rows, but the drummer is always left over! What is so special about 7?',
     ),
     createFigureBlock({
-      picture: drawFactorArrays(12),
-      caption: 'Twelve players can make three different rectangles. The number 12 has six factors.',
+      picture: drawFactorArrays(6),
+      caption: 'Six players can make two different rectangles. The factors are 1, 2, 3, and 6.',
     }),
     createFigureBlock({
       picture: drawDotArrays({
         arrays: [
-          { rowCount: 1, columnCount: 13, caption: '1 × 13' },
-          { rowCount: 2, columnCount: 6, remainderCount: 1, caption: '1 left over' },
-          { rowCount: 3, columnCount: 4, remainderCount: 1, caption: '1 left over' },
+          { rowCount: 1, columnCount: 7, caption: '1 × 7' },
+          { rowCount: 2, columnCount: 3, remainderCount: 1, caption: '1 left over' },
+          { rowCount: 3, columnCount: 2, remainderCount: 1, caption: '1 left over' },
         ],
       }),
-      caption: 'For 13 players, only one long line works. The only factors are 1 and 13.',
+      caption: 'For 7 players, only one long line works. The only factors are 1 and 7.',
     }),
     createTextBlock(
       'A **prime** number has exactly two factors: 1 and itself. A **composite** number has more than two. What about 1? It has just one factor, so it is **neither** prime nor composite.',

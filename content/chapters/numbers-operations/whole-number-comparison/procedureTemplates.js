@@ -79,10 +79,7 @@ export function createNumberCardQuestion(random) {
   const cards = random.shuffleItems([answer, reversedCard, misleadingCard, target]);
   return createNumericQuestion({
     prompt: formatText`Which card makes this true? Write its number.\n${BLANK} ${symbol} ${target}`,
-    picture: {
-      ...drawNumberGrid({ values: cards, columnCount: 2 }),
-      altText: `Cards with the numbers ${cards.map(formatNumber).join('; ')}.`,
-    },
+    picture: drawNumberGrid({ values: cards, columnCount: 2 }),
     answer,
     distractors: [
       { response: reversedCard, misconceptionId: 'comparison-symbol-reversed' },

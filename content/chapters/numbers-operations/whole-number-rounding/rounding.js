@@ -26,7 +26,7 @@ export function formatNearestPlace(placeValue) {
   return `nearest ${getPlaceName(placeValue).replace(/s$/, '')}`;
 }
 
-function needsCarry(value, placeValue) {
+export function needsCarry(value, placeValue) {
   return getDigit(value, placeValue) === 9 && getRounding(value, placeValue).rounded > value;
 }
 

@@ -1,18 +1,20 @@
 import {
   createChoiceQuestion,
   createNumericQuestion,
+  drawNumberWithDigit,
   formatPlaceCount,
   formatText,
   getPlaceName,
 } from '../../../authoring/index.js';
 import {
-  drawCarryValue,
   explainRounding,
   formatNearestPlace,
   getRounding,
   listRoundingDistractors,
+  needsCarry,
 } from './rounding.js';
 
+// Each value has a 9 in the rounding place. Some round down, so that a 9 does not always carry.
 const REPORT_SITUATIONS = [
   {
     opening: 'A gray whale swims',
@@ -27,6 +29,7 @@ const REPORT_SITUATIONS = [
     opening: 'A library lends',
     ending: 'in one year',
     unit: 'books',
+    isRoundedDown: true,
     digitCount: 6,
     placeValue: 10_000,
     minValue: 100_000,
@@ -36,6 +39,7 @@ const REPORT_SITUATIONS = [
     opening: 'A plane flies',
     ending: 'above the sea',
     unit: 'feet',
+    isRoundedDown: true,
     digitCount: 5,
     placeValue: 100,
     minValue: 28_000,
@@ -69,11 +73,22 @@ const HEADLINES = [
 ];
 
 export function createRoundedReportQuestion(random) {
-  const { opening, ending, unit, digitCount, placeValue, minValue, maxValue } =
-    random.pickInRotation(REPORT_SITUATIONS);
+  const {
+    opening,
+    ending,
+    unit,
+    digitCount,
+    placeValue,
+    minValue,
+    maxValue,
+    isRoundedDown = false,
+  } = random.pickInRotation(REPORT_SITUATIONS);
   const value = random.drawUntil(
-    () => drawCarryValue(random, { digitCount, placeValue }),
-    (candidate) => candidate > minValue && candidate < maxValue,
+    () => drawNumberWithDigit(random, { digitCount, digit: 9, placeValue }),
+    (candidate) =>
+      candidate > minValue &&
+      candidate < maxValue &&
+      needsCarry(candidate, placeValue) !== isRoundedDown,
   );
   return createNumericQuestion({
     prompt: formatText`${opening} ${value} ${unit} ${ending}. How many ${unit} is that, to the **${formatNearestPlace(placeValue)}**?`,
