@@ -1,5 +1,5 @@
 import { palette } from '../../drawing/palette.js';
-import { createCircle, createLine, createRect } from '../../drawing/svg.js';
+import { createCircle, createLine } from '../../drawing/svg.js';
 import { createFigure } from '../parts/figure.js';
 import { createLabel } from '../parts/label.js';
 import { createArrowhead } from '../parts/marks.js';

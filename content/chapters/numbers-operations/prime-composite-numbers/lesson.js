@@ -14,7 +14,7 @@ const CHART_VALUES = createRange(30).map((index) => index + 1);
 export default {
   blocks: [
     createTextBlock(
-      'A band of 6 players marches in neat, equal rows. Then a new drummer joins. Now they try 2 rows, 3 rows, and 4 rows, but the drummer is always left over! What is so special about 7?',
+      'A band of 6 players marches in neat, equal rows. Then a new drummer joins. They try 2 rows and then 3 rows, but the drummer is always left over! What is so special about 7?',
     ),
     createFigureBlock({
       picture: drawFactorArrays(6),

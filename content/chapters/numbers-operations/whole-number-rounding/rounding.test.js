@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { getRounding, listRoundingDistractors } from './rounding.js';
 
 describe('getRounding', () => {
