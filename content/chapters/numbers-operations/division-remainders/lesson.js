@@ -9,7 +9,7 @@ import { drawDotArrays, drawDotGroups } from '../../../figures/dotArray.js';
 export default {
   blocks: [
     createTextBlock(
-      'You and your friends bake 14 cookies. You put 4 cookies on each plate. You fill one plate, then another, then a third. Now there are not enough cookies to fill one more.',
+      'These friends filled their plates equally, but some cookies are left. Now you try it with 14 cookies. Put 4 on each plate. After three plates, there are not enough cookies to fill another.',
     ),
     createFigureBlock({
       picture: drawDotGroups({ groupCount: 3, groupSize: 4, remainderCount: 2 }),

@@ -73,9 +73,14 @@ export function createRemainderClaimQuestion(random) {
 }
 
 export function createOversizedRemainderQuestion(random) {
-  const [fixedDivision, ...otherDivisions] = random
-    .pickItems([6, 7, 8, 9], 3)
-    .map((divisor) => drawRemainderDivision(random, { divisor, maxQuotient: divisor - 1 }));
+  // The other rows have large remainders too, so the size of a remainder alone does not decide.
+  const otherDivisions = [8, 9].map((divisor) =>
+    drawRemainderDivision(random, { divisor, maxQuotient: 7, minRemainder: 6 }),
+  );
+  const fixedDivision = drawRemainderDivision(random, {
+    divisor: random.drawInteger(4, 5),
+    maxQuotient: 4,
+  });
   const wrongDivision = removeOneGroup(fixedDivision);
   // Only this quotient exceeds its divisor, so a child who takes it for the remainder picks it.
   const largeQuotientDivision = drawRemainderDivision(random, {

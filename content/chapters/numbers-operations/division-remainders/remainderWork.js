@@ -5,8 +5,22 @@ import {
 import { drawRemainderDivision, formatDivisionResult } from '../shared/division.js';
 import { formatProductEquation } from '../shared/products.js';
 
+const DIVISION_SHAPES = [
+  { divisor: 4, remainder: 3 },
+  { divisor: 7, remainder: 2 },
+  { divisor: 5, remainder: 4 },
+  { divisor: 8, remainder: 6 },
+  { divisor: 3, remainder: 1 },
+  { divisor: 6, remainder: 5 },
+  { divisor: 9, remainder: 7 },
+];
+
 export function drawFactDivision(random) {
-  return drawRemainderDivision(random, { divisor: random.pickInRotation([4, 7, 5, 8, 6, 9]) });
+  const { divisor, remainder } = random.pickInRotation(DIVISION_SHAPES);
+  return random.drawUntil(
+    () => drawRemainderDivision(random, { divisor }),
+    (division) => division.remainder === remainder,
+  );
 }
 
 /** @param {'quotient' | 'remainder' | 'both'} askedPart */

@@ -33,7 +33,7 @@ export default {
         rows: [[3, 7, 12, 6]],
         regroupArrows: [{ from: 10, to: 100 }],
       }),
-      caption: 'After the trade, there are 8 hundreds and 2 tens.',
+      caption: 'The ringed tens become 1 new hundred. That makes 8 hundreds and leaves 2 tens.',
     }),
     createExampleBlock({
       problem: 'Now add 2,374 + 1,452 with digits. The small 1 is the new hundred.',

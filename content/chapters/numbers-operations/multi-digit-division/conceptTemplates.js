@@ -48,7 +48,9 @@ export function createDividendSplitQuestion(random) {
   const division = random.drawUntil(
     () => drawExactDivision(random, { digitCount: 3, divisor }),
     ({ dividend }) =>
-      dividend < 1000 && getExpandedAddends(dividend).some((part) => part % divisor > 0),
+      dividend < 1000 &&
+      getExpandedAddends(applyPartialRemainderDiscarded(dividend, divisor).response).length === 3 &&
+      getExpandedAddends(dividend).some((part) => part % divisor > 0),
   );
   const { dividend } = division;
   const parts = getDividendParts(division);

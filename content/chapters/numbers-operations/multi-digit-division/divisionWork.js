@@ -14,16 +14,25 @@ import {
   applyQuotientZeroOmitted,
 } from '../../../misconceptions/rules/multiplicationDivision.js';
 import { createDivision } from '../shared/division.js';
-import { formatProductEquation, multiplyFactors } from '../shared/products.js';
+import { formatProductEquation, getLeadingDigit, multiplyFactors } from '../shared/products.js';
 
 const DIVISORS = [3, 7, 4, 6, 5, 8];
 const MAX_DIVIDEND = 9999;
 
-export function getQuotientDistractors({ dividend, divisor, quotient }) {
+/** The variant for a child who divides the first two digits together, then drops each leftover. */
+function applyLaterRemaindersDiscarded({ dividend, divisor, quotient }) {
+  const { digit, placeValue } = splitIntoPlaces(quotient)[0];
+  const distractor = applyPartialRemainderDiscarded(dividend % placeValue, divisor);
+  return { ...distractor, response: digit * placeValue + distractor.response };
+}
+
+export function getQuotientDistractors(division) {
+  const { dividend, divisor, quotient } = division;
   return [
     applyPartialRemainderDiscarded(dividend, divisor),
+    getLeadingDigit(dividend) < divisor && applyLaterRemaindersDiscarded(division),
     applyQuotientZeroOmitted(quotient),
-  ].filter(({ response }) => response !== quotient);
+  ].filter((distractor) => distractor && distractor.response !== quotient);
 }
 
 /**

@@ -11,7 +11,7 @@ import { drawDivisionWork } from './divisionWork.js';
 export default {
   blocks: [
     createTextBlock(
-      'Three pirates open a chest of 456 gold coins. Handing out one coin at a time would take all night! They decide to share the biggest stacks first.',
+      'Two pirates open a chest of 456 gold coins. Their captain gets a share too, so they need 3 equal shares. Handing out one coin at a time would take all night! They decide to share the biggest stacks first.',
     ),
     createFigureBlock({
       picture: drawPlaceValueDisks({

@@ -18,10 +18,10 @@ export default {
         rows: [[2, 4, 3, 5]],
         regroupArrows: [{ from: 100, to: 10 }],
       }),
-      caption: 'Break 1 hundred into 10 tens. Now there are 3 hundreds and 13 tens.',
+      caption: 'Break the ringed hundred into 10 tens. Now there are 3 hundreds and 13 tens.',
     }),
     createTextBlock(
-      'This trade is called **regrouping**. It is like changing a dollar into ten dimes. You have more pieces, but the amount is the same. The disks still show 2,435.',
+      'This trade is called **regrouping**. It is like changing a dollar into ten dimes. You have more pieces, but the amount is the same. The number is still 2,435.',
     ),
     createExampleBlock({
       problem: 'Find 2,435 − 1,172.',

@@ -15,8 +15,9 @@ import {
 
 export function createErrorDiagnosisQuestion(random) {
   const operands = drawRegroupingOperands(random, 4);
+  const result = operands[0] - operands[1];
   return createColumnDiagnosisQuestion(random, {
-    work: { operator: '−', operands, result: operands[0] - operands[1] },
+    work: { operator: '−', operands, result },
     mistakes: [
       {
         description: 'always took the smaller digit from the larger one',
@@ -29,7 +30,7 @@ export function createErrorDiagnosisQuestion(random) {
     ],
     unusedDescription: 'added the two numbers instead of subtracting',
     clue: `Work out ${formatDifference(operands)} yourself. Look closely at each column that needs a trade.`,
-    steps: explainSubtraction(operands),
+    steps: [...explainSubtraction(operands), formatText`The difference is ${result}.`],
   });
 }
 

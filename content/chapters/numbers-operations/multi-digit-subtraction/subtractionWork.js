@@ -77,7 +77,7 @@ function explainColumn(column, index, columns) {
   const higherColumns = columns.slice(index + 1);
   const zeroCount = higherColumns.findIndex(({ topDigit }) => topDigit > 0);
   const source = higherColumns[zeroCount];
-  const trade = `trade ${formatPlaceCount(1, source.placeValue)}, which leaves ${source.topDigit - 1}.`;
+  const trade = `trade ${formatPlaceCount(1, source.placeValue)}, which leaves ${formatPlaceCount(source.topDigit - 1, source.placeValue)}.`;
   if (zeroCount === 0) return `${heading}: ${trade} Now ${equation}.`;
   const zeros = zeroCount === 1 ? 'The 0' : 'Each 0';
   return `${heading}: ${trade} ${zeros} becomes 10, then passes 1 on and keeps 9. Now ${equation}.`;

@@ -5,7 +5,7 @@ import {
   createWatchOutBlock,
 } from '../../../authoring/index.js';
 import { drawDataTable } from '../../../figures/dataTable/index.js';
-import { drawComparisonTapes, drawRemainingTapes } from './storyDiagrams.js';
+import { drawComparisonTotalTapes, drawRemainingTapes } from './storyDiagrams.js';
 
 export default {
   blocks: [
@@ -38,7 +38,7 @@ export default {
     createExampleBlock({
       problem:
         'You earn $19 on Friday and 3 times as much on Saturday. How much do you earn in all?',
-      picture: drawComparisonTapes({
+      picture: drawComparisonTotalTapes({
         names: ['Friday', 'Saturday'],
         smallerAmount: 19,
         multiplier: 3,

@@ -9,7 +9,7 @@ import { drawRemainingTapes } from './storyDiagrams.js';
 
 function createUnknownRestProblem(random, { groupCount, groupSize }) {
   const total = groupCount * groupSize;
-  const usedCount = random.drawInteger(Math.ceil(total * 0.3), Math.floor(total * 0.7));
+  const usedCount = random.drawInteger(Math.ceil(total * 0.3), Math.floor(total * 0.45));
   return {
     prompt: 'Both tapes are the same length. What number does n stand for?',
     picture: drawRemainingTapes({ groupCount, groupSize, usedCount }),

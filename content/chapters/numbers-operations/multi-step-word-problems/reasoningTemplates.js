@@ -20,33 +20,38 @@ const FUNDRAISER_SITUATIONS = [
   { job: 'sell', items: 'plants', supplies: 'pots' },
 ];
 
+/** Tells whether the estimate is within 5% of the result, and far from the first step's product. */
+function hasDecisiveEstimate({ product, change, result, estimate }) {
+  return Math.abs(estimate.result - result) <= 0.05 * result && change >= product / 2;
+}
+
 export function createReasonableAnswerQuestion(random) {
   const child = pickChild(random);
-  const story = drawSupplyStory(random, random.pickInRotation(['−', '−', '+']));
-  const { groupCount, groupSize, product, operator, sign, change, roundedChange, result } = story;
+  const operator = random.pickInRotation(['−', '−', '+']);
+  const story = random.drawUntil(() => drawSupplyStory(random, operator), hasDecisiveEstimate);
+  const { groupCount, groupSize, change, estimate } = story;
   const { claim, verdict, wrongVerdict } = random.pickInRotation([
-    { claim: result, verdict: 'Yes', wrongVerdict: 'No' },
-    { claim: product, verdict: 'No', wrongVerdict: 'Yes' },
+    { claim: story.result, verdict: 'Yes', wrongVerdict: 'No' },
+    { claim: story.product, verdict: 'No', wrongVerdict: 'Yes' },
   ]);
-  const roundedSize = Math.round(groupSize / 10) * 10;
-  const roundedProduct = groupCount * roundedSize;
-  const estimate = roundedProduct + sign * roundedChange;
-  const inverted = applyKeywordOperationInverted(roundedProduct, operator, roundedChange);
+  const roundedProduct = groupCount * estimate.groupSize;
+  const inverted = applyKeywordOperationInverted(roundedProduct, operator, estimate.change);
   const formatChoice = (opening, value) =>
     formatText`${opening}. The answer should be about ${value}.`;
+  const answer = formatChoice(verdict, estimate.result);
   return createChoiceQuestion({
-    prompt: `${story.text}\n${child.name} gets ${claim}. Estimate. Does that make sense?`,
-    answer: formatChoice(verdict, estimate),
+    prompt: `${story.text}\n${child.name} answers ${claim}. Use an estimate. Does ${child.possessive} answer make sense?`,
+    answer,
     distractors: [
       applyIntermediateResultAsAnswer(formatChoice(wrongVerdict, roundedProduct)),
       { ...inverted, response: formatChoice('No', inverted.response) },
     ],
-    wrongChoices: [formatChoice('No', estimate * 10)],
+    wrongChoices: [formatChoice('No', estimate.result * 10)],
     clue: `Round ${groupSize} and ${change} to the nearest ten. Then do both steps in your head.`,
     steps: [
-      `${groupSize} is about ${roundedSize}, and ${change} is about ${roundedChange}.`,
-      `Estimate: (${groupCount} × ${roundedSize}) ${operator} ${roundedChange} = ${estimate}.`,
-      `Is ${claim} close to that? ${formatChoice(verdict, estimate)}`,
+      `${groupSize} is about ${estimate.groupSize}, and ${change} is about ${estimate.change}.`,
+      `Estimate: (${groupCount} × ${estimate.groupSize}) ${operator} ${estimate.change} = ${estimate.result}.`,
+      `Is ${claim} close to that? ${answer}`,
     ],
   });
 }

@@ -1,4 +1,5 @@
 import { createEqualSegments, drawTapeDiagram } from '../../../figures/tapeDiagram/index.js';
+import { drawComparisonTapes } from '../shared/comparisonTapes.js';
 
 /** Draws equal groups above the same amount split into `usedCount` and an unknown rest. */
 export function drawRemainingTapes({ groupCount, groupSize, usedCount, names = [] }) {
@@ -15,12 +16,8 @@ export function drawRemainingTapes({ groupCount, groupSize, usedCount, names = [
 }
 
 /** Draws an amount, `multiplier` copies of it, and their unknown total. */
-export function drawComparisonTapes({ names, smallerAmount, multiplier }) {
-  return drawTapeDiagram({
-    tapes: [1, multiplier].map((count, index) => ({
-      label: names[index],
-      segments: createEqualSegments(count, { label: smallerAmount }),
-    })),
-    totalLabel: 'n',
-  });
+export function drawComparisonTotalTapes({ names, smallerAmount, multiplier }) {
+  const [smallerName, largerName] = names;
+  const labels = { smallerLabel: smallerAmount, copyLabel: smallerAmount, totalLabel: 'n' };
+  return drawComparisonTapes({ smallerName, largerName, multiplier, ...labels });
 }

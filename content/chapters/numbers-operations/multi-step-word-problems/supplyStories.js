@@ -6,7 +6,7 @@ const SITUATIONS = [
     items: 'pencils',
     groups: 'boxes',
     groupSizes: [18, 32, 48, 72],
-    formatOpening: (count, size) => `A teacher buys ${count} boxes of ${size} pencils.`,
+    formatOpening: (count, size) => `A teacher has ${count} boxes of ${size} pencils.`,
     formatDecrease: (amount) => `She hands out ${amount} pencils.`,
     formatIncrease: (amount) => `She finds ${amount} more in a closet.`,
     question: 'How many pencils does she have now?',
@@ -24,7 +24,7 @@ const SITUATIONS = [
     items: 'cards',
     groups: 'packs',
     groupSizes: [18, 21, 22, 32],
-    formatOpening: (count, size) => `You get ${count} packs of ${size} trading cards.`,
+    formatOpening: (count, size) => `You start with ${count} packs of ${size} trading cards.`,
     formatDecrease: (amount) => `You give ${amount} cards to a cousin.`,
     formatIncrease: (amount) => `A cousin gives you ${amount} more cards.`,
     question: 'How many cards do you have now?',
@@ -68,6 +68,12 @@ export function drawSupplyStory(random, operator) {
   const text = `${situation.formatOpening(groupCount, groupSize)} ${formatChange(change)} ${situation.question}`;
   const { items, groups } = situation;
   const result = product + sign * change;
+  const roundedSize = Math.round(groupSize / 10) * 10;
+  const estimate = {
+    groupSize: roundedSize,
+    change: roundedChange,
+    result: groupCount * roundedSize + sign * roundedChange,
+  };
   return {
     text,
     items,
@@ -76,10 +82,9 @@ export function drawSupplyStory(random, operator) {
     groupSize,
     product,
     operator,
-    sign,
     change,
-    roundedChange,
     result,
+    estimate,
   };
 }
 

@@ -7,7 +7,7 @@ import {
 } from '../../../misconceptions/rules/wordProblems.js';
 import { drawRemainderDivision, formatDivisionEquation } from '../shared/division.js';
 import { formatProductEquation, multiplyFactors } from '../shared/products.js';
-import { drawComparisonTapes, drawRemainingTapes } from './storyDiagrams.js';
+import { drawComparisonTotalTapes, drawRemainingTapes } from './storyDiagrams.js';
 import { drawSupplyStory, explainSupplyStory } from './supplyStories.js';
 
 const GROUPING_SITUATIONS = [
@@ -202,6 +202,6 @@ export function createComparisonTotalQuestion(random) {
       `${names[1]} ${verb}s ${formatProductEquation([multiplier, smallerAmount])} ${unit}.`,
       `Together they ${verb} ${smallerAmount} + ${largerAmount} = ${smallerAmount + largerAmount} ${unit}.`,
     ],
-    explanationPicture: drawComparisonTapes({ names, smallerAmount, multiplier }),
+    explanationPicture: drawComparisonTotalTapes({ names, smallerAmount, multiplier }),
   });
 }

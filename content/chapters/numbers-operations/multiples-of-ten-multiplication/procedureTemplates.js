@@ -4,39 +4,43 @@ import {
   formatPlaceCount,
   formatText,
 } from '../../../authoring/index.js';
+import { drawAreaModel } from '../../../figures/areaModel.js';
 import { applyTrailingZeroOmitted } from '../../../misconceptions/rules/multiplicationDivision.js';
 import { applyPlaceValueOffByOne } from '../../../misconceptions/rules/placeValue.js';
 import { applyMissingFactorBySubtraction } from '../../../misconceptions/rules/wordProblems.js';
 import { formatProduct, formatProductEquation } from '../shared/products.js';
 import { drawFact, explainUnitProduct, getProductDistractors, scaleFact } from './unitProducts.js';
 
-function createProductQuestion(unitProduct, clue) {
+function createProductQuestion(unitProduct, { clue, explanationPicture }) {
   return createNumericQuestion({
     prompt: `Multiply.\n${formatProduct(unitProduct.factors)} = ${BLANK}`,
     answer: unitProduct.product,
     distractors: getProductDistractors(unitProduct),
-    clue,
+    clue: `Start with ${formatProduct(unitProduct.fact)}. ${clue}`,
     steps: [
       ...explainUnitProduct(unitProduct),
       `So ${formatProductEquation(unitProduct.factors)}.`,
     ],
+    explanationPicture,
   });
 }
 
 export function createOneDigitFactorQuestion(random) {
-  const fact = drawFact(random);
-  return createProductQuestion(
-    scaleFact(fact, [1, random.pickInRotation([10, 100, 1000])]),
-    `Start with ${formatProduct(fact)}. Are you counting tens, hundreds, or thousands?`,
-  );
+  const unitProduct = scaleFact(drawFact(random), [1, random.pickInRotation([10, 100, 1000])]);
+  const { fact, unitCount, placeValue } = unitProduct;
+  return createProductQuestion(unitProduct, {
+    clue: 'Are you counting tens, hundreds, or thousands?',
+    explanationPicture: drawAreaModel({
+      rowParts: [fact[0]],
+      columnParts: [formatPlaceCount(fact[1], placeValue)],
+      cellLabels: [[formatPlaceCount(unitCount, placeValue)]],
+    }),
+  });
 }
 
 export function createTensTimesTensQuestion(random) {
-  const fact = drawFact(random);
-  return createProductQuestion(
-    scaleFact(fact, [10, 10]),
-    `Start with ${formatProduct(fact)}. What unit do tens times tens make?`,
-  );
+  const unitProduct = scaleFact(drawFact(random), [10, 10]);
+  return createProductQuestion(unitProduct, { clue: 'What unit do tens times tens make?' });
 }
 
 export function createMissingFactorQuestion(random) {

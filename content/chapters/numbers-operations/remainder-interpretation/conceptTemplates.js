@@ -12,7 +12,7 @@ export function createResultMeaningQuestion(random) {
   const story = drawStory(random);
   const { quotient, remainder, group, groups, items } = story;
   const meanings = [
-    { value: remainder, text: `The ${items} not in a full ${group}` },
+    { value: remainder, text: `The ${items} left after the full ${groups}` },
     { value: quotient, text: `The ${groups} that are completely full` },
   ];
   const [asked, other] = random.pickInRotation([meanings, meanings.toReversed()]);

@@ -93,4 +93,74 @@ export const SITUATIONS = [
       shortfall: 'How many more plants would finish the short row?',
     },
   },
+  {
+    items: 'guests',
+    group: 'table',
+    groups: 'tables',
+    groupSizes: [6, 8, 9],
+    formatStory: (total, size) =>
+      `A wedding has ${total} guests. They fill one table at a time, and each table seats ${size}.`,
+    questions: {
+      roundUp: 'How many tables are needed so nobody has to stand?',
+      roundDown: 'How many tables have a guest in every chair?',
+      remainder: 'How many guests sit at the last table?',
+      shortfall: 'How many more guests could sit at the last table?',
+    },
+  },
+  {
+    items: 'books',
+    group: 'bag',
+    groups: 'bags',
+    groupSizes: [5, 7, 9],
+    formatStory: (total, size) =>
+      `A librarian packs ${total} books for a sale. He fills bags that hold ${size} books each.`,
+    questions: {
+      roundUp: 'How many bags does he need to pack every book?',
+      roundDown: 'How many bags can he fill all the way?',
+      remainder: 'How many books go in the last bag?',
+      shortfall: 'How many more books would fit in the last bag?',
+    },
+  },
+  {
+    items: 'skiers',
+    group: 'cable car',
+    groups: 'cable cars',
+    groupSizes: [4, 6, 8],
+    formatStory: (total, size) =>
+      `At a mountain, ${total} skiers fill cable cars one by one. Each cable car holds ${size} skiers.`,
+    questions: {
+      roundUp: 'How many cable cars get all the skiers to the top?',
+      roundDown: 'How many cable cars go up with no room to spare?',
+      remainder: 'How many skiers go up in the last cable car?',
+      shortfall: 'How many more skiers could fit in the last cable car?',
+    },
+  },
+  {
+    items: 'dumplings',
+    group: 'basket',
+    groups: 'baskets',
+    groupSizes: [6, 8, 9],
+    formatStory: (total, size) =>
+      `A cook folds ${total} dumplings. She fills steamer baskets that hold ${size} dumplings each.`,
+    questions: {
+      roundUp: 'How many baskets does she need to steam them all?',
+      roundDown: 'How many baskets can she fill completely?',
+      remainder: 'How many dumplings end up in the last basket?',
+      shortfall: 'How many more dumplings would fill the last basket?',
+    },
+  },
+  {
+    items: 'pumpkins',
+    group: 'crate',
+    groups: 'crates',
+    groupSizes: [4, 5, 7],
+    formatStory: (total, size) =>
+      `A farmer picks ${total} pumpkins. He fills one crate at a time, with ${size} pumpkins in a crate.`,
+    questions: {
+      roundUp: 'How many crates does he need for every pumpkin?',
+      roundDown: 'How many full crates can he take to market?',
+      remainder: 'How many pumpkins are in the partly filled crate?',
+      shortfall: 'How many more pumpkins would fill the last crate?',
+    },
+  },
 ];

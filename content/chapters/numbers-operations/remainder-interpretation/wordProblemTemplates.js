@@ -26,7 +26,7 @@ function createStoryQuestion(random, interpretStory) {
 }
 
 export function createGivenDivisionQuestion(random) {
-  const story = drawStory(random, { minQuotient: 12, maxQuotient: 24 });
+  const story = drawStory(random, { minQuotient: 11, maxQuotient: 16 });
   const interpretStory = random.pickInRotation([
     interpretByRoundingUp,
     interpretByRoundingDown,
