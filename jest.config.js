@@ -9,7 +9,18 @@ const platformProjects = ['ios', 'android'].map((platform) => ({
 const nodeProject = {
   displayName: 'node',
   testEnvironment: 'node',
+  testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/browser/'],
   testMatch: ['<rootDir>/{content,dev,scripts,server,src,test}/**/*.test.js'],
 };
 
-export default { projects: [...platformProjects, nodeProject], testTimeout: 120_000 };
+const browserProject = {
+  displayName: 'browser',
+  testEnvironment: 'node',
+  testMatch: ['<rootDir>/test/browser/**/*.test.js'],
+  globalSetup: '<rootDir>/test/browser/globalSetup.js',
+};
+
+export default {
+  projects: [...platformProjects, nodeProject, browserProject],
+  testTimeout: 120_000,
+};

@@ -1,4 +1,4 @@
-import Fraction from 'fraction.js';
+import { Fraction } from 'fraction.js';
 
 const MAX_RESPONSE_LENGTH = 40;
 const NUMBER_PATTERN = /^((?!0+,)\d{1,3}(?:,\d{3})+|\d*)(?:\.(\d*))?$/;

@@ -22,6 +22,7 @@ export const PLAYER_ROUTES = {
 export const ADULT_ROUTES = {
   EditPlayer: () => require('@/screens/EditPlayerScreen').default,
   Progress: () => require('@/screens/ProgressScreen').default,
+  LatestQuiz: () => require('@/screens/LatestQuizScreen').default,
   Settings: () => require('@/screens/SettingsScreen').default,
   Privacy: () => require('@/screens/PrivacyScreen').default,
   Store: () => require('@/screens/StoreScreen').default,

@@ -1,0 +1,6 @@
+// A tour is `{ name, getStorageEntries?, run(page, inspect) }`. It starts at the player picker, and
+// calls `inspect(screenName)` at each screen. The layout test and the screenshots share the tours.
+import { adultTours } from './adultTours.js';
+import { childTours } from './childTours.js';
+
+export const tours = [...childTours, ...adultTours];
