@@ -7,7 +7,7 @@ function describeShape({ wholes, partWidths, scale = 1 }) {
   const subject = wholes.length === 1 ? `a ${noun}` : `${wholes.length} ${noun}s, each`;
   const partCount = wholes[0].length;
   return partWidths
-    ? `${subject} cut into ${partCount} parts that are ${formatList(partWidths)} units wide`
+    ? `${subject} cut into ${partCount} parts whose widths are ${formatList(partWidths)}`
     : `${subject} cut into ${formatCount(partCount, 'equal part')}`;
 }
 

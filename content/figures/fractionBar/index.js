@@ -64,13 +64,15 @@ function layOutBar(bar, top, { labelX, left, columnCount, columnPitch }) {
  * @param {number} [parameters.bars[].scale] A value below 1 shortens the whole.
  * @param {string} [parameters.bars[].label] Short math text on the left, such as "3/4" or a name.
  * @param {boolean} [parameters.bars[].hasPartLabels] Writes the unit fraction in every part.
+ * @param {boolean} [parameters.bars[].isReference] Keeps the bar's label and gives it no region.
  * @param {boolean} [parameters.isTappable] Replaces the labels with letters, and makes each bar a
  *   region (id "A", label "Bar A").
  */
 export function drawFractionBar({ bars, isTappable = false }) {
-  const resolvedBars = bars.map((bar, index) => ({
+  const targetBars = bars.filter((bar) => isTappable && !bar.isReference);
+  const resolvedBars = bars.map((bar) => ({
     ...bar,
-    label: isTappable ? getLetter(index) : bar.label,
+    label: targetBars.includes(bar) ? getLetter(targetBars.indexOf(bar)) : bar.label,
     wholes: splitIntoWholes(bar),
   }));
   const columns = layOutColumns(resolvedBars);
@@ -78,7 +80,7 @@ export function drawFractionBar({ bars, isTappable = false }) {
   const layouts = resolvedBars.map((bar) => {
     const layout = layOutBar(bar, height, columns);
     height += layout.box.height;
-    return { ...layout, label: bar.label };
+    return layout;
   });
   const descriptions = resolvedBars.map((bar) =>
     bar.label
@@ -90,8 +92,10 @@ export function drawFractionBar({ bars, isTappable = false }) {
     height,
     elements: layouts.map((layout) => layout.elements),
     altText: descriptions.join(' '),
-    regions: isTappable
-      ? layouts.map(({ label, box }) => ({ id: label, label: `Bar ${label}`, ...box }))
-      : [],
+    regions: targetBars.map((bar, index) => ({
+      id: getLetter(index),
+      label: `Bar ${getLetter(index)}`,
+      ...layouts[bars.indexOf(bar)].box,
+    })),
   });
 }

@@ -94,4 +94,9 @@ describe('drawFractionBar', () => {
       { id: 'B', label: 'Bar B' },
     ]);
   });
+
+  it('gives a reference bar no region or letter', () => {
+    const bars = [{ denominator: 2, isReference: true }, { denominator: 3 }];
+    expect(drawFractionBar({ bars, isTappable: true }).regions).toMatchObject([{ id: 'A', y: 52 }]);
+  });
 });

@@ -1,13 +1,15 @@
-import { sumBy } from '../../../src/domain/collections.js';
+import { joinDigits, splitIntoPlaces } from '../../authoring/placeValue.js';
 
 /** Returns the digits of a whole number with the ones first: 352 gives `[2, 5, 3]`. */
 export function getColumnDigits(value) {
-  return [...String(value)].reverse().map(Number);
+  return splitIntoPlaces(value)
+    .map(({ digit }) => digit)
+    .reverse();
 }
 
 /** The inverse of `getColumnDigits`. The last entry may be greater than 9. */
 export function joinColumnDigits(digits) {
-  return sumBy(digits.map((digit, columnIndex) => digit * 10 ** columnIndex));
+  return joinDigits(digits.toReversed());
 }
 
 /** Keeps the ones digit of each column result, apart from the leftmost, which is kept in full. */

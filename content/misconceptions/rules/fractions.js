@@ -66,6 +66,22 @@ export function applyMixedRegroupBaseTen({ whole, numerator, denominator }) {
   return { response, misconceptionId: 'mixed-regroup-base-ten' };
 }
 
+/** The reverse variant, which makes a whole from every 10 parts: 23/4 gives 2 3/4. */
+export function applyMixedRegroupBaseTenToParts({ whole = 0, numerator, denominator }) {
+  const response = formatFractionResponse({
+    whole: whole + Math.floor(numerator / 10),
+    numerator: numerator % 10,
+    denominator,
+  });
+  return { response, misconceptionId: 'mixed-regroup-base-ten' };
+}
+
+/** Gives 3 2/4 for 2 3/4. */
+export function applyMixedQuotientRemainderSwap({ whole, numerator, denominator }) {
+  const response = formatFractionResponse({ whole: numerator, numerator: whole, denominator });
+  return { response, misconceptionId: 'quotient-remainder-swap' };
+}
+
 /** The variant for a subtraction that renames a whole. A whole `minuend` has numerator 0. */
 export function applyMixedRegroupBaseTenToDifference(minuend, subtrahend) {
   const response = formatFractionResponse({

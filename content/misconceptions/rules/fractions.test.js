@@ -5,8 +5,10 @@ import {
   applyEquivalenceAdditive,
   applyEquivalenceOneTermScaled,
   applyMixedBorrowNoDecrement,
+  applyMixedQuotientRemainderSwap,
   applyMixedRegroupBaseTen,
   applyMixedRegroupBaseTenToDifference,
+  applyMixedRegroupBaseTenToParts,
   applyMixedSmallerFromLarger,
   applyNumeratorDenominatorSwap,
   applyPartToPartFraction,
@@ -90,6 +92,20 @@ describe('fraction rules', () => {
     expect(applyMixedRegroupBaseTen({ whole: 2, numerator: 3, denominator: 4 })).toEqual({
       response: '23/4',
       misconceptionId: 'mixed-regroup-base-ten',
+    });
+  });
+
+  it('makes a whole from every 10 parts', () => {
+    expect(applyMixedRegroupBaseTenToParts({ whole: 3, numerator: 12, denominator: 8 })).toEqual({
+      response: '4 2/8',
+      misconceptionId: 'mixed-regroup-base-ten',
+    });
+  });
+
+  it('swaps the whole part and the numerator', () => {
+    expect(applyMixedQuotientRemainderSwap({ whole: 2, numerator: 3, denominator: 4 })).toEqual({
+      response: '3 2/4',
+      misconceptionId: 'quotient-remainder-swap',
     });
   });
 

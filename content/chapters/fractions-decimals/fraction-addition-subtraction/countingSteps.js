@@ -1,0 +1,7 @@
+import { formatSum } from '../../../authoring/index.js';
+import { getNumerators, sumFractions } from '../shared/fraction.js';
+
+export function explainPartCountSum(addends) {
+  const sum = sumFractions(addends);
+  return `Count the ${sum.partsName}: ${formatSum(getNumerators(addends))} = ${sum.numerator}.`;
+}

@@ -1,0 +1,30 @@
+import { createFractionQuestion } from '../../../authoring/index.js';
+import { applyMixedSmallerFromLarger } from '../../../misconceptions/rules/fractions.js';
+import {
+  drawRegroupingOperands,
+  explainMixedDifference,
+  subtractMixedNumbers,
+  sumMixedNumbers,
+} from '../shared/mixedArithmetic.js';
+import { drawPartWholeTape } from './diagrams.js';
+
+export function createDiagramPartQuestion(random) {
+  const denominator = random.pickInRotation([3, 4, 5, 8, 10]);
+  const [total, known] = drawRegroupingOperands(random, { denominator, maxWhole: 5 });
+  const unknown = subtractMixedNumbers(total, known);
+  return createFractionQuestion({
+    prompt: 'What number belongs in the part with the question mark?',
+    picture: drawPartWholeTape({ parts: random.shuffleItems([known, unknown]), total, unknown }),
+    answer: unknown,
+    distractors: [
+      { response: sumMixedNumbers([total, known]), misconceptionId: 'keyword-operation-inverted' },
+      applyMixedSmallerFromLarger(total, known),
+    ],
+    clue: `The two parts together make ${total}. Is the missing number a part or the total?`,
+    steps: [
+      `A part is missing, so find ${total} − ${known}.`,
+      ...explainMixedDifference(total, known),
+      `The missing part is ${unknown}.`,
+    ],
+  });
+}

@@ -1,0 +1,85 @@
+import {
+  capitalizeText,
+  createChoiceQuestion,
+  formatList,
+  pickChild,
+} from '../../../authoring/index.js';
+import { hasDistinctValues, sortByValue } from '../shared/comparison.js';
+import { createFraction, formatMeasure, getUnitName } from '../shared/fraction.js';
+import {
+  createMixedNumber,
+  drawRegroupingAddends,
+  explainRegroupedSum,
+  subtractMixedNumbers,
+  sumMixedNumbers,
+} from '../shared/mixedArithmetic.js';
+
+const SITUATIONS = [
+  {
+    denominator: 4,
+    unit: 'cup',
+    material: 'flour',
+    firstUse: 'for muffins',
+    secondUse: 'for pancakes',
+  },
+  {
+    denominator: 8,
+    unit: 'yard',
+    material: 'fabric',
+    firstUse: 'for a cape',
+    secondUse: 'for a flag',
+  },
+  {
+    denominator: 6,
+    unit: 'foot',
+    material: 'wood',
+    firstUse: 'for a sign',
+    secondUse: 'for its post',
+  },
+  {
+    denominator: 10,
+    unit: 'meter',
+    material: 'string',
+    firstUse: 'for a banner',
+    secondUse: 'for a mobile',
+  },
+];
+
+export function createEnoughMaterialQuestion(random) {
+  const { denominator, unit, material, firstUse, secondUse } = random.pickInRotation(SITUATIONS);
+  const isEnough = random.pickInRotation([false, true]);
+  const child = pickChild(random);
+  const parts = random.drawUntil(
+    () => drawRegroupingAddends(random, { denominator, maxWhole: 2 }),
+    hasDistinctValues,
+  );
+  const [smaller, larger] = sortByValue(parts);
+  const total = sumMixedNumbers(parts);
+  const supply = isEnough ? total.whole + 1 : total.whole;
+  const pluralUnit = getUnitName(total, unit);
+  const formatChoice = (amount) =>
+    `${amount.value <= supply ? 'Yes' : 'No'}. The total is ${formatMeasure(amount, unit)}.`;
+  const addedDenominators = createMixedNumber(
+    smaller.whole + larger.whole,
+    createFraction(smaller.numerator + larger.numerator, 2 * denominator),
+  );
+  return createChoiceQuestion({
+    prompt: `${child.name} has ${supply} ${pluralUnit} of ${material}. ${capitalizeText(child.subject)} needs ${formatMeasure(parts[0], unit)} ${firstUse} and ${formatMeasure(parts[1], unit)} ${secondUse}. Is there enough for the total that ${child.subject} needs?`,
+    answer: formatChoice(total),
+    distractors: [
+      { response: formatChoice(addedDenominators), misconceptionId: 'denominators-added' },
+      {
+        response: formatChoice(subtractMixedNumbers(larger, smaller)),
+        misconceptionId: 'keyword-operation-inverted',
+      },
+    ],
+    wrongChoices: [formatChoice(createMixedNumber(total.whole + 1, total.fraction))],
+    clue: `Find the total of ${formatList(parts)}. Then compare it with ${supply}.`,
+    steps: [
+      ...explainRegroupedSum(parts),
+      isEnough
+        ? `The total, ${total}, is less than ${supply}. Yes, there is enough ${material}.`
+        : `The total, ${total}, is more than ${supply}. No, there is not enough ${material}.`,
+    ],
+  });
+}

@@ -1,0 +1,122 @@
+import { formatFraction } from '../../../authoring/index.js';
+import {
+  applyMixedBorrowNoDecrement,
+  applyMixedRegroupBaseTen,
+  applyMixedRegroupBaseTenToDifference,
+  applyMixedSmallerFromLarger,
+  applyWholeAsNumeratorUnits,
+} from '../../../misconceptions/rules/fractions.js';
+import {
+  createFraction,
+  drawAddends,
+  drawProperFraction,
+  subtractFractions,
+  sumFractions,
+} from './fraction.js';
+
+/**
+ * Creates a mixed number that keeps its terms, so "3 9/8" is possible. It interpolates as math text.
+ * `fraction` is its fraction part, and `improper` is the whole amount as one fraction.
+ */
+export function createMixedNumber(whole, fraction) {
+  const { numerator, denominator } = fraction;
+  const improper = createFraction(whole * denominator + numerator, denominator);
+  const terms = [whole > 0 && whole, numerator > 0 && fraction].filter(Boolean);
+  return {
+    whole,
+    numerator,
+    denominator,
+    fraction,
+    improper,
+    value: improper.value,
+    toString: () => terms.join(' '),
+  };
+}
+
+export function convertToMixedNumber({ numerator, denominator }) {
+  return createMixedNumber(
+    Math.floor(numerator / denominator),
+    createFraction(numerator % denominator, denominator),
+  );
+}
+
+export function sumMixedNumbers(addends) {
+  return convertToMixedNumber(sumFractions(addends.map(({ improper }) => improper)));
+}
+
+export function subtractMixedNumbers(minuend, subtrahend) {
+  return convertToMixedNumber(subtractFractions(minuend.improper, subtrahend.improper));
+}
+
+/** Trades one whole for parts: 4 1/8 gives 3 9/8. */
+export function regroupOneWhole({ whole, numerator, denominator }) {
+  return createMixedNumber(whole - 1, createFraction(numerator + denominator, denominator));
+}
+
+/** Draws two mixed numbers whose fraction parts total more than 1. `denominator` is at least 3. */
+export function drawRegroupingAddends(random, { denominator, maxWhole }) {
+  const fractions = random.drawUntil(
+    () => drawAddends(random, { denominator, maxTotal: 2 * denominator }),
+    (addends) => sumFractions(addends).value > 1,
+  );
+  return fractions.map((fraction) => createMixedNumber(random.drawInteger(1, maxWhole), fraction));
+}
+
+/**
+ * Draws `[minuend, subtrahend]`, where the minuend has the smaller fraction part and the difference
+ * exceeds 1. `denominator` and `maxWhole` are at least 3.
+ */
+export function drawRegroupingOperands(random, { denominator, maxWhole }) {
+  const largerPart = drawProperFraction(random, [denominator], 2);
+  const smallerPart = createFraction(random.drawInteger(1, largerPart.numerator - 1), denominator);
+  const whole = random.drawInteger(3, maxWhole);
+  return [
+    createMixedNumber(whole, smallerPart),
+    createMixedNumber(random.drawInteger(1, whole - 2), largerPart),
+  ];
+}
+
+/** Returns the distractors for the number of parts in a mixed number. */
+export function applyPartCountRules(mixedNumber) {
+  return [applyWholeAsNumeratorUnits(mixedNumber), applyMixedRegroupBaseTen(mixedNumber)].map(
+    (distractor) => {
+      const [numerator] = distractor.response.split('/');
+      return { ...distractor, response: numerator };
+    },
+  );
+}
+
+/** Returns the distractors of a subtraction that needs regrouping. */
+export function applyRegroupingRules(minuend, subtrahend) {
+  return [
+    applyMixedSmallerFromLarger(minuend, subtrahend),
+    applyMixedBorrowNoDecrement(minuend, subtrahend),
+    // Ten tenths are a correct trade, and ten fifths give the same value as the rule above.
+    ![5, 10].includes(minuend.denominator) &&
+      applyMixedRegroupBaseTenToDifference(minuend, subtrahend),
+  ];
+}
+
+/** Explains a sum from `drawRegroupingAddends`. The caller adds the step that states the result. */
+export function explainRegroupedSum([first, second]) {
+  const partSum = sumFractions([first, second]);
+  const wholeSum = first.whole + second.whole;
+  return [
+    `Add the wholes: ${first.whole} + ${second.whole} = ${wholeSum}.`,
+    `Add the parts: ${first.fraction} + ${second.fraction} = ${partSum}, which is ${convertToMixedNumber(partSum)}.`,
+  ];
+}
+
+/** Explains a difference, regrouping if needed. The caller adds the step that states the result. */
+export function explainMixedDifference(minuend, subtrahend) {
+  const needsRegrouping = minuend.numerator < subtrahend.numerator;
+  const top = needsRegrouping ? regroupOneWhole(minuend) : minuend;
+  const difference = subtractMixedNumbers(minuend, subtrahend);
+  const { denominator } = minuend;
+  return [
+    needsRegrouping &&
+      `You need more ${top.fraction.partsName}. Trade 1 whole for ${formatFraction(denominator, denominator)}, so ${minuend} = ${top}.`,
+    `Subtract the parts: ${top.fraction} − ${subtrahend.fraction} = ${difference.fraction}.`,
+    `Subtract the wholes: ${top.whole} − ${subtrahend.whole} = ${difference.whole}.`,
+  ];
+}
