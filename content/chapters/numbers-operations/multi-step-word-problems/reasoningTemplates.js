@@ -22,7 +22,7 @@ const FUNDRAISER_SITUATIONS = [
 
 /** Tells whether the estimate is within 5% of the result, and far from the first step's product. */
 function hasDecisiveEstimate({ product, change, result, estimate }) {
-  return Math.abs(estimate.result - result) <= 0.05 * result && change >= product / 2;
+  return Math.abs(estimate.result - result) <= 0.05 * result && change > product / 2;
 }
 
 export function createReasonableAnswerQuestion(random) {

@@ -9,7 +9,7 @@ import { formatDivisionEquation } from '../shared/division.js';
 import { drawStory, explainStoryDivision } from './stories.js';
 
 export function createResultMeaningQuestion(random) {
-  const story = drawStory(random);
+  const story = drawStory(random, { maxQuotient: 12 });
   const { quotient, remainder, group, groups, items } = story;
   const meanings = [
     { value: remainder, text: `The ${items} left after the full ${groups}` },
@@ -35,7 +35,7 @@ export function createResultMeaningQuestion(random) {
 
 export function createMatchingTapeQuestion(random) {
   const story = drawStory(random, { maxQuotient: 4 });
-  const { dividend, divisor, quotient, remainder, group, items } = story;
+  const { dividend, divisor, quotient, remainder, group } = story;
   const createFullGroups = (count) => createRange(count).map(() => divisor);
   const droppedSizes = createFullGroups(quotient);
   const answerIndex = random.pickInRotation(createRange(4));

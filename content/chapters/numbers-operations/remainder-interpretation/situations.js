@@ -129,7 +129,7 @@ export const SITUATIONS = [
     formatStory: (total, size) =>
       `At a mountain, ${total} skiers fill cable cars one by one. Each cable car holds ${size} skiers.`,
     questions: {
-      roundUp: 'How many cable cars get all the skiers to the top?',
+      roundUp: 'How many cable cars are needed to carry them all?',
       roundDown: 'How many cable cars go up with no room to spare?',
       remainder: 'How many skiers go up in the last cable car?',
       shortfall: 'How many more skiers could fit in the last cable car?',
@@ -157,7 +157,7 @@ export const SITUATIONS = [
     formatStory: (total, size) =>
       `A farmer picks ${total} pumpkins. He fills one crate at a time, with ${size} pumpkins in a crate.`,
     questions: {
-      roundUp: 'How many crates does he need for every pumpkin?',
+      roundUp: 'How many crates does he need to hold all the pumpkins?',
       roundDown: 'How many full crates can he take to market?',
       remainder: 'How many pumpkins are in the partly filled crate?',
       shortfall: 'How many more pumpkins would fill the last crate?',
