@@ -19,6 +19,7 @@ function createStoreHook(storeName) {
 }
 
 export const useDialogStore = createStoreHook('dialogStore');
+export const useFeedbackStore = createStoreHook('feedbackStore');
 export const useGateStore = createStoreHook('gateStore');
 export const useLaunchStore = createStoreHook('launchStore');
 export const usePlayerStore = createStoreHook('playerStore');

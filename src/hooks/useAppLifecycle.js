@@ -4,11 +4,17 @@ import { useAppStateListener } from './useAppStateListener';
 
 /** Starts the work that the first screen does not wait for, and follows the app's state. */
 export function useAppLifecycle() {
-  const { gateStore, speechStore, flushSaves } = useAppContext();
+  const { services, feedbackStore, gateStore, speechStore, flushSaves } = useAppContext();
 
   useEffect(() => {
     speechStore.getState().detectEngine();
   }, [speechStore]);
+
+  useEffect(() => {
+    const { sendQueuedItems, handleNetworkChange } = feedbackStore.getState();
+    sendQueuedItems();
+    return services.network.subscribe(handleNetworkChange);
+  }, [feedbackStore, services]);
 
   useAppStateListener((appState) => {
     flushSaves();

@@ -25,5 +25,6 @@ export const ADULT_ROUTES = {
   LatestQuiz: () => require('@/screens/LatestQuizScreen').default,
   Settings: () => require('@/screens/SettingsScreen').default,
   Privacy: () => require('@/screens/PrivacyScreen').default,
+  Feedback: () => require('@/screens/FeedbackScreen').default,
   Store: () => require('@/screens/StoreScreen').default,
 };

@@ -1,6 +1,7 @@
 import AppText from '@/components/common/AppText';
 import Screen from '@/components/common/Screen';
 import Section from '@/components/common/Section';
+import { FEEDBACK_RETENTION_DAYS } from '@/domain/feedbackPayload';
 
 const POLICY_SECTIONS = [
   {
@@ -9,7 +10,7 @@ const POLICY_SECTIONS = [
   },
   {
     title: 'What is sent',
-    text: 'The app sends only the feedback that a grown-up writes: its category and message, the chapter or question that it is about, the app’s version, the time, and a random id for that message. It says nothing about a player. Our server does not record your internet address, and deletes each message after 365 days.',
+    text: `The app sends only the feedback that a grown-up writes: its category and message, the chapter or question that it is about, the app’s version, the time, and a random id for that message. It says nothing about a player. Our server does not record your internet address, and deletes each message after ${FEEDBACK_RETENTION_DAYS} days.`,
   },
   {
     title: 'What you can share',

@@ -1,4 +1,5 @@
 // A record is a storage key with the schema of its value.
+import { feedbackQueueSchema } from './feedbackQueueSchema.js';
 import {
   chapterHistorySchema,
   entitlementsSchema,
@@ -12,6 +13,7 @@ const PLAYER_KEY_PATTERN = /^player\/([\w-]+)(?:\/chapter\/([\w-]+))?/;
 export const PLAYER_INDEX_RECORD = { key: 'playerIndex', schema: playerIndexSchema };
 export const SETTINGS_RECORD = { key: 'settings', schema: settingsSchema };
 export const ENTITLEMENTS_RECORD = { key: 'entitlements', schema: entitlementsSchema };
+export const FEEDBACK_QUEUE_RECORD = { key: 'feedbackQueue', schema: feedbackQueueSchema };
 
 export function getPlayerRecord(playerId) {
   return { key: `player/${playerId}`, schema: playerSchema };

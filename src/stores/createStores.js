@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { createDatabase, StorageError } from '../storage/database.js';
 import { createPlayerRepository } from '../storage/playerRepository.js';
 import { createDialogStore } from './dialogStore.js';
+import { createFeedbackStore } from './feedbackStore.js';
 import { createGateStore } from './gateStore.js';
 import { createLaunchStore } from './launchStore.js';
 import { createPlayerStore } from './playerStore.js';
@@ -47,6 +48,7 @@ export function createStores(services, library) {
   stores.quizStore = createQuizStore({ ...shared, ...stores });
   stores.gateStore = createGateStore({ ...shared, ...stores });
   stores.speechStore = createSpeechStore({ ...shared, ...stores });
+  stores.feedbackStore = createFeedbackStore({ ...shared, ...stores });
   stores.launchStore = createLaunchStore({ ...shared, ...stores });
   return { ...stores, flushSaves: database.flush };
 }
