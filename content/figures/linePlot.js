@@ -9,7 +9,8 @@ import { createLabel } from './parts/label.js';
 import { createArrowhead } from './parts/marks.js';
 import { getLetter } from './parts/panels.js';
 
-const SIDE_MARGIN = 9;
+// Nine ticks then line up with those of a ruler that has eight spaces.
+const SIDE_MARGIN = 2.25;
 const MARK_SPACING = 18;
 
 function createColumns({ denominator, startNumerator = 0, frequencies, ...options }) {

@@ -6,7 +6,7 @@ import { createFigure, FIGURE_WIDTH, MIN_REGION_SIZE } from './parts/figure.js';
 import { createGraphTitle, GRAPH_TITLE_HEIGHT } from './parts/graphTitle.js';
 import { createLabel, measureLabel } from './parts/label.js';
 
-const MAX_SYMBOL_COUNT = 8;
+export const MAX_SYMBOL_COUNT = 8;
 const SYMBOL_SPACING = 25;
 const LABEL_COLUMN_WIDTH = 80;
 const FIRST_SYMBOL_X = LABEL_COLUMN_WIDTH + 16;
@@ -35,10 +35,10 @@ const SYMBOLS = {
     leftHalf: 'm0-11l-7 9h3l-6 8h8v4h2',
     rightHalf: 'h2v-4h8l-6-8h3',
   },
-  book: {
+  diamond: {
     fill: palette.blue,
-    leftHalf: 'm0-6q-4-4-10-2v15q6-2 10 2',
-    rightHalf: 'q4-4 10-2v-15q-6-2-10 2v15',
+    leftHalf: 'm0-11l-10 11 10 11',
+    rightHalf: 'l10-11',
   },
 };
 
@@ -109,7 +109,7 @@ function describeRow({ label, value, isHidden }, { symbol, symbolValue }) {
  * @param {Array<{ label: string, value: number, isHidden?: boolean }>} parameters.rows At most 5,
  *   with labels of about 9 letters or fewer. A value takes up to 8 symbols, of which the last may
  *   be a half. A hidden row is a question mark.
- * @param {'circle' | 'star' | 'heart' | 'tree' | 'book'} parameters.symbol
+ * @param {'circle' | 'star' | 'heart' | 'tree' | 'diamond'} parameters.symbol
  * @param {number} parameters.symbolValue The value of one whole symbol.
  * @param {string} parameters.unit The plural noun in the key, such as "cans".
  * @param {boolean} [parameters.isKeyHidden] Replaces the key's number with a question mark.

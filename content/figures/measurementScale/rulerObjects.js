@@ -27,12 +27,12 @@ function drawRibbon({ left, right, y }) {
   ];
 }
 
+/** The leaf has no stem, which would make its length ambiguous. */
 function drawLeaf({ left, right, y }) {
-  const bladeX = left + (right - left) * 0.15;
   const controlX = left + (right - left) * 0.45;
   return [
     createPath(
-      `M${bladeX} ${y}Q${controlX} ${y - 26} ${right} ${y}Q${controlX} ${y + 26} ${bladeX} ${y}`,
+      `M${left} ${y}Q${controlX} ${y - 26} ${right} ${y}Q${controlX} ${y + 26} ${left} ${y}`,
       { fill: palette.green },
     ),
     createPath(`M${left} ${y}H${right - 14}`),
