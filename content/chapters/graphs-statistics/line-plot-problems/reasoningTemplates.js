@@ -1,0 +1,78 @@
+import { createClaimQuestion } from '../../../authoring/claimQuestion.js';
+import {
+  createFractionQuestion,
+  formatFraction,
+  pickChild,
+  sumBy,
+} from '../../../authoring/index.js';
+import { applyIntermediateResultAsAnswer } from '../../../misconceptions/rules/wordProblems.js';
+import {
+  drawPlotData,
+  drawPlotFigure,
+  formatMeasurement,
+  formatTick,
+  listMeasurements,
+} from '../shared/linePlots.js';
+import { pickSituation } from './situations.js';
+import { formatAddends, listTotalErrors } from './totals.js';
+
+function drawSmallPlot(random) {
+  const frequencies = random.shuffleItems([1, 2, random.drawInteger(1, 2)]);
+  const plot = drawPlotData(random, pickSituation(random), frequencies);
+  const measurements = listMeasurements(plot.stacks);
+  const plottedTotal = formatFraction(sumBy(measurements), plot.denominator);
+  return { plot, measurements, plottedTotal };
+}
+
+export function createMissingMeasurementQuestion(random) {
+  const { plot, measurements, plottedTotal } = drawSmallPlot(random);
+  const { noun, measure } = plot;
+  const missingNumerator = random.pickInRotation([3, 5, 2, 7]);
+  const total = sumBy(measurements) + missingNumerator;
+  const totalFraction = formatFraction(total, plot.denominator);
+  const distinctTotal = sumBy(plot.stacks, (stack) => stack.numerator);
+  return createFractionQuestion({
+    prompt: `The total ${measure} for ${measurements.length + 1} ${noun}s is ${formatMeasurement(plot, total)}. One ${noun} is missing from the plot. What is its ${measure}?`,
+    picture: drawPlotFigure(plot),
+    answer: formatTick(plot, missingNumerator),
+    unit: plot.unit.plural,
+    distractors: [
+      { response: formatTick(plot, total - distinctTotal), misconceptionId: 'frequency-ignored' },
+      applyIntermediateResultAsAnswer(plottedTotal),
+    ],
+    clue: `First find the total ${measure} for the ${measurements.length} ${noun}s that are on the plot.`,
+    steps: [
+      `Add what is on the plot: ${formatAddends(plot, measurements)} = ${plottedTotal}.`,
+      `Write the total in eighths: ${formatTick(plot, total)} = ${totalFraction}.`,
+      `The missing ${noun} makes up the rest: ${totalFraction} − ${plottedTotal} = ${formatMeasurement(plot, missingNumerator)}.`,
+    ],
+  });
+}
+
+export function createTotalClaimQuestion(random) {
+  const child = pickChild(random);
+  const { plot, measurements, plottedTotal } = drawSmallPlot(random);
+  const distractors = listTotalErrors(plot, measurements);
+  const [distinctTotal, addedDenominators] = distractors.map(({ response }) => response);
+  const claim = random.pickInRotation([
+    distinctTotal,
+    plottedTotal,
+    distinctTotal,
+    addedDenominators,
+  ]);
+  return createClaimQuestion({
+    child,
+    claim,
+    prompt: `${child.name} adds up the ${plot.unit.plural} for all the ${plot.noun}s on the plot and writes “${claim}.”`,
+    picture: drawPlotFigure(plot),
+    formatStatement: (total) => `The total is ${total}.`,
+    answer: plottedTotal,
+    distractors,
+    wrongChoices: [formatFraction(sumBy(measurements) + measurements[0], plot.denominator)],
+    clue: 'How many X marks are on the plot? The sum needs that many fractions.',
+    steps: [
+      `There are ${plot.stacks.length} stacks but ${measurements.length} X marks, so add ${measurements.length} fractions. The parts stay eighths.`,
+      `${formatAddends(plot, measurements)} = ${plottedTotal}.`,
+    ],
+  });
+}

@@ -1,0 +1,168 @@
+import {
+  createNumericQuestion,
+  createTapFigureQuestion,
+  formatSum,
+  formatText,
+  sumBy,
+} from '../../../authoring/index.js';
+import { applySmallerFromLarger } from '../../../misconceptions/rules/additionSubtraction.js';
+import { applyScaleIntervalAsOne } from '../../../misconceptions/rules/graphs.js';
+import { applyRemainderRoundingReversed } from '../../../misconceptions/rules/multiplicationDivision.js';
+import { applyIntermediateResultAsAnswer } from '../../../misconceptions/rules/wordProblems.js';
+import { drawDataBarGraph } from '../shared/barGraphs.js';
+import { drawScaledData, listDisplayEntries } from '../shared/categoryData.js';
+
+const STEP_COUNTS = [2, 3, 4, 5, 6, 7, 8];
+
+const DRIVES = [
+  { title: 'Town Food Drive', unit: 'cans', labels: ['Soup', 'Beans', 'Corn', 'Tuna'] },
+  { title: 'Penny Drive', unit: 'pennies', labels: ['March', 'April', 'May', 'June'] },
+  { title: 'Trees Planted', unit: 'trees', labels: ['Oak', 'Pine', 'Maple', 'Birch'] },
+  { title: 'Paper Cranes Folded', unit: 'cranes', labels: ['Red', 'Blue', 'Green', 'Gold'] },
+];
+
+const BAR_RATIOS = [
+  { baseStepCount: 2, multiplier: 3 },
+  { baseStepCount: 4, multiplier: 2 },
+  { baseStepCount: 2, multiplier: 4 },
+  { baseStepCount: 3, multiplier: 2 },
+  { baseStepCount: 3, multiplier: 3 },
+];
+
+const GROUPINGS = [
+  {
+    title: 'Festival Dinner',
+    unit: 'guests',
+    labels: ['Children', 'Teens', 'Adults'],
+    groupUnit: 'tables',
+    roundQuotient: Math.ceil,
+    formatPrompt: (size) =>
+      `Any guests can sit together, and each table seats ${size}. What is the least number of tables that will seat everyone?`,
+    reason: 'Everyone needs a seat, so the remainder needs one more table',
+  },
+  {
+    title: 'Muffins Baked',
+    unit: 'muffins',
+    labels: ['Berry', 'Lemon', 'Banana'],
+    groupUnit: 'boxes',
+    roundQuotient: Math.floor,
+    formatPrompt: (size) =>
+      `A bakery mixes all these muffins and packs ${size} in each box. How many boxes can it fill completely?`,
+    reason: 'The remainder is not enough to fill another box, so leave it out',
+  },
+  {
+    title: 'Mountain Tram',
+    unit: 'riders',
+    labels: ['Hikers', 'Bikers', 'Campers'],
+    groupUnit: 'trips',
+    roundQuotient: Math.ceil,
+    formatPrompt: (size) =>
+      `Any riders can go together, and the tram holds ${size}. What is the least number of trips that will take everyone up the mountain?`,
+    reason: 'No one is left behind, so the remainder needs one more trip',
+  },
+  {
+    title: 'Flowers Picked',
+    unit: 'flowers',
+    labels: ['Roses', 'Tulips', 'Daisies'],
+    groupUnit: 'bunches',
+    roundQuotient: Math.floor,
+    formatPrompt: (size) =>
+      `A farm mixes all these flowers and ties them in bunches of ${size}. How many full bunches can it make?`,
+    reason: 'The remainder is too small for a full bunch, so leave it out',
+  },
+];
+
+function sumBars(data) {
+  return sumBy(data.entries, (entry) => entry.value);
+}
+
+function explainBarTotal(data) {
+  const values = listDisplayEntries(data).map((entry) => entry.value);
+  return formatText`Read the bars and add: ${formatSum(values)} = ${sumBars(data)} ${data.unit}.`;
+}
+
+export function createTimesBarQuestion(random) {
+  const { baseStepCount, multiplier } = random.pickInRotation(BAR_RATIOS);
+  const usedCounts = [baseStepCount, baseStepCount * multiplier, baseStepCount + multiplier];
+  const otherCount = random.pickItem(STEP_COUNTS.filter((count) => !usedCounts.includes(count)));
+  const data = drawScaledData(random, random.pickInRotation(DRIVES), {
+    scaleStep: random.pickInRotation([100, 200, 1000]),
+    stepCounts: [...usedCounts, otherCount],
+  });
+  const [base, product, sum] = data.entries;
+  return createTapFigureQuestion({
+    prompt: `Tap the bar that shows **${multiplier} times as many** ${data.unit} as the ${base.label} bar.`,
+    figure: drawDataBarGraph(data, { isTappable: true }),
+    answer: product.label,
+    distractors: [{ response: sum.label, misconceptionId: 'additive-comparison-substituted' }],
+    clue: `Read the ${base.label} bar. How much would ${multiplier} copies of it be?`,
+    steps: [
+      formatText`The ${base.label} bar shows ${base.value} ${data.unit}.`,
+      formatText`${multiplier} × ${base.value} = ${product.value}, and the ${product.label} bar shows that many.`,
+    ],
+  });
+}
+
+export function createGoalGapQuestion(random) {
+  const scaleStep = random.pickInRotation([100, 200, 500]);
+  const [fullStepCount, ...otherCounts] = random.pickItems(STEP_COUNTS, 3);
+  const stepCounts = [fullStepCount - 0.5, ...otherCounts];
+  const data = drawScaledData(random, random.pickInRotation(DRIVES), { scaleStep, stepCounts });
+  const [halfwayBar] = data.entries;
+  const total = sumBars(data);
+  const goal = (Math.ceil(total / 1000) + 1) * 1000;
+  const stepTotal = applyScaleIntervalAsOne(total, scaleStep);
+  return createNumericQuestion({
+    prompt: formatText`The goal is ${goal} ${data.unit} in all. The graph shows the ${data.unit} so far. How many more are needed?`,
+    picture: drawDataBarGraph(data),
+    answer: goal - total,
+    unit: data.unit,
+    distractors: [
+      applyIntermediateResultAsAnswer(total),
+      applySmallerFromLarger(goal, total),
+      { ...stepTotal, response: goal - stepTotal.response },
+    ],
+    clue: `Find the total so far first. The ${halfwayBar.label} bar ends halfway between two lines.`,
+    steps: [
+      formatText`Each step is ${scaleStep}, so half a step is ${scaleStep / 2}. The ${halfwayBar.label} bar shows ${halfwayBar.value}.`,
+      explainBarTotal(data),
+      formatText`Subtract from the goal: ${goal} − ${total} = ${goal - total} more ${data.unit}.`,
+    ],
+  });
+}
+
+export function createGroupCountQuestion(random) {
+  const grouping = random.pickInRotation(GROUPINGS);
+  const scaleStep = random.pickInRotation([20, 50, 100]);
+  const groupSize = random.pickItem([6, 8, 9]);
+  const data = random.drawUntil(
+    () =>
+      drawScaledData(random, grouping, {
+        scaleStep,
+        stepCounts: random.pickItems([1, 2, 3, 4, 5, 6], 3),
+      }),
+    (candidate) => sumBars(candidate) % groupSize !== 0,
+  );
+  const total = sumBars(data);
+  const groupCount = grouping.roundQuotient(total / groupSize);
+  return createNumericQuestion({
+    prompt: grouping.formatPrompt(groupSize),
+    picture: drawDataBarGraph(data),
+    answer: groupCount,
+    unit: grouping.groupUnit,
+    distractors: [
+      applyRemainderRoundingReversed(total, groupSize, groupCount),
+      applyIntermediateResultAsAnswer(total),
+      {
+        response: grouping.roundQuotient(total / scaleStep / groupSize),
+        misconceptionId: 'scale-interval-as-one',
+      },
+    ],
+    clue: `How many ${data.unit} are there in all? Find that before you make groups of ${groupSize}.`,
+    steps: [
+      explainBarTotal(data),
+      formatText`${total} ÷ ${groupSize} = ${Math.floor(total / groupSize)} R ${total % groupSize}.`,
+      `${grouping.reason}: ${groupCount} ${grouping.groupUnit}.`,
+    ],
+  });
+}
