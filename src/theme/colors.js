@@ -22,6 +22,12 @@ export const colors = {
   clueTint: '#fff0c2',
   star: '#e59a00',
   emptyStar: '#8a7554',
+  board: '#1d4535',
+  boardFrame: '#b07a45',
+  boardGrid: 'rgba(255, 255, 255, 0.14)',
+  whiteChalk: '#fbfaf3',
+  yellowChalk: '#ffdf5e',
+  blueChalk: '#86d3ff',
 };
 
 /** Keyed by theme id. `main` has a contrast of at least 4.5:1 on `tint` and on white. */
