@@ -83,12 +83,16 @@ export function createContestTableQuestion(random) {
   const { title, attempt, whole } = random.pickInRotation(CONTESTS);
   const extreme = random.pickInRotation(EXTREMES);
   const superlative = extreme === GREATEST ? 'longest' : 'shortest';
-  const decimals = drawCloseDecimals(random, whole);
+  const rowIndex = random.pickInRotation([2, 0, 3, 1, 0]);
+  const decimals = random.drawUntil(
+    () => drawCloseDecimals(random, whole),
+    (candidate) => candidate[rowIndex] === sortBy(candidate, Number).at(extreme.index),
+  );
   const rows = pickChildren(random, decimals.length).map(({ name }, index) => [
     name,
     decimals[index],
   ]);
-  const [name, distance] = sortBy(rows, ([, decimal]) => Number(decimal)).at(extreme.index);
+  const [name, distance] = rows[rowIndex];
   return createTapFigureQuestion({
     prompt: `Tap the row with the **${superlative}** ${attempt}.`,
     figure: drawDataTable({ title, headers: ['Name', 'Meters'], rows, tapTarget: 'row' }),

@@ -27,11 +27,11 @@ export function createEqualGridQuestion(random) {
   const tenthCount = random.pickInRotation([3, 7, 4, 6]);
   const answerCount = tenthCount * 10;
   const errors = listRenamingErrors(tenthCount);
-  const shadedCounts = random.shuffleItems([
-    answerCount,
+  const wrongCounts = random.shuffleItems([
     100 - answerCount,
     ...errors.map(({ response }) => response),
   ]);
+  const shadedCounts = wrongCounts.toSpliced(random.pickInRotation([1, 3, 0, 2]), 0, answerCount);
   const getRegionId = (shadedCount) => getLetter(shadedCounts.indexOf(shadedCount));
   return createTapFigureQuestion({
     prompt: `Each grid is one whole. Tap the grid that has **${tenthCount}/10** shaded.`,

@@ -15,7 +15,11 @@ import {
 import { SITUATIONS } from './situations.js';
 
 function drawFiveStackPlot(random) {
-  const frequencies = random.pickItems([1, 1, 2, 2, 3, 3, 4, 5], 5);
+  const markCount = random.pickInRotation([11, 15, 12, 16]);
+  const frequencies = random.drawUntil(
+    () => random.pickItems([1, 1, 2, 2, 3, 3, 4, 5], 5),
+    (candidate) => sumBy(candidate) === markCount,
+  );
   return drawPlotData(random, random.pickInRotation(SITUATIONS), frequencies);
 }
 
