@@ -12,7 +12,7 @@ const RADIUS = 128;
 const RAY_LENGTH = 142;
 const BASE_HEIGHT = 14;
 // At the minimum font size, labels 10° or 20° apart would overlap on the inner scale.
-const LABEL_STEP_DEGREES = 30;
+export const LABEL_STEP_DEGREES = 30;
 const TICK_STYLES = [
   { stepDegrees: LABEL_STEP_DEGREES, length: 15, strokeWidth: 2.4 },
   { stepDegrees: 10, length: 13, strokeWidth: 1.3 },

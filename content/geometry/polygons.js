@@ -60,6 +60,12 @@ export function getParallelSidePairs(vertices) {
   );
 }
 
+/** Returns the line from vertex `index` (0 or 1) of a quadrilateral through the opposite vertex. */
+export function getDiagonal(vertices, index) {
+  const point = vertices[index];
+  return { point, degrees: getDirectionDegrees(point, vertices[index + 2]) };
+}
+
 export function hasEqualSides(vertices) {
   const sides = getSides(vertices);
   return sides.every(({ length }) => isNearlyEqual(length, sides[0].length));

@@ -16,7 +16,7 @@ function describePart({ label }, index, pointNames) {
   const name = pointNames
     ? `angle ${pointNames.rays[index]}${pointNames.vertex}${pointNames.rays[index + 1]}`
     : 'a part';
-  return label ? `${name} labeled ${label}` : `${name} with no label`;
+  return label === '?' ? `${name} with a question mark` : `${name} labeled ${label}`;
 }
 
 /** Returns a noun phrase for alt text. It gives a measure only where the diagram prints one. */

@@ -1,2 +1,7 @@
 export { drawAngleDiagram, drawAngleDiagramGallery, drawAngleDiagramPanels } from './rays.js';
-export { drawPointerDial, drawTurnCircle, drawTurnCircleGallery } from './turns.js';
+export {
+  describeDirection,
+  drawPointerDial,
+  drawTurnCircle,
+  drawTurnCircleGallery,
+} from './turns.js';

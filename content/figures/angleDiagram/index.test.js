@@ -25,7 +25,7 @@ describe('drawAngleDiagram', () => {
 
   it('draws one ray per part when the parts fill a full turn', () => {
     const { svg } = drawAngleDiagram({
-      parts: [{ degrees: 100 }, { degrees: 120 }, { degrees: 140 }],
+      parts: [100, 120, 140].map((degrees) => ({ degrees, label: '?' })),
     });
     expect(measureRayDirections(svg)).toEqual([0, 100, 220]);
   });

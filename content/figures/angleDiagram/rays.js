@@ -22,7 +22,8 @@ import { describeAngle } from './description.js';
 /**
  * @typedef {object} AngleDiagram
  * @property {Array<{ degrees: number, label?: string }>} parts Adjacent angles, counterclockwise,
- *   with a sum of at most 360. A part or a sum of 90 gets a square corner mark.
+ *   with a sum of at most 360. Only a single part may omit `label`.
+ *   A part or a sum of 90 gets a square corner mark.
  * @property {number} [rotationDegrees] The direction of the first ray. Defaults to 0.
  * @property {number} [rayLength] In points. The default depends on the layout.
  * @property {{ vertex: string, rays: string[] }} [pointNames] Names the vertex and a point per ray.

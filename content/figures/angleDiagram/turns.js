@@ -3,17 +3,11 @@ import { formatCount } from '../../../src/domain/numberFormat.js';
 import { getPolarPoint } from '../../drawing/geometry.js';
 import { palette } from '../../drawing/palette.js';
 import { createCircle, createLines } from '../../drawing/svg.js';
-import { FULL_TURN_DEGREES } from '../../geometry/angles.js';
+import { FULL_TURN_DEGREES, RIGHT_ANGLE_DEGREES } from '../../geometry/angles.js';
 import { getBoxCenter } from '../../geometry/points.js';
 import { createFigure, FIGURE_WIDTH } from '../parts/figure.js';
 import { createGalleryFigure } from '../parts/gallery.js';
-import {
-  createArrow,
-  createDot,
-  createHandle,
-  createSector,
-  describeDirection,
-} from '../parts/geometryMarks.js';
+import { createArrow, createDot, createHandle, createSector } from '../parts/geometryMarks.js';
 import { getLetter } from '../parts/panels.js';
 
 /**
@@ -27,6 +21,11 @@ import { getLetter } from '../parts/panels.js';
 
 const TYPE = 'angleDiagram';
 const RAY_OVERHANG = 15;
+
+/** Names a direction of 0, 90, 180 or 270 degrees. */
+export function describeDirection(degrees) {
+  return ['right', 'up', 'left', 'down'][degrees / RIGHT_ANGLE_DEGREES];
+}
 
 function createDisk(center, radius, fill) {
   return createCircle({ cx: center.x, cy: center.y, r: radius, fill, strokeWidth: 1.5 });
@@ -86,7 +85,7 @@ export function drawTurnCircleGallery(circles) {
 /**
  * Draws a dial with one pointer and tap targets A, B, … around its rim.
  * @param {{ pointerDegrees: number, candidateDegrees: number[] }} parameters Directions
- *   counterclockwise from the right, in multiples of 45.
+ *   counterclockwise from the right, each 0, 90, 180 or 270.
  */
 export function drawPointerDial({ pointerDegrees, candidateDegrees }) {
   const radius = 62;

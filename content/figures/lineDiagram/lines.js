@@ -20,18 +20,18 @@ import {
 import { createPanelFigure } from '../parts/panels.js';
 
 /**
- * Coordinates are in arbitrary units. The diagram is scaled uniformly to fit.
+ * Coordinates are in points, from any origin. A diagram that is too large is scaled down.
  * @typedef {object} LineDiagram
  * @property {Array<{ kind: 'segment' | 'ray' | 'line' | 'extension', start, end }>} strokes A ray
  *   has its endpoint at `start`. An extension is dashed.
- * @property {Array<{ x, y, name: string, labelDegrees: number }>} [points] Named dots.
+ * @property {Array<{ x, y, name?: string, labelDegrees?: number }>} [points] Dots.
  *   `labelDegrees` is the direction from the dot to its name.
  * @property {Array<{ vertex, startDegrees: number }>} [rightAngles] Square corner marks.
  * @property {string} description A noun phrase for the alt text.
  */
 
 const TYPE = 'lineDiagram';
-const MAX_SIZE = { width: FIGURE_WIDTH, height: 180 };
+const MAX_SIZE = { width: FIGURE_WIDTH, height: 210 };
 const MARGIN = 28;
 
 const STROKE_RENDERERS = {
@@ -52,7 +52,7 @@ function getExtentPoints({ strokes, points = [] }) {
 function drawInBox(diagram, box, margin = 6) {
   const { strokes, points = [], rightAngles = [], description } = diagram;
   const extentPoints = getExtentPoints(diagram);
-  const scale = getFitScale(extentPoints, box, margin);
+  const scale = Math.min(1, getFitScale(extentPoints, box, margin));
   const transform = createCenteringTransform(extentPoints, box, scale);
   const elements = [
     rightAngles.map((angle) =>
@@ -63,7 +63,7 @@ function drawInBox(diagram, box, margin = 6) {
     ),
     points.map((point) => [
       createDot(transform(point)),
-      createOffsetLabel(point.name, transform(point), point.labelDegrees),
+      point.name && createOffsetLabel(point.name, transform(point), point.labelDegrees),
     ]),
   ];
   const regions = points.map((point) =>
@@ -78,8 +78,8 @@ function drawInBox(diagram, box, margin = 6) {
  */
 export function drawLineDiagram({ hasPointRegions = false, ...diagram }) {
   const extentPoints = getExtentPoints(diagram);
-  const scale = getFitScale(extentPoints, MAX_SIZE, MARGIN);
-  const height = getBoundingBox(extentPoints).height * scale + 2 * MARGIN + 1;
+  const scale = Math.min(1, getFitScale(extentPoints, MAX_SIZE, MARGIN));
+  const height = getBoundingBox(extentPoints).height * scale + 2 * MARGIN;
   const box = { x: 0, y: 0, width: FIGURE_WIDTH, height };
   const { elements, description, regions } = drawInBox(diagram, box, MARGIN);
   return createFigure({

@@ -1,7 +1,6 @@
 import { getDirectionDegrees, getPolarPoint } from '../../drawing/geometry.js';
 import { palette } from '../../drawing/palette.js';
 import { createCircle, createLine, createPath, createPolygon } from '../../drawing/svg.js';
-import { normalizeDegrees } from '../../geometry/angles.js';
 import { FIGURE_WIDTH, MIN_REGION_SIZE } from './figure.js';
 import { createLabel, measureLabel } from './label.js';
 import { createArrowhead } from './marks.js';
@@ -9,15 +8,6 @@ import { createArrowhead } from './marks.js';
 export const BOLD_STROKE_WIDTH = 2.5;
 export const NAME_FONT_SIZE = 16;
 export const DASHED_STYLE = { stroke: palette.darkOrange, strokeDasharray: '6 5' };
-
-const DIRECTION_NAMES = ['right', 'up', 'left', 'down'];
-const QUADRANT_NAMES = ['up and right', 'up and left', 'down and left', 'down and right'];
-
-/** Names a direction for alt text: 90 gives "up", and 120 gives "up and left". */
-export function describeDirection(degrees) {
-  const quarterTurns = normalizeDegrees(degrees) / 90;
-  return DIRECTION_NAMES[quarterTurns] ?? QUADRANT_NAMES[Math.floor(quarterTurns)];
-}
 
 export function createDot({ x, y }) {
   return createCircle({ cx: x, cy: y, r: 3.2, fill: palette.ink });

@@ -28,11 +28,12 @@ function createEqualSideMarks(vertices) {
   const sidesByLength = groupBy(getSides(vertices), ({ length }) => length.toFixed(3));
   const groups = [...sidesByLength.values()].filter((sides) => sides.length > 1);
   const createTicks = (side, tickCount) =>
-    getMarkPositions(side, tickCount, 5).map((position) =>
-      [-5, 5].map((distance) => getPolarPoint(position, distance, side.degrees + 90)),
+    getMarkPositions(side, tickCount, 4).map((position) =>
+      [-4, 4].map((distance) => getPolarPoint(position, distance, side.degrees + 90)),
     );
   return createLines(
     groups.flatMap((sides, index) => sides.flatMap((side) => createTicks(side, index + 1))),
+    { strokeWidth: 1.5 },
   );
 }
 

@@ -44,9 +44,12 @@ function drawAtScale(shape, box, scale) {
   return { vertices, elements, description: shape.description ?? describePolygon(shape.vertices) };
 }
 
+function getShapeScale({ vertices, foldLines }, box) {
+  return getFitScale(vertices, box, foldLines ? FOLD_LINE_OVERHANG : 4);
+}
+
 function drawInBox(shape, box) {
-  const margin = shape.foldLines ? FOLD_LINE_OVERHANG : 4;
-  return drawAtScale(shape, box, getFitScale(shape.vertices, box, margin));
+  return drawAtScale(shape, box, getShapeScale(shape, box));
 }
 
 function getVerticalMargin({ sideLabels, tapTargets }) {
@@ -83,15 +86,17 @@ export function drawPolygonPanels(shapes) {
   return createPanelFigure({ type: TYPE, items: shapes, drawItem: drawInBox, noun: 'Shape' });
 }
 
-/** @param {Array<Shape & { caption: string }>} shapes */
-export function drawPolygonGallery(shapes, { columnCount = 3, itemHeight = 84 } = {}) {
-  return createGalleryFigure({
-    type: TYPE,
-    items: shapes,
-    drawItem: drawInBox,
-    columnCount,
-    itemHeight,
-  });
+/**
+ * @param {Array<Shape & { caption: string }>} shapes
+ * @param {object} [options] With `hasCommonScale`, equal lengths are drawn equal in all cells.
+ *   Otherwise each shape fills its cell.
+ */
+export function drawPolygonGallery(shapes, options = {}) {
+  const { columnCount = 3, itemHeight = 84, hasCommonScale = false } = options;
+  const drawAtCommonScale = (shape, box) =>
+    drawAtScale(shape, box, Math.min(...shapes.map((other) => getShapeScale(other, box))));
+  const drawItem = hasCommonScale ? drawAtCommonScale : drawInBox;
+  return createGalleryFigure({ type: TYPE, items: shapes, drawItem, columnCount, itemHeight });
 }
 
 function drawGroup({ title, shapes }, groupIndex) {
