@@ -1,0 +1,161 @@
+import {
+  createChoiceQuestion,
+  createTapFigureQuestion,
+  pickChild,
+} from '../../../authoring/index.js';
+import { drawPolygon, drawPolygonPanels } from '../../../figures/polygon/index.js';
+import {
+  getBoundingBox,
+  getBoxCenter,
+  rotatePoint,
+  rotatePoints,
+} from '../../../geometry/points.js';
+import { getSymmetryAxes, isSymmetryAxis } from '../../../geometry/polygons.js';
+import { tiltShape } from '../shared/shapes.js';
+import { getTapResponses } from '../shared/tapResponses.js';
+import { addDiagonal, addSymmetryAxes, FIGURES } from './symmetryShapes.js';
+
+const ONE_AXIS_FIGURES = [
+  FIGURES.arrow,
+  FIGURES.house,
+  FIGURES.letterT,
+  FIGURES.butterfly,
+  FIGURES.kite,
+];
+
+function tiltFigure(random, { vertices, description }) {
+  return { vertices: tiltShape(random, vertices), description: `${description} that is tilted` };
+}
+
+function addHorizontalLine({ vertices, description }) {
+  return {
+    vertices,
+    foldLines: [{ point: getBoxCenter(getBoundingBox(vertices)), degrees: 0 }],
+    description: `${description} with a dashed line that separates its top from its bottom`,
+  };
+}
+
+function rotateWithFoldLines(shape, rotationDegrees) {
+  return {
+    ...shape,
+    vertices: rotatePoints(shape.vertices, rotationDegrees),
+    foldLines: shape.foldLines.map(({ point, degrees }) => ({
+      point: rotatePoint(point, rotationDegrees),
+      degrees: degrees + rotationDegrees,
+    })),
+  };
+}
+
+export function createTrueFoldQuestion(random) {
+  const symmetricFigure = random.pickInRotation(ONE_AXIS_FIGURES);
+  const otherFigures = random.pickItems(
+    ONE_AXIS_FIGURES.filter((figure) => figure !== symmetricFigure),
+    2,
+  );
+  const bisectedFigure = random.pickInRotation([FIGURES.rectangle, FIGURES.parallelogram]);
+  const rotations = random.shuffleItems([0, 0, 35, -50]);
+  const shapes = random
+    .shuffleItems([
+      {
+        ...addSymmetryAxes(symmetricFigure),
+        description: `${symmetricFigure.description} with a dashed line that separates its left from its right`,
+      },
+      { ...addDiagonal(bisectedFigure), misconceptionId: 'area-bisector-as-symmetry' },
+      ...otherFigures.map(addHorizontalLine),
+    ])
+    .map((shape, index) => rotateWithFoldLines(shape, rotations[index]));
+  const responses = getTapResponses(shapes, ({ vertices, foldLines }) =>
+    isSymmetryAxis(vertices, foldLines[0]),
+  );
+  return createTapFigureQuestion({
+    prompt: 'Tap the shape whose dashed line is a line of symmetry.',
+    figure: drawPolygonPanels(shapes),
+    ...responses,
+    clue: 'Imagine folding each shape on its dashed line. Would any part stick out?',
+    steps: [
+      `Shape ${responses.distractors[0].response} has two parts of the same size, but their tips stick out when you fold it.`,
+      `Only shape ${responses.answer} folds so that every corner lands on its partner.`,
+    ],
+  });
+}
+
+export function createNoSymmetryQuestion(random) {
+  const asymmetricFigure = random.pickInRotation([
+    FIGURES.parallelogram,
+    FIGURES.scaleneTriangle,
+    FIGURES.rightTrapezoid,
+  ]);
+  const [tiltedFigure, ...uprightFigures] = random.pickItems(ONE_AXIS_FIGURES, 3);
+  const shapes = random.shuffleItems([
+    asymmetricFigure,
+    {
+      ...tiltFigure(random, tiltedFigure),
+      misconceptionId: 'orientation-dependent-classification',
+    },
+    ...uprightFigures,
+  ]);
+  const responses = getTapResponses(
+    shapes,
+    ({ vertices }) => getSymmetryAxes(vertices).length === 0,
+  );
+  return createTapFigureQuestion({
+    prompt: 'Tap the shape that has **no** line of symmetry.',
+    figure: drawPolygonPanels(shapes),
+    ...responses,
+    clue: 'Look for a matching fold in each shape. Remember that a fold can be slanted.',
+    steps: [
+      `Two shapes fold straight down the middle. Shape ${responses.distractors[0].response} is ${tiltedFigure.description}, and it folds on a slant.`,
+      `No fold makes the parts of shape ${responses.answer} match.`,
+    ],
+  });
+}
+
+const DIAGONAL_CHOICES = {
+  match: 'Yes. The parts match when folded.',
+  sameSize: 'Yes. Any two same-size parts will do.',
+  mismatch: 'No. The tips stick out when folded.',
+  slanted: 'No. The line cannot be slanted.',
+};
+
+const SYMMETRIC_DIAGONAL = {
+  answer: DIAGONAL_CHOICES.match,
+  distractors: [
+    { response: DIAGONAL_CHOICES.sameSize, misconceptionId: 'area-bisector-as-symmetry' },
+    { response: DIAGONAL_CHOICES.slanted, misconceptionId: 'orientation-dependent-classification' },
+  ],
+  steps: [
+    'All four sides are equal, so each side folds onto a side of the same length.',
+    'Yes, the parts match when folded. It is a line of symmetry.',
+  ],
+};
+
+const ASYMMETRIC_DIAGONAL = {
+  answer: DIAGONAL_CHOICES.mismatch,
+  distractors: [
+    { response: DIAGONAL_CHOICES.sameSize, misconceptionId: 'area-bisector-as-symmetry' },
+  ],
+  steps: [
+    'A long side and a short side meet at each end of the line. They cannot match.',
+    'No, the tips stick out when folded. It is not a line of symmetry.',
+  ],
+};
+
+export function createDiagonalClaimQuestion(random) {
+  const child = pickChild(random);
+  const shape = addDiagonal(
+    random.pickInRotation([
+      FIGURES.rectangle,
+      FIGURES.square,
+      FIGURES.parallelogram,
+      FIGURES.rhombus,
+    ]),
+  );
+  const isSymmetric = isSymmetryAxis(shape.vertices, shape.foldLines[0]);
+  return createChoiceQuestion({
+    prompt: `${child.name} says the dashed line is a line of symmetry. Is ${child.subject} right? Choose the best reason.`,
+    picture: drawPolygon(shape),
+    ...(isSymmetric ? SYMMETRIC_DIAGONAL : ASYMMETRIC_DIAGONAL),
+    wrongChoices: Object.values(DIAGONAL_CHOICES),
+    clue: 'Look at the two sides that meet at one end of the dashed line. Are they the same length?',
+  });
+}

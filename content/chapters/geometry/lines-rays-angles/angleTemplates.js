@@ -1,0 +1,160 @@
+import {
+  addArticle,
+  capitalizeText,
+  createChoiceQuestion,
+  createTapFigureQuestion,
+  formatList,
+} from '../../../authoring/index.js';
+import {
+  drawAngleDiagram,
+  drawAngleDiagramGallery,
+  drawAngleDiagramPanels,
+} from '../../../figures/angleDiagram/index.js';
+import { drawLineDiagram } from '../../../figures/lineDiagram/index.js';
+import { classifyAngle } from '../../../geometry/angles.js';
+import { ANGLE_TYPES, TILT_DEGREES } from '../shared/angleTypes.js';
+import { createCornerCountQuestion } from '../shared/cornerCount.js';
+import { SHAPES } from '../shared/shapes.js';
+import { getTapResponses } from '../shared/tapResponses.js';
+
+const PANEL_SETS = [
+  { targetType: 'acute', measures: [40, 90, 90, 130] },
+  { targetType: 'obtuse', measures: [135, 90, 90, 50] },
+  { targetType: 'right', measures: [90, 40, 65, 120] },
+  { targetType: 'acute', measures: [60, 90, 115, 145] },
+  { targetType: 'obtuse', measures: [120, 90, 35, 65] },
+];
+
+const CORNER_COUNT_CASES = [
+  { shape: SHAPES.obtuseTriangle, angleType: 'acute' },
+  { shape: SHAPES.pentagon, angleType: 'obtuse' },
+  { shape: SHAPES.rightTrapezoid, angleType: 'right' },
+  { shape: SHAPES.acuteTriangle, angleType: 'acute' },
+  { shape: SHAPES.kite, angleType: 'obtuse' },
+  { shape: SHAPES.hexagon, angleType: 'obtuse' },
+  { shape: SHAPES.kite, angleType: 'acute' },
+];
+
+export function createAngleVertexQuestion(random) {
+  const names = random.pickItems([...'DGHJKLMNR'], 5);
+  const points = names.map((name, index) => {
+    const sign = index % 2 === 0 ? 1 : -1;
+    return { name, x: index * 56, y: sign * random.drawInteger(25, 50), labelDegrees: -sign * 90 };
+  });
+  const vertexIndex = random.pickInRotation([1, 2, 3]);
+  const [first, vertex, last] = names.slice(vertexIndex - 1);
+  return createTapFigureQuestion({
+    prompt: `Tap the **vertex** of angle ${first}${vertex}${last}.`,
+    figure: drawLineDiagram({
+      strokes: points
+        .slice(1)
+        .map((end, index) => ({ kind: 'segment', start: points[index], end })),
+      points,
+      hasPointRegions: true,
+      description: `a zigzag that joins points ${formatList(names)} in order`,
+    }),
+    answer: vertex,
+    clue: `Trace from ${first} to ${vertex} to ${last}. Where does your finger turn the corner?`,
+    steps: [
+      `The sides of the angle are ${vertex}${first} and ${vertex}${last}. The vertex is the point they share.`,
+      `It is always the middle letter of the name, so the vertex is point ${vertex}.`,
+    ],
+  });
+}
+
+export function createAngleTypeQuestion(random) {
+  const { targetType, measures } = random.pickInRotation(PANEL_SETS);
+  const { comparison, swappedType } = ANGLE_TYPES[targetType];
+  const angles = random.shuffleItems(measures).map((degrees, index) => ({
+    parts: [{ degrees }],
+    rotationDegrees: index * 70 + random.pickItem([0, 15, 30]),
+    misconceptionId: classifyAngle(degrees) === swappedType && 'acute-obtuse-swap',
+    rayLength: 50,
+  }));
+  const responses = getTapResponses(
+    angles,
+    ({ parts }) => classifyAngle(parts[0].degrees) === targetType,
+  );
+  return createTapFigureQuestion({
+    prompt: `Tap the **${targetType}** angle.`,
+    figure: drawAngleDiagramPanels(angles),
+    ...responses,
+    clue: `Think of the square corner of a page. How does ${addArticle(targetType)} angle compare with it?`,
+    steps: [
+      `${capitalizeText(addArticle(targetType))} angle ${comparison}.`,
+      `Only angle ${responses.answer} ${comparison}.`,
+    ],
+  });
+}
+
+export function createShapeAngleQuestion(random) {
+  return createCornerCountQuestion(random, {
+    ...random.pickInRotation(CORNER_COUNT_CASES),
+    noun: 'shape',
+  });
+}
+
+export function createRayLengthQuestion(random) {
+  const [wideName, longName] = random.pickInRotation([
+    ['A', 'B'],
+    ['B', 'A'],
+  ]);
+  const angles = {
+    [wideName]: { parts: [{ degrees: random.pickItem([60, 65, 70]) }], rayLength: 48 },
+    [longName]: { parts: [{ degrees: random.pickItem([25, 30, 35]) }], rayLength: 120 },
+  };
+  return createChoiceQuestion({
+    prompt: 'Which angle is greater, and why?',
+    picture: drawAngleDiagramGallery(
+      ['A', 'B'].map((name) => ({ ...angles[name], caption: `Angle ${name}` })),
+    ),
+    answer: `Angle ${wideName}. Its rays open wider.`,
+    distractors: [
+      {
+        response: `Angle ${longName}. Its rays look longer.`,
+        misconceptionId: 'angle-size-by-ray-length',
+      },
+    ],
+    wrongChoices: [
+      `Angle ${wideName}. Its rays look shorter.`,
+      `Angle ${longName}. Its point is sharper.`,
+    ],
+    clue: 'Imagine sliding one angle on top of the other, vertex on vertex. Which one fits inside?',
+    steps: [
+      'Rays go on forever, so the length that is drawn does not matter.',
+      `Angle ${longName} would fit inside angle ${wideName}.`,
+      `Angle ${wideName} is greater because its rays open wider.`,
+    ],
+  });
+}
+
+export function createTiltedAngleQuestion(random) {
+  const degrees = random.pickInRotation([90, 50, 90, 130]);
+  const type = classifyAngle(degrees);
+  const { comparison, swappedType } = ANGLE_TYPES[type];
+  const formatChoice = (namedType, reasonType = namedType) =>
+    `${capitalizeText(namedType)}. It ${ANGLE_TYPES[reasonType].comparison}.`;
+  return createChoiceQuestion({
+    prompt: 'This angle is tilted. What kind of angle is it, and why?',
+    picture: drawAngleDiagram({
+      parts: [{ degrees }],
+      rotationDegrees: random.pickItem(TILT_DEGREES),
+      rayLength: 90,
+    }),
+    answer: formatChoice(type),
+    distractors: [
+      swappedType
+        ? { response: formatChoice(swappedType, type), misconceptionId: 'acute-obtuse-swap' }
+        : {
+            response: 'Acute. A tilted corner cannot be square.',
+            misconceptionId: 'orientation-dependent-classification',
+          },
+    ],
+    wrongChoices: ['right', 'obtuse', 'acute'].map((namedType) => formatChoice(namedType)),
+    clue: 'Turn the picture until one ray lies flat. Then compare the opening with the corner of a page.',
+    steps: [
+      'Tilting an angle does not change how wide it opens.',
+      `This angle ${comparison}, so it is ${addArticle(type)} angle.`,
+    ],
+  });
+}

@@ -1,0 +1,45 @@
+import {
+  createAngleTypeQuestion,
+  createAngleVertexQuestion,
+  createRayLengthQuestion,
+  createShapeAngleQuestion,
+  createTiltedAngleQuestion,
+} from './angleTemplates.js';
+import {
+  createEndpointCountQuestion,
+  createEverydayModelQuestion,
+  createFigureKindQuestion,
+  createFigureNameQuestion,
+} from './lineTemplates.js';
+
+export default [
+  { id: 'figure-kind', difficulty: 1, questionCount: 5, createQuestion: createFigureKindQuestion },
+  { id: 'angle-type', difficulty: 1, questionCount: 5, createQuestion: createAngleTypeQuestion },
+  {
+    id: 'angle-vertex',
+    difficulty: 1,
+    questionCount: 3,
+    createQuestion: createAngleVertexQuestion,
+  },
+  { id: 'figure-name', difficulty: 2, questionCount: 4, createQuestion: createFigureNameQuestion },
+  {
+    id: 'everyday-model',
+    difficulty: 1,
+    questionCount: 4,
+    createQuestion: createEverydayModelQuestion,
+  },
+  { id: 'shape-angle', difficulty: 2, questionCount: 7, createQuestion: createShapeAngleQuestion },
+  {
+    id: 'endpoint-count',
+    difficulty: 3,
+    questionCount: 5,
+    createQuestion: createEndpointCountQuestion,
+  },
+  { id: 'ray-length', difficulty: 2, questionCount: 3, createQuestion: createRayLengthQuestion },
+  {
+    id: 'tilted-angle',
+    difficulty: 3,
+    questionCount: 4,
+    createQuestion: createTiltedAngleQuestion,
+  },
+];

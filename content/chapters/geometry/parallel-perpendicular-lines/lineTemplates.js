@@ -1,0 +1,169 @@
+import {
+  createChoiceQuestion,
+  createNumericQuestion,
+  createTapFigureQuestion,
+  formatCount,
+  pickChild,
+} from '../../../authoring/index.js';
+import { drawLineDiagram, drawLineDiagramPanels } from '../../../figures/lineDiagram/index.js';
+import { ORIGIN } from '../../../geometry/points.js';
+import { TILT_DEGREES } from '../shared/angleTypes.js';
+import { getTapResponses } from '../shared/tapResponses.js';
+import {
+  createLineStroke,
+  createPairDiagram,
+  DEFINITIONS,
+  findMisconceptionId,
+  LINE_PAIRS,
+  RELATIONS,
+  SWAP_ID,
+  VISIBLE_INTERSECTION_ID,
+} from './linePairs.js';
+
+const RELATION_CHOICES = {
+  parallel: 'Parallel lines',
+  perpendicular: 'Perpendicular lines',
+  intersecting: 'Intersecting, but not perpendicular',
+};
+
+const CLAIM_CHOICES = {
+  parallel: {
+    confirmation: 'Yes. The gap never changes.',
+    refutation: 'No. They will meet farther on.',
+    byContact: 'Yes. Any gap makes lines parallel.',
+    byTilt: 'No. Parallel lines cannot be slanted.',
+  },
+  perpendicular: {
+    confirmation: 'Yes. They make right angles.',
+    refutation: 'No. They make no right angles.',
+    byContact: 'Yes. Crossing is all it takes.',
+    byTilt: 'No. One line must lie flat.',
+  },
+};
+
+const CLAIMS = [
+  { pair: LINE_PAIRS.converging, claimedRelation: 'parallel' },
+  { pair: LINE_PAIRS.perpendicular, claimedRelation: 'perpendicular' },
+  { pair: LINE_PAIRS.crossing, claimedRelation: 'perpendicular' },
+  { pair: LINE_PAIRS.parallel, claimedRelation: 'parallel' },
+];
+
+const LINE_COUNT_CASES = [
+  { relation: 'perpendicular', counts: { parallel: 1, perpendicular: 2 } },
+  { relation: 'parallel', counts: { parallel: 2, perpendicular: 1 } },
+  { relation: 'perpendicular', counts: { parallel: 1, perpendicular: 3 } },
+  { relation: 'parallel', counts: { parallel: 1, perpendicular: 3 } },
+];
+
+export function createLinePairQuestion(random) {
+  const targetRelation = random.pickInRotation(RELATIONS);
+  const diagrams = random
+    .shuffleItems(Object.values(LINE_PAIRS))
+    .map((pair) => createPairDiagram(pair, random.pickItem([0, 20, 35, 150, 165])))
+    .map((diagram) => ({
+      ...diagram,
+      misconceptionId: findMisconceptionId(diagram, targetRelation),
+    }));
+  const responses = getTapResponses(diagrams, ({ relation }) => relation === targetRelation);
+  return createTapFigureQuestion({
+    prompt: `Tap the pair of **${targetRelation}** lines.`,
+    figure: drawLineDiagramPanels(diagrams, 'Pair'),
+    ...responses,
+    clue: 'Imagine each pair going on forever. Do the lines meet? If so, what kind of corner do they make?',
+    steps: [DEFINITIONS[targetRelation], `Only the lines in pair ${responses.answer} do that.`],
+  });
+}
+
+export function createPairNameQuestion(random) {
+  const pair = random.pickInRotation(Object.values(LINE_PAIRS));
+  const diagram = createPairDiagram(pair, random.pickItem([15, 25, 150, 160]));
+  const answer = RELATION_CHOICES[diagram.relation];
+  return createChoiceQuestion({
+    prompt: 'Which words describe these two lines?',
+    picture: drawLineDiagram(diagram),
+    answer,
+    distractors: RELATIONS.map((relation) => ({
+      response: RELATION_CHOICES[relation],
+      misconceptionId: findMisconceptionId(diagram, relation),
+    })).filter(({ misconceptionId }) => misconceptionId),
+    wrongChoices: [...Object.values(RELATION_CHOICES), 'Both parallel and perpendicular'],
+    clue: 'First decide whether the lines ever meet. Then look for a square corner.',
+    steps: [
+      `The lines ${pair.appearance}.`,
+      diagram.relation === 'intersecting' && 'Lines like these meet, but not at a right angle.',
+      `They are ${answer.toLowerCase()}.`,
+    ],
+  });
+}
+
+export function createPairClaimQuestion(random) {
+  const child = pickChild(random);
+  const { pair, claimedRelation } = random.pickInRotation(CLAIMS);
+  const diagram = createPairDiagram(pair, random.pickItem(TILT_DEGREES));
+  const choices = CLAIM_CHOICES[claimedRelation];
+  const isClaimTrue = diagram.relation === claimedRelation;
+  return createChoiceQuestion({
+    prompt: `${child.name} says these lines are ${claimedRelation}. Are they? Choose the best reason.`,
+    picture: drawLineDiagram(diagram),
+    answer: isClaimTrue ? choices.confirmation : choices.refutation,
+    distractors: [
+      { response: choices.byContact, misconceptionId: VISIBLE_INTERSECTION_ID },
+      { response: choices.byTilt, misconceptionId: 'orientation-dependent-classification' },
+    ],
+    wrongChoices: Object.values(choices),
+    clue: `Say what ${claimedRelation} means. Then check that these lines do exactly that.`,
+    steps: [
+      `${DEFINITIONS[claimedRelation]} A tilt does not matter.`,
+      `These lines ${pair.appearance}.`,
+      isClaimTrue ? choices.confirmation : choices.refutation,
+    ],
+  });
+}
+
+/** Draws line PQ among parallel and perpendicular lines, one crossing line and one converging line. */
+function drawLineSet(counts) {
+  const crossings = [-58, -26, 6].slice(0, counts.perpendicular).map((x) => ({ x, y: 0 }));
+  const parallelCenters = [-34, -56].slice(0, counts.parallel).map((y) => ({ x: 0, y }));
+  return drawLineDiagram({
+    strokes: [
+      ...[ORIGIN, ...parallelCenters].map((center) => createLineStroke(center, 0, 115)),
+      ...crossings.map((center) => createLineStroke(center, 90, 77)),
+      createLineStroke({ x: 54, y: 0 }, 65, 82),
+      createLineStroke({ x: 0, y: 38 }, 10, 115),
+    ],
+    points: [
+      { x: -90, y: 0, name: 'P', labelDegrees: 90 },
+      { x: 92, y: 0, name: 'Q', labelDegrees: 90 },
+    ],
+    rightAngles: crossings.map((vertex) => ({ vertex, startDegrees: 0 })),
+    description: [
+      'line PQ and other lines. A line crosses it on a slant',
+      ...crossings.map(() => 'Another crosses it at a square corner'),
+      ...parallelCenters.map(() => 'Another stays the same distance from it'),
+      'Another gets closer to it at the right',
+    ].join('. '),
+  });
+}
+
+export function createLineCountQuestion(random) {
+  const { relation, counts } = random.pickInRotation(LINE_COUNT_CASES);
+  const answer = counts[relation];
+  const isParallel = relation === 'parallel';
+  return createNumericQuestion({
+    prompt: `How many of the other lines are **${relation}** to line PQ?`,
+    picture: drawLineSet(counts),
+    answer,
+    distractors: [
+      { response: isParallel ? counts.perpendicular : counts.parallel, misconceptionId: SWAP_ID },
+      { response: answer + 1, misconceptionId: VISIBLE_INTERSECTION_ID },
+    ],
+    clue: 'Check each line against line PQ. Will they ever meet? What kind of corner would they make?',
+    steps: [
+      DEFINITIONS[relation],
+      isParallel
+        ? 'The line below PQ gets closer and closer to it, so it does not count.'
+        : 'The slanted line crosses PQ with no square corner, so it does not count.',
+      `That leaves ${formatCount(answer, 'line')} ${relation} to line PQ.`,
+    ],
+  });
+}
