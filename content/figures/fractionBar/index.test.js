@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { sumBy } from '../../../src/domain/collections.js';
 import { findSvgElements } from '../../../test/support/svgElements.js';
 import { palette } from '../../drawing/palette.js';

@@ -10,7 +10,7 @@ import { drawNumberLine } from '../../../figures/numberLine/index.js';
 export default {
   blocks: [
     createTextBlock(
-      'A flag marks the middle of a hiking trail. Rosa has hiked 3/8 of the trail, and Sam has hiked 2/3. Who is ahead? You only need to know who has passed the flag!',
+      'A flag marks the middle of a hiking trail. Sam has hiked 3/8 of the trail, and Rosa has hiked 2/3. Who is ahead? You only need to know who has passed the flag!',
     ),
     createFigureBlock({
       picture: drawNumberLine({
@@ -18,14 +18,14 @@ export default {
         intervalCount: 2,
         labelFormat: 'fraction',
         points: [
-          { value: 3 / 8, label: 'Rosa' },
-          { value: 2 / 3, label: 'Sam' },
+          { value: 3 / 8, label: 'Sam' },
+          { value: 2 / 3, label: 'Rosa' },
         ],
       }),
-      caption: 'Rosa has not reached 1/2 yet. Sam is past it, so 2/3 > 3/8.',
+      caption: 'Sam has not reached 1/2 yet. Rosa is past it, so 2/3 > 3/8.',
     }),
     createTextBlock(
-      'An easy number to compare with, like 1/2 or 1, is a **benchmark**. To test a fraction, take half of its denominator. Half of 8 is 4, so 4/8 is exactly half. Rosa has gone only 3 eighths.',
+      'An easy number to compare with, like 1/2 or 1, is a **benchmark**. To test a fraction, take half of its denominator. Half of 8 is 4, so 4/8 is exactly half. Sam has gone only 3 eighths.',
     ),
     createExampleBlock({
       problem: 'Which is greater, 5/12 or 3/5?',

@@ -10,7 +10,7 @@ import { drawFractionCircle } from '../../../figures/fractionCircle.js';
 export default {
   blocks: [
     createTextBlock(
-      'Your muffin recipe needs 3/4 cup of oats. Oh no, the big 1/4 cup scoop is in the sink! You find a small scoop that holds 1/8 cup. Two small scoops fill one big scoop, so you will need twice as many.',
+      'Your muffin recipe needs 3/4 cup of flour. Oh no, the big 1/4 cup scoop is in the sink! You find a small scoop that holds 1/8 cup. Two small scoops fill one big scoop, so you will need twice as many.',
     ),
     createFigureBlock({
       picture: drawFractionBar({

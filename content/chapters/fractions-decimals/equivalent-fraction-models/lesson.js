@@ -11,31 +11,31 @@ import { drawNumberLine } from '../../../figures/numberLine/index.js';
 export default {
   blocks: [
     createTextBlock(
-      'Mia and Leo have chocolate bars of the same size. Mia breaks hers into 2 equal pieces and eats 1. Leo breaks his into 8 equal pieces and eats 4. “I ate more!” says Leo. Did he?',
+      'Mia and Leo have chocolate bars of the same size. Mia breaks hers into 4 equal pieces and eats 3. Leo breaks his into 8 equal pieces and eats 6. “I ate more!” says Leo. Did he?',
     ),
     createFigureBlock({
       picture: drawFractionBar({
         bars: [
-          { numerator: 1, denominator: 2, label: 'Mia' },
-          { numerator: 4, denominator: 8, label: 'Leo' },
+          { numerator: 3, denominator: 4, label: 'Mia' },
+          { numerator: 6, denominator: 8, label: 'Leo' },
         ],
       }),
       caption: 'The shaded amounts line up. Mia and Leo ate the same amount.',
     }),
     createTextBlock(
-      'Fractions that name the same amount are **equivalent**. We write 1/2 = 4/8. Leo ate more pieces, but his pieces were smaller. Cutting never adds any chocolate!',
+      'Fractions that name the same amount are **equivalent**. We write 3/4 = 6/8. Leo ate more pieces, but his pieces were smaller. Cutting never adds any chocolate!',
     ),
     createFigureBlock({
       picture: drawNumberLine({
         max: 1,
-        intervalCount: 2,
+        intervalCount: 4,
         labelFormat: 'fraction',
-        points: [{ value: 1 / 2 }],
+        points: [{ value: 3 / 4 }],
         secondaryScale: {
           max: 1,
           intervalCount: 8,
           labelFormat: 'fraction',
-          points: [{ value: 4 / 8 }],
+          points: [{ value: 6 / 8 }],
         },
       }),
       caption: 'On number lines, equivalent fractions are the same distance from 0.',

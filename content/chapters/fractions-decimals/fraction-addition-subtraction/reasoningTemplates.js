@@ -74,7 +74,7 @@ export function createSameWholeQuestion(random) {
         {
           result: sum,
           reason: 'The size of a whole never matters.',
-          misconceptionId: 'whole-size-ignored',
+          misconceptionId: isSameWhole && 'whole-size-ignored',
         },
         createWrongArgument(
           applyDenominatorsAdded(addends),
@@ -82,7 +82,7 @@ export function createSameWholeQuestion(random) {
         ),
       ],
     }),
-    clue: `Is ${sum.unitFraction} of ${first.name}'s ${food} as big as ${sum.unitFraction} of ${second.name}'s?`,
+    clue: `Picture each ${food} in the story. Is ${sum.unitFraction} the same amount for ${first.name} and for ${second.name}?`,
     steps: isSameWhole
       ? [
           `All the pieces are ${sum.partsName} of the same ${food}, so you can add them.`,

@@ -2,13 +2,20 @@ import {
   createChoiceQuestion,
   createRange,
   createTapFigureQuestion,
-  formatCount,
   formatSum,
 } from '../../../authoring/index.js';
 import { drawFractionBar } from '../../../figures/fractionBar/index.js';
 import { createFraction, createSumBar } from '../shared/fraction.js';
 import { shuffleOptions } from '../shared/tapOptions.js';
-import { adjustGreatestAddend, drawSplit, splitDenominator } from './splits.js';
+import { adjustGreatestAddend, splitDenominator } from './splits.js';
+
+// A bar can also show twice each denominator.
+const BAR_ADDENDS = [
+  [createFraction(1, 4), createFraction(2, 4)],
+  [createFraction(3, 5), createFraction(1, 5)],
+  [createFraction(2, 6), createFraction(3, 6)],
+  [createFraction(4, 6), createFraction(1, 6)],
+];
 
 // Each numerator divides its denominator, so that a split denominator is a whole number.
 const UNIT_SUM_FRACTIONS = [
@@ -19,7 +26,7 @@ const UNIT_SUM_FRACTIONS = [
 ];
 
 export function createSumBarQuestion(random) {
-  const addends = drawSplit(random, { denominators: [5, 6], addendCount: 2 });
+  const addends = random.pickInRotation(BAR_ADDENDS);
   const [first, second] = addends;
   const bar = createSumBar(addends);
   const { options, answer, distractors } = shuffleOptions(random, {
@@ -42,7 +49,7 @@ export function createSumBarQuestion(random) {
     clue: `Find the bars that are cut into ${first.partsName}. Then count the parts in each pattern.`,
     steps: [
       `The parts are ${first.partsName}, so the whole bar has ${bar.denominator} parts.`,
-      `There are ${formatCount(first.numerator, 'shaded part')} and ${formatCount(second.numerator, 'striped part')} of that size in Bar ${answer}.`,
+      `Bar ${answer} has ${first} shaded and ${second} striped.`,
     ],
   });
 }

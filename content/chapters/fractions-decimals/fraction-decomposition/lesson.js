@@ -10,7 +10,7 @@ import { drawFractionCircle } from '../../../figures/fractionCircle.js';
 export default {
   blocks: [
     createTextBlock(
-      'There is 5/6 of a pie left at the picnic. You could put 2 slices on one plate and 3 on another. You could give every slice its own plate. Either way, it is the same amount of pie!',
+      'The picnic pie has 6 equal slices. You take one, so 5/6 is left to share. You could put 2 slices on a plate and leave 3 in the pan. You could give every slice its own plate. Either way, it is the same amount of pie!',
     ),
     createFigureBlock({
       picture: drawFractionCircle({
@@ -19,7 +19,7 @@ export default {
           { numerator: 3, denominator: 6, label: '3/6' },
         ],
       }),
-      caption: 'Two plates hold all 5 slices: 5/6 = 2/6 + 3/6.',
+      caption: 'The plate and the pan hold all 5 slices: 5/6 = 2/6 + 3/6.',
     }),
     createTextBlock(
       'To **decompose** a fraction means to break it into a sum of smaller amounts. You split the numerator into groups. The denominator stays, because moving a slice does not change its size.',

@@ -4,7 +4,7 @@ import {
   formatList,
   pickChild,
 } from '../../../authoring/index.js';
-import { hasDistinctValues, sortByValue } from '../shared/comparison.js';
+import { sortByValue } from '../shared/comparison.js';
 import { createFraction, formatMeasure, getUnitName } from '../shared/fraction.js';
 import {
   createMixedNumber,
@@ -49,10 +49,7 @@ export function createEnoughMaterialQuestion(random) {
   const { denominator, unit, material, firstUse, secondUse } = random.pickInRotation(SITUATIONS);
   const isEnough = random.pickInRotation([false, true]);
   const child = pickChild(random);
-  const parts = random.drawUntil(
-    () => drawRegroupingAddends(random, { denominator, maxWhole: 2 }),
-    hasDistinctValues,
-  );
+  const parts = drawRegroupingAddends(random, { denominator, maxWhole: 2 });
   const [smaller, larger] = sortByValue(parts);
   const total = sumMixedNumbers(parts);
   const supply = isEnough ? total.whole + 1 : total.whole;

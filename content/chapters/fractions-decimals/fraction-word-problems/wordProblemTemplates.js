@@ -1,4 +1,5 @@
 import {
+  capitalizeText,
   createFractionQuestion,
   formatFraction,
   formatList,
@@ -8,7 +9,7 @@ import {
 } from '../../../authoring/index.js';
 import { applyDenominatorsAdded } from '../../../misconceptions/rules/fractions.js';
 import { applyIntermediateResultAsAnswer } from '../../../misconceptions/rules/wordProblems.js';
-import { hasDistinctValues, sortByValue } from '../shared/comparison.js';
+import { sortByValue } from '../shared/comparison.js';
 import {
   drawAddends,
   formatMeasure,
@@ -79,7 +80,7 @@ const COMPARISON_SITUATIONS = [
 const START_SITUATIONS = [
   { denominator: 8, container: 'jug', contents: 'milk', action: 'pours out' },
   { denominator: 10, container: 'bag', contents: 'dog food', action: 'scoops out' },
-  { denominator: 12, container: 'carton', contents: 'eggs', action: 'cooks' },
+  { denominator: 12, container: 'carton', contents: 'eggs', action: 'boils' },
   { denominator: 6, container: 'pan', contents: 'brownies', action: 'gives away' },
   { denominator: 5, container: 'bottle', contents: 'glue', action: 'spills' },
 ];
@@ -140,12 +141,12 @@ export function createComparisonStoryQuestion(random) {
 export function createStartingAmountQuestion(random) {
   const { denominator, container, contents, action } = random.pickInRotation(START_SITUATIONS);
   const child = pickChild(random);
-  const parts = random.drawUntil(() => drawAddends(random, { denominator }), hasDistinctValues);
+  const parts = drawAddends(random, { denominator });
   const [used, left] = parts;
   const total = sumFractions(parts);
   const [smaller, larger] = sortByValue(parts);
   return createFractionQuestion({
-    prompt: `${child.name} ${action} ${used} of a ${container} of ${contents}. Now ${left} of the ${container} is left. What fraction of a full ${container} did ${child.subject} start with?`,
+    prompt: `${child.name} has part of a ${container} of ${contents}. ${capitalizeText(child.subject)} ${action} ${used} of a full ${container}. Now ${left} of a ${container} is left. What fraction of a full ${container} did ${child.subject} start with?`,
     answer: total,
     distractors: [
       {

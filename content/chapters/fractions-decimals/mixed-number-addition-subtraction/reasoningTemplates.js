@@ -8,8 +8,8 @@ import { createClaimChoices, createWrongArgument, formatVerdict } from '../share
 import { createFraction, drawAddends, sumFractions } from '../shared/fraction.js';
 import {
   createMixedNumber,
-  drawRegroupingAddends,
   drawRegroupingOperands,
+  drawRegroupingParts,
   explainMixedDifference,
   regroupOneWhole,
   subtractMixedNumbers,
@@ -71,10 +71,7 @@ export function createSumEstimateQuestion(random) {
       createMixedNumber(target - 1 - firstWhole, secondPart),
     ];
   };
-  const largeParts = drawRegroupingAddends(random, {
-    denominator: answerDenominator,
-    maxWhole: 1,
-  }).map(({ fraction }) => fraction);
+  const largeParts = drawRegroupingParts(random, answerDenominator);
   const addends = attachWholes(largeParts);
   return createChoiceQuestion({
     prompt: `Which sum is **greater** than ${target}?`,

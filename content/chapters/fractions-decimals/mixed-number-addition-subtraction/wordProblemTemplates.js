@@ -8,7 +8,7 @@ import {
 } from '../shared/mixedArithmetic.js';
 
 const SITUATIONS = [
-  { material: 'board', unit: 'foot', use: 'for a shelf', denominator: 12 },
+  { material: 'wood', unit: 'foot', use: 'for a shelf', denominator: 12 },
   { material: 'flour', unit: 'cup', use: 'to bake bread', denominator: 3 },
   { material: 'fabric', unit: 'yard', use: 'for a costume', denominator: 8 },
   { material: 'clay', unit: 'pound', use: 'to make a bowl', denominator: 4 },

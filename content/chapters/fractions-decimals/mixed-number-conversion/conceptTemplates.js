@@ -16,6 +16,14 @@ import { createMixedNumber } from '../shared/mixedArithmetic.js';
 import { placeCandidatePoints } from '../shared/tapOptions.js';
 import { drawMixedNumber, explainPartCounting } from './conversions.js';
 
+// With at most 5 spaces in a whole, the tick before the answer can be a region of its own.
+const PLOTTED_NUMBERS = [
+  createMixedNumber(1, createFraction(3, 4)),
+  createMixedNumber(2, createFraction(2, 5)),
+  createMixedNumber(3, createFraction(4, 5)),
+  createMixedNumber(4, createFraction(2, 3)),
+];
+
 export function createPicturedMixedNumberQuestion(random) {
   const whole = random.pickInRotation([1, 2, 3]);
   const mixedNumber = createMixedNumber(whole, drawProperFraction(random, [4, 5, 6, 8]));
@@ -51,10 +59,7 @@ export function createPicturedFractionQuestion(random) {
 }
 
 export function createFractionPointQuestion(random) {
-  const mixedNumber = createMixedNumber(
-    random.pickInRotation([1, 2, 3, 4]),
-    drawProperFraction(random, [4, 5, 3], 2),
-  );
+  const mixedNumber = random.pickInRotation(PLOTTED_NUMBERS);
   const { whole, numerator, denominator, improper } = mixedNumber;
   const start = createFraction(whole * denominator, denominator);
   const { candidateValues, answer, distractors } = placeCandidatePoints(random, {

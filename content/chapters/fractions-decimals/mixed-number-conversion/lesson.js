@@ -11,14 +11,14 @@ import { drawNumberLine } from '../../../figures/numberLine/index.js';
 export default {
   blocks: [
     createTextBlock(
-      'It is waffle morning! Each waffle breaks into 4 equal pieces. Your family eats 2 whole waffles and 3 pieces of another one. There are two good ways to say how much that is.',
+      'It is waffle morning! Each waffle breaks into 4 equal pieces. Your family eats 2 whole waffles and 1 piece of another one. There are two good ways to say how much that is.',
     ),
     createFigureBlock({
-      picture: drawFractionCircle({ circles: [{ numerator: 11, denominator: 4 }] }),
-      caption: 'Count wholes first, and you get 2 3/4. Count only pieces, and you get 11/4.',
+      picture: drawFractionCircle({ circles: [{ numerator: 9, denominator: 4 }] }),
+      caption: 'Count wholes first, and you get 2 1/4. Count only pieces, and you get 9/4.',
     }),
     createTextBlock(
-      'A **mixed number** like 2 3/4 is a whole number plus a fraction. A fraction like 11/4, with enough pieces for a whole or more, is an **improper fraction**. You can trade one name for the other, because every 4 fourths make 1 whole.',
+      'A **mixed number** like 2 1/4 is a whole number plus a fraction. A fraction like 9/4, with enough pieces for a whole or more, is an **improper fraction**. You can trade one name for the other, because every 4 fourths make 1 whole.',
     ),
     createFigureBlock({
       picture: drawNumberLine({
@@ -26,24 +26,24 @@ export default {
         max: 3,
         intervalCount: 8,
         labelFormat: 'improper',
-        points: [{ value: 11 / 4 }],
+        points: [{ value: 9 / 4 }],
         secondaryScale: {
           min: 1,
           max: 3,
           intervalCount: 8,
           labelFormat: 'mixed',
-          points: [{ value: 11 / 4 }],
+          points: [{ value: 9 / 4 }],
         },
       }),
       caption: 'Both names belong to the same point, between 2 and 3.',
     }),
     createExampleBlock({
-      problem: 'Write 2 1/3 as an improper fraction.',
-      picture: drawFractionBar({ bars: [{ numerator: 7, denominator: 3, hasPartLabels: true }] }),
+      problem: 'Write 2 2/3 as an improper fraction.',
+      picture: drawFractionBar({ bars: [{ numerator: 8, denominator: 3, hasPartLabels: true }] }),
       steps: [
         'Each whole has 3 thirds, so the wholes have 2 × 3 = 6 pieces.',
-        'Add the extra piece: 6 + 1 = 7.',
-        '2 1/3 = **7/3**.',
+        'Add the extra pieces: 6 + 2 = 8.',
+        '2 2/3 = **8/3**.',
       ],
     }),
     createExampleBlock({
@@ -56,13 +56,13 @@ export default {
       ],
     }),
     createWatchOutBlock(
-      'A whole is more than one piece. To rename 2 3/4, do not add 2 and 3 to get 5/4. Those 2 whole waffles hold 8 pieces!',
+      'A whole is more than one piece. To rename 2 1/4, do not add 2 and 1 to get 3/4. Those 2 whole waffles hold 8 pieces!',
     ),
   ],
   summary: [
     'A mixed number is a whole number plus a fraction.',
     'The denominator tells how many pieces make each whole.',
-    'To get a fraction, count the pieces in the wholes and add the extras: 2 3/4 = 11/4.',
+    'To get a fraction, count the pieces in the wholes and add the extras: 2 1/4 = 9/4.',
     'To get a mixed number, divide. The remainder counts the extra pieces: 17/5 = 3 2/5.',
   ],
 };

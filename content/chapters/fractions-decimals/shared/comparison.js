@@ -9,10 +9,6 @@ export function sortByValue(fractions) {
   return sortBy(fractions, ({ value }) => value);
 }
 
-export function hasDistinctValues(fractions) {
-  return new Set(fractions.map(({ value }) => value)).size === fractions.length;
-}
-
 export function includesMisconceptions(distractors, misconceptionIds) {
   return misconceptionIds.every((id) =>
     distractors.some(({ misconceptionId }) => misconceptionId === id),

@@ -58,13 +58,17 @@ export function getComplement({ numerator, denominator }) {
   return createFraction(denominator - numerator, denominator);
 }
 
-/** Draws like fractions whose numerators total at most `maxTotal`: by default, less than 1 whole. */
+export function hasDistinctValues(fractions) {
+  return new Set(fractions.map(({ value }) => value)).size === fractions.length;
+}
+
+/** Draws distinct like fractions whose numerators total at most `maxTotal`. */
 export function drawAddends(random, { denominator, addendCount = 2, maxTotal = denominator - 1 }) {
   const maxNumerator = Math.min(denominator - 1, maxTotal - addendCount + 1);
   const drawAddend = () => createFraction(random.drawInteger(1, maxNumerator), denominator);
   return random.drawUntil(
     () => createRange(addendCount).map(drawAddend),
-    (addends) => sumFractions(addends).numerator <= maxTotal,
+    (addends) => hasDistinctValues(addends) && sumFractions(addends).numerator <= maxTotal,
   );
 }
 

@@ -1,3 +1,4 @@
+import { formatFractionResponse } from '../../../misconceptions/rules/fractionResponse.js';
 import { formatFraction } from '../../../authoring/index.js';
 import {
   applyMixedBorrowNoDecrement,
@@ -8,8 +9,8 @@ import {
 } from '../../../misconceptions/rules/fractions.js';
 import {
   createFraction,
-  drawAddends,
   drawProperFraction,
+  hasDistinctValues,
   subtractFractions,
   sumFractions,
 } from './fraction.js';
@@ -21,7 +22,8 @@ import {
 export function createMixedNumber(whole, fraction) {
   const { numerator, denominator } = fraction;
   const improper = createFraction(whole * denominator + numerator, denominator);
-  const terms = [whole > 0 && whole, numerator > 0 && fraction].filter(Boolean);
+  const text =
+    numerator === 0 ? String(whole) : formatFractionResponse({ whole, numerator, denominator });
   return {
     whole,
     numerator,
@@ -29,7 +31,7 @@ export function createMixedNumber(whole, fraction) {
     fraction,
     improper,
     value: improper.value,
-    toString: () => terms.join(' '),
+    toString: () => text,
   };
 }
 
@@ -53,13 +55,19 @@ export function regroupOneWhole({ whole, numerator, denominator }) {
   return createMixedNumber(whole - 1, createFraction(numerator + denominator, denominator));
 }
 
-/** Draws two mixed numbers whose fraction parts total more than 1. `denominator` is at least 3. */
+/** Draws two fractions below 1 that total more than 1. `denominator` is at least 3. */
+export function drawRegroupingParts(random, denominator) {
+  const first = drawProperFraction(random, [denominator], 2);
+  return [first, drawProperFraction(random, [denominator], denominator - first.numerator + 1)];
+}
+
+/** Draws two distinct mixed numbers whose fraction parts total more than 1. */
 export function drawRegroupingAddends(random, { denominator, maxWhole }) {
-  const fractions = random.drawUntil(
-    () => drawAddends(random, { denominator, maxTotal: 2 * denominator }),
-    (addends) => sumFractions(addends).value > 1,
+  const attachWhole = (fraction) => createMixedNumber(random.drawInteger(1, maxWhole), fraction);
+  return random.drawUntil(
+    () => drawRegroupingParts(random, denominator).map(attachWhole),
+    hasDistinctValues,
   );
-  return fractions.map((fraction) => createMixedNumber(random.drawInteger(1, maxWhole), fraction));
 }
 
 /**

@@ -9,7 +9,7 @@ import { drawFractionBar } from '../../../figures/fractionBar/index.js';
 export default {
   blocks: [
     createTextBlock(
-      'The great snail race is on! The two lanes are the same length. Zip has crawled 2/3 of his lane, and Dot has crawled 3/4 of hers. Both are past the middle. Who is winning?',
+      'The great snail race is on! The two lanes are the same length. When the bell rings, Zip has crawled 2/3 of his lane, and Dot has crawled 3/4 of hers. Both are past the middle. Who went farther?',
     ),
     createFigureBlock({
       picture: drawFractionBar({
@@ -31,7 +31,7 @@ export default {
           { numerator: 3, denominator: 4, subdivisionCount: 3, label: '9/12' },
         ],
       }),
-      caption: '2/3 = 8/12 and 3/4 = 9/12. Dot leads by one twelfth!',
+      caption: '2/3 = 8/12 and 3/4 = 9/12. Dot wins by one twelfth!',
     }),
     createExampleBlock({
       problem: 'Compare 4/5 and 7/10.',

@@ -6,13 +6,14 @@ import {
 } from '../../../authoring/index.js';
 import { applyFractionOrderRules } from '../../../misconceptions/rules/fractionComparison.js';
 import { applyIntermediateResultAsAnswer } from '../../../misconceptions/rules/wordProblems.js';
-import { createOrderQuestion, hasDistinctValues, sortByValue } from '../shared/comparison.js';
+import { createOrderQuestion, sortByValue } from '../shared/comparison.js';
 import { drawEquivalentPair } from '../shared/equivalence.js';
 import {
   createFraction,
   drawLabeledBars,
   drawProperFraction,
   getComplement,
+  hasDistinctValues,
 } from '../shared/fraction.js';
 import {
   drawComparablePair,
