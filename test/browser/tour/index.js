@@ -2,5 +2,6 @@
 // calls `inspect(screenName)` at each screen. The layout test and the screenshots share the tours.
 import { adultTours } from './adultTours.js';
 import { childTours } from './childTours.js';
+import { toolTours } from './toolTours.js';
 
-export const tours = [...childTours, ...adultTours];
+export const tours = [...childTours, ...toolTours, ...adultTours];
