@@ -1,4 +1,4 @@
-// A square grid whose origin is its center. Grid coordinates run from -6 to 6 in x and -4 to 4 in y.
+// A square grid whose origin is its center. Coordinates run from -6 to 6 in x and -4 to 4 in y.
 import { createRange } from '../../../src/domain/collections.js';
 import { palette } from '../../drawing/palette.js';
 import { createLines } from '../../drawing/svg.js';

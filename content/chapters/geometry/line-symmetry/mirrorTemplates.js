@@ -95,7 +95,7 @@ export function createMirrorPointQuestion(random) {
   });
 }
 
-/** Draws a kite on a horizontal line of symmetry. `lowerLabels` are for its long and short sides. */
+/** Draws a kite on a horizontal axis. `lowerLabels` are for its long and short sides. */
 function drawKite({ shortLength, longLength, unit, lowerLabels = [], lowerDescription }) {
   const halfWidth = shortLength * 0.7;
   const getAxisDistance = (length) => Math.sqrt(length ** 2 - halfWidth ** 2);

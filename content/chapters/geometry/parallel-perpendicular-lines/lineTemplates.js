@@ -120,7 +120,7 @@ export function createPairClaimQuestion(random) {
   });
 }
 
-/** Draws line PQ among parallel and perpendicular lines, one crossing line and one converging line. */
+/** Draws line PQ with `counts` related lines, one crossing line and one converging line. */
 function drawLineSet(counts) {
   const crossings = [-58, -26, 6].slice(0, counts.perpendicular).map((x) => ({ x, y: 0 }));
   const parallelCenters = [-34, -56].slice(0, counts.parallel).map((y) => ({ x: 0, y }));

@@ -6,7 +6,6 @@ import {
   pickChild,
 } from '../../../authoring/index.js';
 import { drawPolygon } from '../../../figures/polygon/index.js';
-import { rotatePoints } from '../../../geometry/points.js';
 import { classifyQuadrilateral, hasEqualSides } from '../../../geometry/polygons.js';
 import { drawLetteredGallery, getMatchingLetters } from '../shared/shapeGallery.js';
 import { SHAPES, tiltShape } from '../shared/shapes.js';

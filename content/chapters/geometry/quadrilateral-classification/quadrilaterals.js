@@ -1,7 +1,7 @@
 import { formatCount } from '../../../authoring/index.js';
 import { countCorners, getParallelSidePairs, hasEqualSides } from '../../../geometry/polygons.js';
 
-/** `text` completes "It has …". `trapezoid` is omitted because its definition varies by textbook. */
+/** `text` completes "It has …". `trapezoid` is omitted because its definition varies. */
 export const CLASS_RULES = {
   parallelogram: {
     pluralName: 'parallelograms',

@@ -1,4 +1,4 @@
-/** `comparison` completes "The angle …". `swappedType` is the name that children confuse it with. */
+/** `comparison` completes "The angle …". `swappedType` is the type it is confused with. */
 export const ANGLE_TYPES = {
   acute: { comparison: 'is narrower than a square corner', swappedType: 'obtuse' },
   right: { comparison: 'matches a square corner exactly' },

@@ -1,9 +1,4 @@
-import {
-  addArticle,
-  capitalizeText,
-  createChoiceQuestion,
-  pickChild,
-} from '../../../authoring/index.js';
+import { capitalizeText, createChoiceQuestion, pickChild } from '../../../authoring/index.js';
 import { drawPolygon } from '../../../figures/polygon/index.js';
 import { createTriangle } from '../../../geometry/outlines.js';
 import { classifyTriangle, countCorners } from '../../../geometry/polygons.js';
