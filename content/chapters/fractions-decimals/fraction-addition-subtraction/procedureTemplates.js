@@ -24,7 +24,8 @@ import { explainPartCountSum } from './countingSteps.js';
 export function createLikeSumQuestion(random) {
   const denominator = random.pickInRotation([4, 5, 6, 8, 10, 12]);
   const addendCount = random.pickInRotation([2, 2, 3]);
-  const addends = drawAddends(random, { denominator, addendCount, maxTotal: denominator + 3 });
+  const maxTotal = denominator + random.pickInRotation([-1, -1, 3]);
+  const addends = drawAddends(random, { denominator, addendCount, maxTotal });
   const sum = sumFractions(addends);
   return createFractionQuestion({
     prompt: `Add.\n${formatSum(addends)}`,
@@ -74,7 +75,8 @@ export function createSubtractFromOneQuestion(random) {
 
 export function createMissingAddendQuestion(random) {
   const denominator = random.pickInRotation([6, 8, 10, 12]);
-  const [known, missing] = drawAddends(random, { denominator, maxTotal: denominator + 1 });
+  const missing = createFraction(random.pickInRotation([2, 5, 4, 7]), denominator);
+  const known = createFraction(random.drawInteger(1, denominator - missing.numerator), denominator);
   const sum = sumFractions([known, missing]);
   return createNumericQuestion({
     prompt: `What numerator is missing?\n${known} + ${formatFraction(BLANK, denominator)} = ${sum}`,

@@ -20,7 +20,7 @@ import {
 const EQUATION_STORIES = [
   {
     isTotalUnknown: true,
-    denominator: 8,
+    denominator: 4,
     reason: 'The starting amount is the total of the used part and the part that is left.',
     formatStory: ({ name }, [used, left]) =>
       `${name} uses ${used} pound of cheese and has ${left} pound left. How much cheese was there at first?`,

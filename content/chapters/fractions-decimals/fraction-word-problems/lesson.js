@@ -67,7 +67,7 @@ export default {
       problem:
         'Aisha uses 1 3/4 cans of paint. Now 2/4 of a can is left. How much paint did she start with?',
       steps: [
-        'The start is the total. It holds the part he used and the part that is left.',
+        'The start is the total. It holds the part she used and the part that is left.',
         'Add to put those parts back together.',
         '1 3/4 + 2/4 = **2 1/4** cans.',
       ],

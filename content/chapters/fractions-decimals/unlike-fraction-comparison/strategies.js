@@ -47,7 +47,7 @@ function findComparisonReason(greater, lesser) {
   return isHalfBetween ? `only ${greater} is more than half` : null;
 }
 
-export function canExplainComparison(greater, lesser) {
+function canExplainComparison(greater, lesser) {
   return greater.value > lesser.value && findComparisonReason(greater, lesser) !== null;
 }
 
