@@ -35,13 +35,14 @@ function Result({ text }) {
   );
 }
 
-/** A long `text` wraps, and scrolls to keep its last line in view. */
+/** A long `text` scrolls sideways to keep its end in view. */
 function Expression({ text }) {
   const scrollRef = useRef(null);
   return (
     <ScrollView
       ref={scrollRef}
-      alwaysBounceVertical={false}
+      horizontal
+      alwaysBounceHorizontal={false}
       onContentSizeChange={() => scrollRef.current?.scrollToEnd({ animated: false })}
       contentContainerStyle={styles.expression}
     >
@@ -84,7 +85,7 @@ const styles = StyleSheet.create({
     borderColor: colors.outline,
     backgroundColor: colors.card,
   },
-  expression: { flexGrow: 1, justifyContent: 'flex-end' },
+  expression: { flexGrow: 1, alignItems: 'flex-end', justifyContent: 'flex-end' },
   result: { flex: 1 },
   rightAligned: { textAlign: 'right' },
 });

@@ -19,7 +19,7 @@ const NUMBER_KEY_PATTERN = /^[\d.]$/;
 
 /** `result` is the unrounded value of `tokens` after `=`, and null while they are being edited. */
 export function createCalculatorState() {
-  return { tokens: [], result: null, memory: new Decimal(0) };
+  return { tokens: [], result: null, memory: new Decimal(0), lastKey: null };
 }
 
 function hasValidResult({ result }) {
@@ -49,9 +49,13 @@ function applyPostfix(state, key) {
   return evaluateState(setTokens(state, appendAfterOperand(appendValue([], state.result), key)));
 }
 
-/** An operand that follows `=` starts a new expression. */
-function getTokensBeforeOperand(state) {
-  return state.result === null ? state.tokens : [];
+/**
+ * An operand that follows a result starts a new expression. A √ pressed just before it was applied
+ * to the old result, but was meant for this operand, so the new expression keeps it.
+ */
+function getTokensBeforeOperand({ tokens, result, lastKey }) {
+  if (result === null) return tokens;
+  return lastKey === 'sqrt' ? [{ type: 'sqrt' }] : [];
 }
 
 function applyOperandStart(state, key) {
@@ -108,7 +112,7 @@ const KEY_HANDLERS = {
  */
 export function applyCalculatorKey(state, key) {
   const applyKey = KEY_HANDLERS[key] ?? applyNumberKey;
-  return applyKey(state, key);
+  return { ...applyKey(state, key), lastKey: key };
 }
 
 /** Returns the result or "Error" after `=`, and until then the number entered last. */
