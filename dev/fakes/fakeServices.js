@@ -1,6 +1,7 @@
 import seedrandom from 'seedrandom';
 import { createFakeBillingService } from './fakeBilling.js';
 import { createFakeFeedbackService } from './fakeFeedback.js';
+import { createFakeFileService } from './fakeFiles.js';
 import { createFakeNetworkService } from './fakeNetwork.js';
 import { createFakeStorage } from './fakeStorage.js';
 
@@ -50,6 +51,7 @@ export function createFakeServices({ seed = 'device', storageEntries } = {}) {
     network: createFakeNetworkService(),
     speech: createFakeSpeechService(),
     sound: { playedSounds, playSound: (name) => playedSounds.push(name) },
+    files: createFakeFileService(),
     sharedTexts,
     shareText: async (text) => sharedTexts.push(text),
     moveAccessibilityFocus() {},

@@ -16,6 +16,11 @@ export function useAppLifecycle() {
     return services.network.subscribe(handleNetworkChange);
   }, [feedbackStore, services]);
 
+  useEffect(() => {
+    // A failure needs no message: the files are in the cache, and the next launch tries again.
+    services.files.deleteExports().catch(() => {});
+  }, [services]);
+
   useAppStateListener((appState) => {
     flushSaves();
     if (appState === 'active') gateStore.getState().handleForeground();

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { AccessibilityInfo, Share } from 'react-native';
+import { createFileService } from './files';
 import { createNetworkService } from './network';
 import { createSoundService } from './sound';
 import { createSpeechService } from './speech';
@@ -13,6 +14,7 @@ export function createDeviceServices() {
     network: createNetworkService(),
     speech: createSpeechService(),
     sound: createSoundService(),
+    files: createFileService(),
     shareText: (message) => Share.share({ message }),
     moveAccessibilityFocus: (view) => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
     getAppVersion: () => Constants.expoConfig.version,
