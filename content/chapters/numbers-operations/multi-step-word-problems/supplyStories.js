@@ -23,7 +23,7 @@ const SITUATIONS = [
   {
     items: 'cards',
     groups: 'packs',
-    groupSizes: [18, 21, 22, 32],
+    groupSizes: [18, 22, 31, 41],
     formatOpening: (count, size) => `You start with ${count} packs of ${size} trading cards.`,
     formatDecrease: (amount) => `You give ${amount} cards to a cousin.`,
     formatIncrease: (amount) => `A cousin gives you ${amount} more cards.`,

@@ -9,7 +9,8 @@ import { formatDivisionEquation } from '../shared/division.js';
 import { drawStory, explainStoryDivision } from './stories.js';
 
 export function createResultMeaningQuestion(random) {
-  const story = drawStory(random, { maxQuotient: 12 });
+  const minQuotient = random.pickInRotation([4, 7, 10, 13]);
+  const story = drawStory(random, { minQuotient, maxQuotient: minQuotient + 2 });
   const { quotient, remainder, group, groups, items } = story;
   const meanings = [
     { value: remainder, text: `The ${items} left after the full ${groups}` },
