@@ -13,7 +13,7 @@ const MIN_DISPLAY_HEIGHT = 86;
 const SHORT_MIN_DISPLAY_HEIGHT = 64;
 
 /**
- * Fills its parent.
+ * Fills its parent, up to the height of a large phone.
  * @param {Function} [props.onClose] Shows a Close control.
  */
 export default function Calculator({ onClose }) {
@@ -35,7 +35,7 @@ export default function Calculator({ onClose }) {
 }
 
 const styles = StyleSheet.create({
-  calculator: { flex: 1, gap: spacing.tiny },
+  calculator: { flex: 1, maxHeight: 820, gap: spacing.tiny },
   displayRow: { height: '22%', flexDirection: 'row', gap: spacing.small },
   close: { alignSelf: 'flex-start' },
 });

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import AppText from '@/components/common/AppText';
 import Icon from '@/components/common/Icon';
 import PressableSurface from '@/components/common/PressableSurface';
+import { useDisplay } from '@/hooks/useDisplay';
 import { colors, radii, spacing } from '@/theme/tokens';
 import { COLUMN_COUNT, KEY_ROWS } from './calculatorKeys';
 
@@ -18,7 +19,8 @@ const GROUP_APPEARANCES = {
 };
 
 function CalculatorKey({ name, group, symbol, icon, label, columnSpan = 1, onKeyPress }) {
-  const { variant, color, textVariant = 'heading' } = GROUP_APPEARANCES[group];
+  const { isShort } = useDisplay();
+  const { variant, color, textVariant = isShort ? 'heading' : 'title' } = GROUP_APPEARANCES[group];
   return (
     <View style={[styles.cell, { width: `${(100 * columnSpan) / COLUMN_COUNT}%` }]}>
       <PressableSurface

@@ -22,7 +22,7 @@ export default function QuizToolOverlay({
   const { isShort } = useDisplay();
   return (
     <Screen header={!isShort && header} isScrollable={false}>
-      <Card style={[styles.question, isShort && styles.shortQuestion]}>
+      <Card style={styles.question}>
         <ScrollView persistentScrollbar contentContainerStyle={styles.questionContent}>
           <MathText
             variant="choice"
@@ -48,8 +48,8 @@ export default function QuizToolOverlay({
 }
 
 const styles = StyleSheet.create({
-  question: { maxHeight: '36%', padding: 0, overflow: 'hidden' },
-  shortQuestion: { maxHeight: '24%' },
+  question: { flexShrink: 1, maxHeight: '36%', padding: 0, overflow: 'hidden' },
   questionContent: { gap: spacing.small, paddingHorizontal: 14, paddingVertical: spacing.small },
-  tool: { flex: 1 },
+  // The question shrinks to leave the 390 pt that show every calculator key at Extra large text.
+  tool: { flexGrow: 1, flexBasis: 390 },
 });
