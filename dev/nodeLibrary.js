@@ -9,5 +9,6 @@ export function createNodeLibrary() {
     catalog: readGenerated('catalog'),
     loadChapter: (chapterId) => readGenerated(`chapters/${chapterId}`),
     loadMisconceptions: () => readGenerated('misconceptions'),
+    loadStandards: () => readGenerated('standards'),
   });
 }

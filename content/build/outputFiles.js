@@ -1,4 +1,5 @@
 import { groupBy } from '../../src/domain/collections.js';
+import { standards } from '../curriculum/standards.js';
 import { themes } from '../curriculum/themes.js';
 import { misconceptions } from '../misconceptions/index.js';
 import { getChapterDefinition } from './chapterSource.js';
@@ -66,6 +67,10 @@ export function listOutputFiles({ chapters, pictures }) {
   return [
     ...listChapterFiles(chapters),
     createJsonFile('misconceptions.json', misconceptions),
+    createJsonFile(
+      'standards.json',
+      standards.map(({ code, domain, summary }) => ({ code, domain, summary })),
+    ),
     ...listPictureFiles(pictures),
   ];
 }

@@ -3,6 +3,7 @@ import { createFakeBillingService } from './fakeBilling.js';
 import { createFakeFeedbackService } from './fakeFeedback.js';
 import { createFakeFileService } from './fakeFiles.js';
 import { createFakeNetworkService } from './fakeNetwork.js';
+import { createFakePrintingService } from './fakePrinting.js';
 import { createFakeStorage } from './fakeStorage.js';
 
 const DAY_MS = 86_400_000;
@@ -52,6 +53,7 @@ export function createFakeServices({ seed = 'device', storageEntries } = {}) {
     speech: createFakeSpeechService(),
     sound: { playedSounds, playSound: (name) => playedSounds.push(name) },
     files: createFakeFileService(),
+    printing: createFakePrintingService(),
     sharedTexts,
     shareText: async (text) => sharedTexts.push(text),
     moveAccessibilityFocus() {},

@@ -6,4 +6,5 @@ export const library = createContentLibrary({
   catalog,
   loadChapter: (chapterId) => chapterLoaders[chapterId](),
   loadMisconceptions: () => require('@content/generated/misconceptions.json'),
+  loadStandards: () => require('@content/generated/standards.json'),
 });

@@ -12,8 +12,9 @@ export function getQuestionChapterId(questionId) {
  * @param {{ themes: Array, chapters: Array }} source.catalog
  * @param {(chapterId: string) => object} source.loadChapter
  * @param {() => Array} source.loadMisconceptions
+ * @param {() => Array<{ code, domain, summary }>} source.loadStandards
  */
-export function createContentLibrary({ catalog, loadChapter, loadMisconceptions }) {
+export function createContentLibrary({ catalog, loadChapter, loadMisconceptions, loadStandards }) {
   const themesById = new Map(catalog.themes.map((theme) => [theme.id, theme]));
   const chaptersById = new Map(catalog.chapters.map((chapter) => [chapter.id, chapter]));
   const chaptersByThemeId = groupBy(catalog.chapters, (chapter) => chapter.themeId);
@@ -59,6 +60,7 @@ export function createContentLibrary({ catalog, loadChapter, loadMisconceptions 
     getChapterContent,
     getQuestion,
     getMisconception,
+    getStandards: loadStandards,
     getPrerequisiteIds,
   };
 }

@@ -4,3 +4,8 @@ import { format } from 'date-fns/format';
 export function formatDate(date) {
   return format(date, 'MMM d, yyyy');
 }
+
+/** Gives "2027-01-07" in the device's time zone, for file names and spreadsheets. */
+export function formatIsoDate(date) {
+  return format(date, 'yyyy-MM-dd');
+}

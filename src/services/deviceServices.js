@@ -4,6 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import { AccessibilityInfo, Share } from 'react-native';
 import { createFileService } from './files';
 import { createNetworkService } from './network';
+import { createPrintingService } from './printing';
 import { createSoundService } from './sound';
 import { createSpeechService } from './speech';
 
@@ -15,6 +16,7 @@ export function createDeviceServices() {
     speech: createSpeechService(),
     sound: createSoundService(),
     files: createFileService(),
+    printing: createPrintingService(),
     shareText: (message) => Share.share({ message }),
     moveAccessibilityFocus: (view) => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
     getAppVersion: () => Constants.expoConfig.version,
