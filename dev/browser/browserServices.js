@@ -1,9 +1,11 @@
+import { createBrowserFilePickerService } from './browserFilePicker';
 import { createBrowserFileService } from './browserFiles';
 import { createBrowserPrintingService } from './browserPrinting';
 
 /** Stand-ins for the device services that a browser lacks. */
 export function createBrowserServices() {
   return {
+    filePicker: createBrowserFilePickerService(),
     files: createBrowserFileService(),
     printing: createBrowserPrintingService(),
     // react-native-web has no sendAccessibilityEvent.

@@ -1,6 +1,7 @@
 import seedrandom from 'seedrandom';
 import { createFakeBillingService } from './fakeBilling.js';
 import { createFakeFeedbackService } from './fakeFeedback.js';
+import { createFakeFilePickerService } from './fakeFilePicker.js';
 import { createFakeFileService } from './fakeFiles.js';
 import { createFakeNetworkService } from './fakeNetwork.js';
 import { createFakePrintingService } from './fakePrinting.js';
@@ -52,6 +53,7 @@ export function createFakeServices({ seed = 'device', storageEntries } = {}) {
     network: createFakeNetworkService(),
     speech: createFakeSpeechService(),
     sound: { playedSounds, playSound: (name) => playedSounds.push(name) },
+    filePicker: createFakeFilePickerService(),
     files: createFakeFileService(),
     printing: createFakePrintingService(),
     sharedTexts,

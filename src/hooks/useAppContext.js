@@ -18,6 +18,7 @@ function createStoreHook(storeName) {
   };
 }
 
+export const useBackupStore = createStoreHook('backupStore');
 export const useDialogStore = createStoreHook('dialogStore');
 export const useFeedbackStore = createStoreHook('feedbackStore');
 export const useGateStore = createStoreHook('gateStore');

@@ -26,6 +26,7 @@ export const ADULT_ROUTES = {
   Worksheet: () => require('@/screens/WorksheetScreen').default,
   Report: () => require('@/screens/ReportScreen').default,
   Settings: () => require('@/screens/SettingsScreen').default,
+  Backup: () => require('@/screens/BackupScreen').default,
   Privacy: () => require('@/screens/PrivacyScreen').default,
   Feedback: () => require('@/screens/FeedbackScreen').default,
   Store: () => require('@/screens/StoreScreen').default,

@@ -1,8 +1,9 @@
+import Button from '@/components/common/Button';
 import PlayerForm from '@/components/players/PlayerForm';
 import { getLeastUsedAvatarId } from '@/domain/players';
 import { usePlayerStore } from '@/hooks/useAppContext';
 
-export default function AddPlayerScreen() {
+export default function AddPlayerScreen({ navigation }) {
   const avatarId = usePlayerStore((state) => getLeastUsedAvatarId(state.players));
   const addPlayers = usePlayerStore((state) => state.addPlayers);
 
@@ -11,6 +12,14 @@ export default function AddPlayerScreen() {
       title="New player"
       player={{ name: '', avatarId, autoReadOn: false }}
       onSave={(values) => addPlayers([values])}
+      footerLink={
+        <Button
+          variant="plain"
+          isSmall
+          label="Restore a backup"
+          onPress={() => navigation.navigate('Backup', { isRestoreOnly: true })}
+        />
+      }
     />
   );
 }

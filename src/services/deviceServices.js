@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { AccessibilityInfo, Share } from 'react-native';
+import { createFilePickerService } from './filePicker';
 import { createFileService } from './files';
 import { createNetworkService } from './network';
 import { createPrintingService } from './printing';
@@ -15,6 +16,7 @@ export function createDeviceServices() {
     network: createNetworkService(),
     speech: createSpeechService(),
     sound: createSoundService(),
+    filePicker: createFilePickerService(),
     files: createFileService(),
     printing: createPrintingService(),
     shareText: (message) => Share.share({ message }),

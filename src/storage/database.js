@@ -12,6 +12,11 @@ export class StorageError extends Error {
   }
 }
 
+/** A rejection handler for optional storage work. It rethrows every other kind of error. */
+export function ignoreStorageError(error) {
+  if (!(error instanceof StorageError)) throw error;
+}
+
 export function encodeValue(data) {
   return JSON.stringify({ formatVersion: FORMAT_VERSION, data });
 }
@@ -65,7 +70,7 @@ export function createDatabase(storage, { onDamage, onSaveStatusChange }) {
       const value = parseJsonOrNull(text);
       if (value?.formatVersion > FORMAT_VERSION) throw new StorageError('newerVersion', key);
       const result = schema.safeParse(value?.data);
-      if (result.success) {
+      if (result.success && value.formatVersion === FORMAT_VERSION) {
         writableKeysByRecordKey.set(key, candidateKey);
         return { data: result.data, isDamaged: false };
       }
@@ -103,6 +108,21 @@ export function createDatabase(storage, { onDamage, onSaveStatusChange }) {
     }
   }
 
+  /** For a change that is shown only once it is written. Rejects with a StorageError. */
+  async function save(record, data) {
+    // The load finds the key to write, and refuses a value that must not be overwritten.
+    if (!writableKeysByRecordKey.has(record.key)) await load(record);
+    await runOnce(record.key, createWrite(record, data));
+  }
+
+  async function removeKeys(keys) {
+    // AsyncStorage on Android rejects an empty list of keys.
+    if (keys.length === 0) return;
+    // A record that is created again must start at its own key, not at a former `<key>#1`.
+    keys.forEach((key) => writableKeysByRecordKey.delete(key));
+    await runOnce(keys[0], () => storage.multiRemove(keys));
+  }
+
   async function listKeys() {
     try {
       return await storage.getAllKeys();
@@ -115,10 +135,11 @@ export function createDatabase(storage, { onDamage, onSaveStatusChange }) {
     load,
     loadOrDefault,
     listKeys,
+    /** For damage that only a caller can detect, such as a key that should exist. */
+    reportDamage: onDamage,
     flush: writeQueue.flush,
     queueSave,
-    /** For a change that is shown only once it is written. Rejects with a StorageError. */
-    save: async (record, data) => runOnce(record.key, createWrite(record, data)),
-    removeKeys: (keys) => runOnce(keys[0], () => storage.multiRemove(keys)),
+    save,
+    removeKeys,
   };
 }

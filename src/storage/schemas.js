@@ -16,7 +16,7 @@ const powerUpCountSchema = countSchema.max(MAX_POWER_UP_COUNT);
 const powerUpUsedSchema = z.enum(['none', ...POWER_UP_TYPES]);
 const quizModeSchema = z.enum(['practice', 'diagnostic', 'review']);
 
-const attemptSchema = z.object({
+export const attemptSchema = z.object({
   id: idSchema,
   questionId: z.string(),
   quizId: idSchema,
@@ -133,6 +133,10 @@ export const playerSchema = profileSchema.extend({
   assignments: z.array(assignmentSchema),
   diagnosticResults: z.array(diagnosticResultSchema),
   quiz: quizSchema.nullable(),
+  aliasIds: z.array(idSchema).optional(),
+  needsBeforeMerge: z
+    .object({ sequenceNumber: countSchema, needs: z.array(needSchema) })
+    .optional(),
 });
 
 export const playerIndexSchema = z.object({

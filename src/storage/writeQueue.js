@@ -1,10 +1,21 @@
+/** Returns `runExclusively(task)`, which starts `task` once every earlier task has settled. */
+export function createMutex() {
+  let lastResult = Promise.resolve();
+  return function runExclusively(task) {
+    const result = lastResult.then(() => task());
+    // The caller handles the rejection through `result`; later tasks only wait for it.
+    lastResult = Promise.allSettled([result]);
+    return result;
+  };
+}
+
 /**
  * Runs storage writes one at a time, in order.
- * @param {(isFailing: boolean) => void} onStatusChange Reports whether queued writes are stuck.
+ * @param {(isFailing: boolean) => void} onStatusChange Reports whether queued writes are failing.
  */
 export function createWriteQueue(onStatusChange) {
   const pendingWrites = [];
-  let lastTask = Promise.resolve();
+  const runExclusively = createMutex();
 
   async function runPendingWrites() {
     try {
@@ -19,18 +30,15 @@ export function createWriteQueue(onStatusChange) {
 
   /** Runs `write` once, after the pending writes. Rejects if it, or one of them, fails. */
   function runOnce(write) {
-    const task = lastTask.then(runPendingWrites).then(write);
-    // The caller handles the rejection through `task`; later tasks only wait for it.
-    lastTask = Promise.allSettled([task]);
-    return task;
+    return runExclusively(() => runPendingWrites().then(write));
   }
 
   /** Runs the pending writes. Never rejects: a failure goes to `onStatusChange`. */
   async function flush() {
-    await Promise.allSettled([runOnce(() => {})]);
+    await Promise.allSettled([runExclusively(runPendingWrites)]);
   }
 
-  /** Queues `write` until it succeeds. A failed write holds back the later ones. */
+  /** Queues `write` until it succeeds. A failed write blocks the later ones. */
   function enqueue(write) {
     pendingWrites.push(write);
     return flush();

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { createDatabase, StorageError } from '../storage/database.js';
 import { createPlayerRepository } from '../storage/playerRepository.js';
+import { createBackupStore } from './backupStore.js';
 import { createDialogStore } from './dialogStore.js';
 import { createFeedbackStore } from './feedbackStore.js';
 import { createGateStore } from './gateStore.js';
@@ -18,7 +19,8 @@ export function createStores(services, library) {
   const saveStatusStore = createStore(() => ({ isFailing: false }));
 
   function reportProblem(problem) {
-    dialogStore.getState().showMessage(getStorageMessage(problem, library));
+    const message = getStorageMessage(problem, library, playerRepository.getProfiles());
+    dialogStore.getState().showMessage(message);
   }
 
   const database = createDatabase(services.storage, {
@@ -49,6 +51,7 @@ export function createStores(services, library) {
   stores.gateStore = createGateStore({ ...shared, ...stores });
   stores.speechStore = createSpeechStore({ ...shared, ...stores });
   stores.feedbackStore = createFeedbackStore({ ...shared, ...stores });
+  stores.backupStore = createBackupStore({ ...shared, ...stores });
   stores.launchStore = createLaunchStore({ ...shared, ...stores });
   return { ...stores, flushSaves: database.flush };
 }

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { addAssignment, cancelAssignment } from '../domain/assignments.js';
+import { addAliases, restoreProgress } from '../domain/backup/progressMerge.js';
 import {
   createPlayer,
   getNameError,
@@ -21,7 +22,13 @@ export function selectAllProfiles(state) {
   return [...state.players, ...state.unavailableProfiles];
 }
 
-export function createPlayerStore({ playerRepository, services, runStorageTask, reportProblem }) {
+export function createPlayerStore({
+  playerRepository,
+  library,
+  services,
+  runStorageTask,
+  reportProblem,
+}) {
   return createStore((set, get) => {
     // The forms show these errors before they call the store.
     function assertValidProfiles(changedProfiles) {
@@ -40,6 +47,17 @@ export function createPlayerStore({ playerRepository, services, runStorageTask, 
       }
     }
 
+    async function addProgresses(progresses) {
+      const players = progresses.map((progress) => progress.player);
+      assertValidProfiles(players);
+      await playerRepository.addPlayers(progresses);
+      set({ players: sortPlayersByName([...get().players, ...players]) });
+    }
+
+    function replacePlayer(player) {
+      set({ players: get().players.map((other) => (other.id === player.id ? player : other)) });
+    }
+
     return {
       /** Sorted by name. */
       players: [],
@@ -47,10 +65,9 @@ export function createPlayerStore({ playerRepository, services, runStorageTask, 
       activePlayerId: null,
 
       async loadPlayers() {
-        const { players, failures } = await playerRepository.loadPlayers();
-        const unavailableProfiles = failures.map((failure) => failure.profile);
+        const { players, unavailableProfiles, errors } = await playerRepository.loadPlayers();
         set({ players: sortPlayersByName(players), unavailableProfiles });
-        failures.forEach((failure) => reportProblem(failure.error));
+        errors.forEach((error) => reportProblem(error));
       },
 
       activatePlayer: (playerId) => set({ activePlayerId: playerId }),
@@ -60,7 +77,7 @@ export function createPlayerStore({ playerRepository, services, runStorageTask, 
         const player = selectPlayer(get(), playerId);
         const nextPlayer = player && getNextPlayer(player);
         if (nextPlayer === player) return;
-        set({ players: get().players.map((other) => (other === player ? nextPlayer : other)) });
+        replacePlayer(nextPlayer);
         playerRepository.queueSavePlayer(nextPlayer);
       },
 
@@ -80,17 +97,26 @@ export function createPlayerStore({ playerRepository, services, runStorageTask, 
             }),
             autoReadOn,
           }));
-          assertValidProfiles(players);
-          await playerRepository.addPlayers(players);
-          set({ players: sortPlayersByName([...get().players, ...players]) });
+          await addProgresses(players.map((player) => ({ player, histories: {} })));
         }),
+
+      /** Adds a backup's `{ player, histories }` under `name`. Rejects with a StorageError. */
+      addImportedPlayer: (imported, name) =>
+        addProgresses([restoreProgress(imported, name, library)]),
+
+      /** Merges a backup's `{ player, histories }` into a player. Rejects with a StorageError. */
+      async mergeImportedPlayer(playerId, imported) {
+        // Saved first, so that an interrupted merge is completed without asking again.
+        get().updatePlayer(playerId, (player) => addAliases(player, imported.player));
+        replacePlayer(await playerRepository.mergePlayer(selectPlayer(get(), playerId), imported));
+      },
 
       editPlayer: (playerId, { name, avatarId, autoReadOn }) =>
         runStorageTask(async () => {
           const changes = { name: normalizeName(name), avatarId, autoReadOn };
           const editedPlayer = { ...selectPlayer(get(), playerId), ...changes };
           assertValidProfiles([editedPlayer]);
-          await playerRepository.updateProfile(editedPlayer);
+          await playerRepository.saveEditedPlayer(editedPlayer);
           get().updatePlayer(playerId, (player) => ({ ...player, ...changes }));
           set({ players: sortPlayersByName(get().players) });
         }),

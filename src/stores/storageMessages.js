@@ -1,22 +1,29 @@
 import { parseKey } from '../storage/records.js';
 
-const RECORD_DESCRIPTIONS = {
-  playerIndex: 'the list of players',
-  settings: 'the settings',
-  entitlements: 'the list of purchases',
-  feedbackQueue: 'the feedback messages',
+// `recovery` says what the app did after it found the record damaged.
+const DEVICE_RECORD_DESCRIPTIONS = {
+  playerIndex: { subject: 'the list of players', recovery: 'The app has rebuilt the list.' },
+  settings: { subject: 'the settings', recovery: 'They are back to how they started.' },
+  entitlements: {
+    subject: 'the list of purchases',
+    recovery: 'A grown-up can restore purchases in Settings.',
+  },
+  feedbackQueue: {
+    subject: 'the feedback messages',
+    recovery: 'Any that were waiting were not sent.',
+  },
 };
 
 const MESSAGE_BUILDERS = {
-  damaged: (subject) => ({
+  damaged: ({ subject, recovery }) => ({
     title: 'Some saved data was damaged',
-    message: `The damage was in ${subject}. The app recovered what it could and kept everything else.`,
+    message: `The damage was in ${subject}. ${recovery} Everything else is safe.`,
   }),
-  unreadable: (subject) => ({
+  unreadable: ({ subject }) => ({
     title: 'Some saved data did not open',
     message: `The app could not read ${subject}, and has not changed that data. Close the app and open it again.`,
   }),
-  newerVersion: (subject) => ({
+  newerVersion: ({ subject }) => ({
     title: 'Please update Fourleaf Math',
     message: `A newer version saved ${subject}. That data is safe, and will open after you update.`,
   }),
@@ -26,15 +33,29 @@ const MESSAGE_BUILDERS = {
   }),
 };
 
-function describeRecord(key, library) {
+function describeRecord(key, library, profiles) {
   const { playerId, chapterId } = parseKey(key);
+  if (!playerId) return DEVICE_RECORD_DESCRIPTIONS[key] ?? { subject: 'the saved data' };
+
+  const name = profiles.find((profile) => profile.id === playerId)?.name ?? 'one player';
+  if (!chapterId) {
+    return {
+      subject: `${name}’s progress`,
+      recovery:
+        'Stars and answers were recovered. Power-ups, assignments and check-up results were lost.',
+    };
+  }
   const chapter = library.getChapter(chapterId);
-  if (chapter) return `one player’s answers for “${chapter.title}”`;
-  if (playerId) return 'one player’s progress';
-  return RECORD_DESCRIPTIONS[key] ?? 'the saved data';
+  return {
+    subject: `${name}’s answers for ${chapter ? `“${chapter.title}”` : 'one chapter'}`,
+    recovery: 'The stars are kept, and a backup can bring the answers back.',
+  };
 }
 
-/** Returns the `{ title, message }` that tells the user about a problem with a storage key. */
-export function getStorageMessage({ key, reason }, library) {
-  return MESSAGE_BUILDERS[reason](describeRecord(key, library));
+/**
+ * Returns the `{ title, message }` that tells the user about a problem with a storage key.
+ * @param {Array} [profiles] Lets the message name the player whom the key belongs to.
+ */
+export function getStorageMessage({ key, reason }, library, profiles = []) {
+  return MESSAGE_BUILDERS[reason](describeRecord(key, library, profiles));
 }
