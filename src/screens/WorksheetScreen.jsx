@@ -61,7 +61,7 @@ function PlayableWorksheet({ target, onBack }) {
           <AppText variant="caption" isBold>{`Works on: ${targetMisconception.title}`}</AppText>
         )}
         <AppText variant="caption">
-          The answer key starts on its own page and says what each likely wrong answer means.
+          The answer key starts on its own page. Print one-sided to keep it apart.
         </AppText>
       </Card>
       <RadioGroup

@@ -1,14 +1,13 @@
-import { renderMathTextHtml } from '../mathTextHtml.js';
 import { formatCount } from '../numberFormat.js';
-import { renderEach, renderHeader } from './documentHtml.js';
+import { renderContentText, renderEach, renderHeader } from './documentHtml.js';
 
 export const ANSWER_KEY_CSS = `
 .key { margin-top: 6px; font-size: 12px; table-layout: fixed; }
 .key th, .key td { padding: 3px 8px 3px 0; vertical-align: baseline; }
 .key thead th:nth-child(1) { width: 5%; }
-.key thead th:nth-child(2) { width: 29%; }
+.key thead th:nth-child(2) { width: 34%; }
 .mistake { display: flex; align-items: baseline; gap: 10px; }
-.mistake > :first-child { flex: 0 0 41%; }
+.mistake > :first-child { flex: 0 0 40%; }
 .mistake + .mistake { margin-top: 1px; }
 .meanings { font-size: 12px; break-inside: avoid; }
 .meanings p { margin-bottom: 6px; }
@@ -16,7 +15,7 @@ export const ANSWER_KEY_CSS = `
 `;
 
 function renderMistakeColumns(response, meaning) {
-  return `<p class="mistake"><span>${renderMathTextHtml(response)}</span><span>${renderMathTextHtml(meaning)}</span></p>`;
+  return `<p class="mistake"><span>${renderContentText(response)}</span><span>${renderContentText(meaning)}</span></p>`;
 }
 
 function renderKeyRow({ number, answer, mistakes }) {
@@ -24,20 +23,28 @@ function renderKeyRow({ number, answer, mistakes }) {
     renderMistakeColumns(response, misconception.title);
   return `<tr>
     <td>${number}.</td>
-    <td><b>${renderMathTextHtml(answer)}</b></td>
+    <td><b>${renderContentText(answer)}</b></td>
     <td>${renderEach(mistakes, renderMistake)}</td>
   </tr>`;
 }
 
 function renderMeaning({ title, description }) {
-  return `<p><b>${renderMathTextHtml(title)}.</b> ${renderMathTextHtml(description)}</p>`;
+  return `<p><b>${renderContentText(title)}.</b> ${renderContentText(description)}</p>`;
 }
 
 function renderFocus({ title, remediationActivity }) {
   return `<div class="focus">
-    <h3>This sheet works on one need: ${renderMathTextHtml(title)}</h3>
-    <p><i>Try this first.</i> ${renderMathTextHtml(remediationActivity)}</p>
+    <h3>This sheet works on one need: ${renderContentText(title)}</h3>
+    <p><i>Try this first.</i> ${renderContentText(remediationActivity)}</p>
   </div>`;
+}
+
+function renderMarkingNote(items) {
+  const hasFractionAnswer = items.some(({ question }) => question.kind === 'fraction');
+  return `<p class="muted">
+    ${hasFractionAnswer ? 'An equivalent fraction is right too, unless the question asks for a certain form.' : ''}
+    One wrong answer can be a slip. When the same mistake shows up twice, ask the child to talk through the problem.
+  </p>`;
 }
 
 export function renderAnswerKey({ chapter, targetMisconception, misconceptions, items }) {
@@ -55,6 +62,6 @@ export function renderAnswerKey({ chapter, targetMisconception, misconceptions, 
     <section class="meanings">
       <h2>What the mistakes mean</h2>
       ${renderEach(misconceptions, renderMeaning)}
-      <p class="muted">One wrong answer can be a slip. When the same mistake shows up twice, ask the child to talk through the problem.</p>
+      ${renderMarkingNote(items)}
     </section>`;
 }

@@ -1,11 +1,15 @@
 // Printed documents are static HTML: Android prints with JavaScript off, and iOS loads no local
 // file. They use system fonts, and borders and SVG fills, because printing can drop backgrounds.
 import escapeHtml from 'escape-html';
-import { MATH_TEXT_CSS } from '../mathTextHtml.js';
+import { MATH_TEXT_CSS, renderMathTextHtml } from '../mathTextHtml.js';
 
 /** US Letter, in points. */
 export const PAGE_SIZE = { width: 612, height: 792 };
 export const PAGE_MARGIN = 36;
+
+const EXPRESSION_PATTERN = /\S+(?: [+−×÷=<>] \S+)+/g;
+// A longer expression may not fit in a worksheet's column.
+const MAX_UNBROKEN_EXPRESSION_LENGTH = 26;
 
 // The `svg text` selector overrides the app's font, which a figure names and a web view lacks.
 const BASE_CSS = `
@@ -29,6 +33,15 @@ thead th, .overline { color: #444; font-size: 10px; font-weight: bold; letter-sp
 
 export function renderEach(items, renderItem) {
   return items.map(renderItem).join('');
+}
+
+/** Renders math text, joining each short expression with no-break spaces. */
+export function renderContentText(text) {
+  const joinExpression = (expression) =>
+    expression.length > MAX_UNBROKEN_EXPRESSION_LENGTH
+      ? expression
+      : expression.replaceAll(' ', '\u00a0');
+  return renderMathTextHtml(text.replace(EXPRESSION_PATTERN, joinExpression));
 }
 
 /** Takes plain text. `details` are the lines at the right of the title. */

@@ -64,7 +64,7 @@ export function createReport(player, { library, entitlements }) {
       ...need,
       ...library.getMisconception(need.misconceptionId),
     }));
-  const strongChapters = getStrongChapters(player, library).slice(0, MAX_LISTED_CHAPTER_COUNT);
+  const strongChapters = getStrongChapters(player, library);
   const otherChapters = library.chapters.filter((chapter) => !strongChapters.includes(chapter));
   const playedDates = Object.values(player.chapterSummaries).map((summary) => summary.lastPlayed);
 

@@ -2,10 +2,9 @@
 import escapeHtml from 'escape-html';
 import { groupBy } from '../collections.js';
 import { formatDate } from '../dateFormat.js';
-import { renderMathTextHtml } from '../mathTextHtml.js';
 import { describeNeedFrequency } from '../needs.js';
 import { formatNumber } from '../numberFormat.js';
-import { renderDocument, renderEach, renderHeader } from './documentHtml.js';
+import { renderContentText, renderDocument, renderEach, renderHeader } from './documentHtml.js';
 import { describeAccuracy, describeNoNeeds, NO_STRENGTHS_TEXT } from './report.js';
 
 const MAX_DETAILED_NEED_COUNT = 3;
@@ -45,7 +44,7 @@ function renderMasteryBar({ percentage }) {
 
 function renderFigures({ totals, starCount, lastPlayed }) {
   const figures = [
-    { label: 'Year mastered', value: `${totals.percentage}%` },
+    { label: 'Overall mastery', value: `${totals.percentage}%` },
     { label: 'Chapters started', value: `${totals.startedCount} of ${totals.chapterCount}` },
     { label: 'Quizzes finished', value: formatNumber(totals.quizCount) },
     { label: 'Stars', value: starCount },
@@ -89,11 +88,11 @@ function renderChapterList({ heading, chapters, emptyText }) {
 function renderNeed(need) {
   return `<div class="need columns">
     <div>
-      <h3>${renderMathTextHtml(need.title)}</h3>
-      <p>${renderMathTextHtml(need.description)}</p>
+      <h3>${renderContentText(need.title)}</h3>
+      <p>${renderContentText(need.description)}</p>
       <p class="muted">${describeNeedFrequency(need)}</p>
     </div>
-    <p><b>Try this for 5 minutes.</b> ${renderMathTextHtml(need.remediationActivity)}</p>
+    <p><b>Try this for 5 minutes.</b> ${renderContentText(need.remediationActivity)}</p>
   </div>`;
 }
 
@@ -102,7 +101,7 @@ function renderNeedTitles(label, needs) {
   const titles = needs.slice(0, MAX_NEED_TITLE_COUNT).map((need) => need.title);
   const omittedCount = needs.length - titles.length;
   if (omittedCount > 0) titles.push(`and ${omittedCount} more in the app`);
-  return `<p class="titles"><b>${label}:</b> ${renderMathTextHtml(titles.join(' · '))}</p>`;
+  return `<p class="titles"><b>${label}:</b> ${renderContentText(titles.join(' · '))}</p>`;
 }
 
 /** Ruled lines take the space that the needs leave. */
@@ -118,7 +117,7 @@ function renderSummary(report) {
     {
       heading: 'Practice next',
       chapters: report.practiceChapters,
-      emptyText: 'No other open chapter needs practice.',
+      emptyText: 'Every open chapter is going well.',
     },
   ];
   return `${renderFigures(report)}

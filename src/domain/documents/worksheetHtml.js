@@ -2,9 +2,8 @@ import escapeHtml from 'escape-html';
 import { groupBy } from '../collections.js';
 import { isTypedQuestion } from '../grading.js';
 import { splitLines } from '../mathText.js';
-import { renderMathTextHtml } from '../mathTextHtml.js';
 import { ANSWER_KEY_CSS, renderAnswerKey } from './answerKeyHtml.js';
-import { renderDocument, renderEach, renderHeader } from './documentHtml.js';
+import { renderContentText, renderDocument, renderEach, renderHeader } from './documentHtml.js';
 
 const COLUMN_COUNT = 2;
 // Two choices of up to this many characters fit side by side.
@@ -14,21 +13,21 @@ const WORKSHEET_CSS = `
 .fields { display: flex; align-items: baseline; gap: 8px; padding: 26px 0 12px; font-size: 14px; }
 .fields span { flex: 1; border-bottom: 1px solid; }
 .fields span:first-of-type { flex: 2.5; margin-right: 16px; }
-.directions { padding-bottom: 9px; border-bottom: 1px solid #999; font-size: 13px; }
-.question-row { display: flex; border-bottom: 1px solid #999; break-inside: avoid; }
+.directions { padding-bottom: 9px; font-size: 13px; }
+.question-row { display: flex; margin-bottom: -1px; border-block: 1px solid #999; break-inside: avoid; }
 .question { display: flex; gap: 8px; width: 50%; padding: 12px 12px 12px 0; font-size: 15px; }
 .question + .question { padding: 12px 0 12px 12px; border-left: 1px solid #999; }
 .question-number { flex: none; width: 24px; font-weight: bold; }
 .question-body { display: flex; flex: 1; flex-direction: column; gap: 9px; min-width: 0; }
-.question .fraction { margin-block: 0.1em; }
+.question .fraction { margin-block: 0.1em; font-size: 0.92em; }
 .prompt p + p { margin-top: 3px; }
 .question img, .question svg { display: block; width: 288px; max-width: 100%; height: auto; }
 .choices { display: flex; flex-wrap: wrap; row-gap: 7px; padding-bottom: 14px; }
-.choices li { display: flex; align-items: center; gap: 7px; width: 100%; }
+.choices li { display: flex; align-items: baseline; gap: 7px; width: 100%; }
 .choices.short li { width: 50%; }
 .choice-letter { flex: none; width: 21px; border: 1px solid; border-radius: 50%; font-size: 12px; font-weight: bold; line-height: 19px; text-align: center; }
-.answer { display: flex; flex: 1 0 112px; align-items: flex-end; justify-content: flex-end; gap: 6px; }
-img + .answer { flex-basis: 64px; }
+.answer { display: flex; flex: 1 0 140px; align-items: flex-end; justify-content: flex-end; gap: 6px; }
+img + .answer { flex-basis: 72px; }
 .answer-line { flex: 0 1 130px; margin-bottom: 3px; border-bottom: 1.5px solid; }
 `;
 
@@ -43,7 +42,7 @@ function renderFigure({ svg, width, height, altText }) {
 }
 
 function renderChoice({ letter, text }) {
-  return `<li><span class="choice-letter">${letter}</span><p>${renderMathTextHtml(text)}</p></li>`;
+  return `<li><span class="choice-letter">${letter}</span><p>${renderContentText(text)}</p></li>`;
 }
 
 function renderChoices(choices) {
@@ -58,7 +57,7 @@ function renderAnswerBlank(unit) {
 }
 
 function renderQuestion({ number, prompt, choices, question }, picturesById) {
-  const lines = renderEach(splitLines(prompt), (line) => `<p>${renderMathTextHtml(line)}</p>`);
+  const lines = renderEach(splitLines(prompt), (line) => `<p>${renderContentText(line)}</p>`);
   return `<section class="question">
     <p class="question-number">${number}.</p>
     <div class="question-body">

@@ -2,7 +2,14 @@
 // calls `inspect(screenName)` at each screen. The layout test and the screenshots share the tours.
 import { adultTours } from './adultTours.js';
 import { childTours } from './childTours.js';
+import { documentTours } from './documentTours.js';
 import { feedbackTours } from './feedbackTours.js';
 import { toolTours } from './toolTours.js';
 
-export const tours = [...childTours, ...toolTours, ...adultTours, ...feedbackTours];
+export const tours = [
+  ...childTours,
+  ...toolTours,
+  ...adultTours,
+  ...documentTours,
+  ...feedbackTours,
+];
