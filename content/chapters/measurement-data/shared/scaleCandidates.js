@@ -1,0 +1,44 @@
+import { createRange, createTapFigureQuestion, sortBy } from '../../../authoring/index.js';
+import { drawBeaker } from '../../../figures/measurementScale/index.js';
+import { formatAmount, MILLILITER } from './units.js';
+
+const CANDIDATE_COUNT = 4;
+const BEAKER_INTERVAL_COUNT = 20;
+
+/**
+ * Adds ticks to `requiredValues` until there are four, or no more fit, and sorts them.
+ * @param {{ max: number, intervalCount: number, minGap: number }} scale It starts at 0, and `minGap`
+ *   is the distance that keeps two tap regions apart.
+ */
+export function pickCandidateValues(random, requiredValues, { max, intervalCount, minGap }) {
+  const tickValues = createRange(intervalCount).map((index) => ((index + 1) * max) / intervalCount);
+  const candidates = [...requiredValues];
+  for (const value of random.shuffleItems(tickValues)) {
+    const hasRoom = candidates.every((candidate) => Math.abs(candidate - value) >= minGap);
+    if (hasRoom && candidates.length < CANDIDATE_COUNT) candidates.push(value);
+  }
+  return sortBy(candidates, (value) => value);
+}
+
+/**
+ * Creates a question that is answered with a level on a milliliter beaker, and adds its last step.
+ * @param {object} fields The fields of `createTapFigureQuestion`, with `max` instead of `figure`.
+ *   The answer and the distractors are multiples of `max` / 20, at least `max` / 10 apart.
+ */
+export function createBeakerLevelQuestion(random, { max, ...fields }) {
+  const { answer, distractors, steps } = fields;
+  const scale = { max, intervalCount: BEAKER_INTERVAL_COUNT };
+  const requiredValues = [answer, ...distractors.map(({ response }) => response)];
+  const candidates = pickCandidateValues(random, requiredValues, { ...scale, minGap: max / 10 });
+  const figure = drawBeaker({ ...scale, labelInterval: 5, unit: MILLILITER.symbol, candidates });
+  const { label } = figure.regions.find(({ id }) => id === String(answer));
+  const spaceAmount = formatAmount(max / BEAKER_INTERVAL_COUNT, MILLILITER);
+  return createTapFigureQuestion({
+    ...fields,
+    figure,
+    steps: [
+      ...steps,
+      `Each space on the scale is ${spaceAmount}. ${label} is at ${formatAmount(answer, MILLILITER)}.`,
+    ],
+  });
+}
