@@ -3,7 +3,10 @@ const platformProjects = ['ios', 'android'].map((platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/{dev,src,test}/**/*.test.jsx'],
-  setupFilesAfterEnv: ['<rootDir>/test/support/setupNativeMocks.js'],
+  setupFilesAfterEnv: [
+    '<rootDir>/test/support/setupNativeMocks.js',
+    '<rootDir>/test/support/failOnConsoleOutput.js',
+  ],
 }));
 
 const nodeProject = {

@@ -1,8 +1,6 @@
-/**
- * Groups the tokens of `parseMathText` into the runs between spaces, so that a line never breaks
- * between a fraction and its punctuation.
- */
-export function splitIntoWords(tokens) {
+const OPERATOR_PATTERN = /^[+−×÷=≠<>]$/;
+
+function splitIntoWords(tokens) {
   const words = [[]];
   for (const token of tokens) {
     if (token.type !== 'text') {
@@ -15,4 +13,23 @@ export function splitIntoWords(tokens) {
     });
   }
   return words.filter((word) => word.length > 0);
+}
+
+function isOperator(word) {
+  return word.length === 1 && OPERATOR_PATTERN.test(word[0].text);
+}
+
+/**
+ * Groups the tokens of `parseMathText` for line breaking. A word is the tokens between two spaces,
+ * such as a fraction and its comma, and never breaks. A phrase is one word or a whole equation, and
+ * breaks only when it is longer than a line.
+ * @returns {Array<Array<Array<object>>>} Phrases of words of tokens.
+ */
+export function splitIntoPhrases(tokens) {
+  const phrases = [];
+  splitIntoWords(tokens).forEach((word, index, words) => {
+    if (index > 0 && (isOperator(word) || isOperator(words[index - 1]))) phrases.at(-1).push(word);
+    else phrases.push([word]);
+  });
+  return phrases;
 }

@@ -25,7 +25,7 @@ export default function SettingsScreen({ navigation }) {
   const { getAppVersion } = useServices();
 
   return (
-    <Screen title="Settings" onBack={navigation.goBack} footer={<PurchaseStatus />}>
+    <Screen title="Settings" onBack={navigation.goBack}>
       <Section title="Font size">
         <RadioGroup
           label="Font size"
@@ -70,6 +70,7 @@ export default function SettingsScreen({ navigation }) {
         />
       </Section>
       <Section title="Purchases">
+        <PurchaseStatus />
         <RestoreButton />
       </Section>
       <AppText

@@ -23,7 +23,16 @@ export default function StoreScreen({ navigation }) {
   }, [loadProducts]);
 
   return (
-    <Screen title="Store" onBack={navigation.goBack} footer={<PurchaseStatus />}>
+    <Screen
+      title="Store"
+      onBack={navigation.goBack}
+      footer={
+        <>
+          <PurchaseStatus />
+          <RestoreButton />
+        </>
+      }
+    >
       {productsStatus === 'loading' && <StatusMessage tone="info" message="Getting prices…" />}
       {failureMessage && (
         <>
@@ -43,7 +52,6 @@ export default function StoreScreen({ navigation }) {
         title="No ads"
         description="Removes the ad from the results of a quiz. You pay once."
       />
-      <RestoreButton />
     </Screen>
   );
 }

@@ -11,7 +11,11 @@ import {
 } from '../domain/quiz/quizPlans.js';
 import { getQuizChapterIds } from '../domain/quiz/quizQueries.js';
 import * as transitions from '../domain/quiz/quizTransitions.js';
-import { loadHistories, queueSaveHistories } from '../storage/historyRepository.js';
+import {
+  loadAvailableHistories,
+  loadHistories,
+  queueSaveHistories,
+} from '../storage/historyRepository.js';
 import { selectActivePlayer } from './playerStore.js';
 
 /** Runs the active player's quiz. The quiz itself is `player.quiz` in the player store. */
@@ -41,7 +45,7 @@ export function createQuizStore({
     const chapterIds = library.chapters
       .filter((chapter) => chapter.misconceptionIds.some((id) => misconceptionIds.includes(id)))
       .map((chapter) => chapter.id);
-    const histories = await loadHistories(database, player, chapterIds);
+    const histories = await loadAvailableHistories(database, player, chapterIds);
     updatePlayer(player.id, (latestPlayer) =>
       refreshNeeds(latestPlayer, histories, library, misconceptionIds),
     );
@@ -61,7 +65,7 @@ export function createQuizStore({
     updatePlayer(player.id, () => refreshChapterSummaries(player, changedHistories, library));
     queueSaveHistories(database, player.id, changedHistories);
     await database.flush();
-    await runStorageTask(() => updateNeeds(player, [latestAttempt]));
+    await updateNeeds(player, [latestAttempt]);
   }
 
   /** The state changes at once. The promise resolves when the saves have been tried. */
@@ -78,7 +82,11 @@ export function createQuizStore({
 
   // The app may have been stopped between the saves of the quiz's latest answer.
   async function repeatQuizSaves(player) {
-    const histories = await loadHistories(database, player, getAttemptedChapterIds(player.quiz));
+    const histories = await loadAvailableHistories(
+      database,
+      player,
+      getAttemptedChapterIds(player.quiz),
+    );
     queueSaveHistories(database, player.id, histories);
     await updateNeeds(player, player.quiz?.attempts.slice(-1) ?? []);
   }

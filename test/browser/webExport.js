@@ -19,6 +19,7 @@ export function exportWebApp() {
       EXPO_NO_DOTENV: '1',
     },
     stdio: 'pipe',
+    encoding: 'utf8',
   });
 }
 

@@ -25,7 +25,7 @@ export async function startPractice(chapterId) {
 /** Goes from the picker to Sam's unfinished quiz. */
 export async function resumeQuiz() {
   await openPlayer('Sam');
-  await pressControl(/^Finish your quiz/);
+  await pressControl(/^Finish your quiz: /);
 }
 
 /** Launches an unlocked app into a quiz of Sam's that begins with `questions`. Returns the services. */

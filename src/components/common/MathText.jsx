@@ -1,7 +1,7 @@
-import { memo } from 'react';
+import { Fragment, memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { parseMathText, splitLines } from '@/domain/mathText';
-import { splitIntoWords } from '@/domain/mathWords';
+import { splitIntoPhrases } from '@/domain/mathWords';
 import { getSpokenText } from '@/domain/spokenText';
 import { useAccessibilityFocus } from '@/hooks/useAccessibilityFocus';
 import { useDisplay } from '@/hooks/useDisplay';
@@ -28,6 +28,16 @@ function renderTokens(tokens, textProps) {
   });
 }
 
+// A single element needs no view around it.
+function groupElements(elements, style, key) {
+  if (elements.length === 1) return <Fragment key={key}>{elements}</Fragment>;
+  return (
+    <View key={key} style={style}>
+      {elements}
+    </View>
+  );
+}
+
 function MathLine({ line, ...textProps }) {
   const { textScale } = useDisplay();
   const tokens = parseMathText(line);
@@ -37,15 +47,11 @@ function MathLine({ line, ...textProps }) {
 
   // Native text cannot center a view on its line, so such a line wraps word by word instead.
   const columnGap = textVariants[textProps.variant].fontSize * textScale * SPACE_WIDTH_RATIO;
-  return (
-    <View style={[styles.line, { columnGap }]}>
-      {splitIntoWords(tokens).map((word, index) => (
-        <View key={index} style={styles.word}>
-          {renderTokens(word, textProps)}
-        </View>
-      ))}
-    </View>
-  );
+  const lineStyle = [styles.line, { columnGap }];
+  const renderWord = (word, index) =>
+    groupElements(renderTokens(word, textProps), styles.word, index);
+  const renderPhrase = (phrase, index) => groupElements(phrase.map(renderWord), lineStyle, index);
+  return <View style={lineStyle}>{splitIntoPhrases(tokens).map(renderPhrase)}</View>;
 }
 
 /** Shows math text with stacked fractions. Screen readers get `spokenSource` in words. */
@@ -76,6 +82,6 @@ export default memo(MathText);
 
 const styles = StyleSheet.create({
   text: { flexShrink: 1, gap: spacing.tiny },
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', maxWidth: '100%' },
   word: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
 });

@@ -7,7 +7,7 @@ import RadioOption from './RadioOption';
 export default function RadioGroup({ label, options, value, onChange }) {
   return (
     <View role="radiogroup" aria-label={label}>
-      <WrappingRow>
+      <WrappingRow minCellWidth="48%">
         {options.map((option) => (
           <RadioOption
             key={option.label}

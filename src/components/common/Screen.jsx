@@ -25,7 +25,7 @@ export default function Screen({
   children,
 }) {
   const insets = useSafeAreaInsets();
-  const { isNarrow } = useDisplay();
+  const { isNarrow, isShort } = useDisplay();
   const safeAreaStyle = {
     paddingTop: insets.top + spacing.small,
     paddingBottom: insets.bottom,
@@ -65,7 +65,11 @@ export default function Screen({
         ) : (
           <View style={[columnStyle, styles.body, styles.fill]}>{children}</View>
         )}
-        {footer && <View style={[columnStyle, styles.footer]}>{footer}</View>}
+        {footer && (
+          <View style={[columnStyle, styles.footer, isShort && styles.dividedFooter]}>
+            {footer}
+          </View>
+        )}
       </View>
     </KeyboardAvoidingView>
   );
@@ -79,4 +83,6 @@ const styles = StyleSheet.create({
   header: { gap: spacing.medium, paddingBottom: spacing.small },
   body: { gap: spacing.medium, paddingTop: spacing.tiny, paddingBottom: spacing.medium },
   footer: { gap: spacing.small, paddingTop: spacing.small, paddingBottom: spacing.medium },
+  // Shows that the body, which rarely fits a short screen, scrolls on behind the footer.
+  dividedFooter: { borderTopWidth: 2, borderColor: colors.layer4 },
 });

@@ -3,10 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/theme/tokens';
 
 /** Shares a row among its children, and wraps them when they do not fit. */
-export default function WrappingRow({ children }) {
+export default function WrappingRow({ minCellWidth, children }) {
   return (
     <View style={styles.row}>
-      {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}
+      {Children.map(
+        children,
+        (child) => child && <View style={[styles.cell, { minWidth: minCellWidth }]}>{child}</View>,
+      )}
     </View>
   );
 }

@@ -1,12 +1,14 @@
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AnswerBox from '@/components/common/AnswerBox';
+import { Mascot } from '@/components/common/Artwork';
 import Button from '@/components/common/Button';
 import Keypad from '@/components/common/Keypad';
 import Row from '@/components/common/Row';
 import Screen from '@/components/common/Screen';
 import StatusMessage from '@/components/common/StatusMessage';
 import { useDisplay } from '@/hooks/useDisplay';
+import { spacing } from '@/theme/tokens';
 
 /** One step of the gate: `children` ask for a number, and `onSubmit` receives its digits. */
 export default function GateEntry({ maxLength, errorMessage, onSubmit, onClose, children }) {
@@ -41,11 +43,17 @@ export default function GateEntry({ maxLength, errorMessage, onSubmit, onClose, 
 
   return (
     <Screen title="Ask a grown-up" onBack={onClose} footer={footer}>
+      {!isShort && (
+        <View style={styles.mascot}>
+          <Mascot mood="thinking" size={120} />
+        </View>
+      )}
       {children}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  mascot: { alignItems: 'center', paddingVertical: spacing.medium },
   field: { flexGrow: 1 },
 });

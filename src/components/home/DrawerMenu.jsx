@@ -33,7 +33,7 @@ export default function DrawerMenu({ navigation }) {
         </AppText>
       </Row>
       <MenuItem icon="calculate" label="Calculator" onPress={() => openRoute('Calculator')} />
-      <MenuItem icon="draw" label="Blackboard" onPress={() => openRoute('Blackboard')} />
+      <MenuItem icon="gesture" label="Blackboard" onPress={() => openRoute('Blackboard')} />
       <MenuItem
         icon="people"
         label="Switch player"

@@ -19,7 +19,7 @@ import AvatarPicker from './AvatarPicker';
  * @param {(values) => Promise<boolean>} props.onSave Resolves to whether the player was saved.
  * @param props.ref Exposes `returnToPicker()`, which leaves without asking about unsaved input.
  */
-export default function PlayerForm({ ref, title, player, onSave, children }) {
+export default function PlayerForm({ ref, title, player, onSave, footerLink, children }) {
   const navigation = useNavigation();
   const { playerStore } = useAppContext();
   const isSpeechAvailable = useSpeechStore((state) => state.isAvailable);
@@ -66,7 +66,12 @@ export default function PlayerForm({ ref, title, player, onSave, children }) {
       title={title}
       onBack={navigation.goBack}
       scrollRef={scrollRef}
-      footer={<Button label="Save" onPress={submitForm} />}
+      footer={
+        <>
+          <Button label="Save" onPress={submitForm} />
+          {footerLink}
+        </>
+      }
     >
       <TextField
         label="Name"

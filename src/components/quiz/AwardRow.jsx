@@ -9,17 +9,19 @@ export default function AwardRow({ title, awards }) {
   return (
     <Row isSpread>
       <AppText variant="label">{title}</AppText>
-      {[...groupBy(awards, (award) => award.type)].map(([type, { length }]) => {
-        if (type === null) {
-          return (
-            <AppText key="full" variant="caption">
-              Your power-ups are all full!
-            </AppText>
-          );
-        }
-        const { icon, name } = POWER_UP_DISPLAY[type];
-        return <Chip key={type} icon={icon} text={length === 1 ? name : `${name} +${length}`} />;
-      })}
+      <Row isSpread>
+        {[...groupBy(awards, (award) => award.type)].map(([type, { length }]) => {
+          if (type === null) {
+            return (
+              <AppText key="full" variant="caption">
+                Your power-ups are all full!
+              </AppText>
+            );
+          }
+          const { icon, name } = POWER_UP_DISPLAY[type];
+          return <Chip key={type} icon={icon} text={length === 1 ? name : `${name} +${length}`} />;
+        })}
+      </Row>
     </Row>
   );
 }

@@ -35,7 +35,7 @@ export default function QuizHeader({ quiz, onLeave, onToggleTool }) {
           onPress={() => onToggleTool('calculator')}
         />
       )}
-      <IconButton icon="draw" label="Blackboard" onPress={() => onToggleTool('blackboard')} />
+      <IconButton icon="gesture" label="Blackboard" onPress={() => onToggleTool('blackboard')} />
     </Row>
   );
 }

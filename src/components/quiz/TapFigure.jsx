@@ -5,6 +5,9 @@ import PressableSurface from '@/components/common/PressableSurface';
 import { getSpokenText } from '@/domain/spokenText';
 import { colors, radii } from '@/theme/tokens';
 
+// On a 320 pt screen the mat extends into the margins, so that regions keep their 44 pt.
+const MAT_INSET = 8;
+
 const MARKS = {
   selected: { color: colors.selection, icon: 'radio-button-checked' },
   correct: { color: colors.success, icon: 'check-circle' },
@@ -24,11 +27,12 @@ function getRegionStyle(region, figure) {
 function RegionMark({ mark }) {
   const { color, icon } = MARKS[mark];
   return (
-    <View style={[styles.mark, { borderColor: color }]}>
+    <>
+      <View style={[styles.mark, { borderColor: color }]} />
       <View style={styles.markIcon}>
         <Icon name={icon} size={20} color={color} />
       </View>
-    </View>
+    </>
   );
 }
 
@@ -66,7 +70,7 @@ export default function TapFigure({ figure, marksByRegionId = {}, onSelect }) {
   }
 
   return (
-    <View style={styles.mat}>
+    <View style={[styles.mat, onSelect && { minWidth: figure.width + 2 * MAT_INSET }]}>
       <View style={{ aspectRatio: figure.width / figure.height }}>
         <View
           accessible
@@ -83,10 +87,10 @@ export default function TapFigure({ figure, marksByRegionId = {}, onSelect }) {
 }
 
 const styles = StyleSheet.create({
-  // The mat extends into the margins, so that regions keep their 44 pt on a 320 pt screen.
   mat: {
-    marginHorizontal: -8,
-    padding: 6,
+    width: '100%',
+    alignSelf: 'center',
+    padding: MAT_INSET - 2,
     borderWidth: 2,
     borderRadius: radii.medium,
     borderColor: colors.outline,

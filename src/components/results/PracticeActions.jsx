@@ -40,7 +40,7 @@ export function OtherPracticeActions({ quiz, playerName }) {
     shareText(getShareText(playerName, quiz, library)).catch(() => showMessage(SHARE_FAILURE));
 
   return (
-    <WrappingRow>
+    <WrappingRow minCellWidth="48%">
       <Button variant="secondary" label="Retry" onPress={retryQuiz} />
       {!hasStars(quiz) && <NextChapterButton quiz={quiz} variant="secondary" />}
       <Button variant="secondary" label="Share progress" onPress={() => runAction(shareProgress)} />
