@@ -11,7 +11,7 @@ export function buildPayload(overrides) {
     chapterId: 'place-value',
     questionId: 'place-value.digit-value.1',
     appVersion: '1.0.0',
-    createdAt: '2027-01-11T12:00:00.000Z',
+    createdAt: '2027-01-04T12:00:00.000Z',
     ...overrides,
   };
 }
