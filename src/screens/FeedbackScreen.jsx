@@ -42,8 +42,7 @@ export default function FeedbackScreen({ navigation, route }) {
   const referenceField = useController({ control, name: 'reference' }).field;
   const categoryField = useController({ control, name: 'category' }).field;
   const messageField = useController({ control, name: 'message', rules: MESSAGE_RULES }).field;
-  const hasDraft = getMessageLength(messageField.value) > 0;
-  useConfirmDiscard(hasDraft);
+  useConfirmDiscard(getMessageLength(messageField.value) > 0);
 
   async function submitFeedback({ category, message, reference }) {
     Keyboard.dismiss();
@@ -52,10 +51,15 @@ export default function FeedbackScreen({ navigation, route }) {
     if (itemId) reset(EMPTY_FORM);
   }
 
+  function revealError() {
+    setSubmittedItemId(null);
+    scrollToField();
+  }
+
   const footer = (
     <>
-      {!hasDraft && <SendConfirmation itemId={submittedItemId} />}
-      <Button label="Send" onPress={() => runAction(handleSubmit(submitFeedback, scrollToField))} />
+      <SendConfirmation itemId={submittedItemId} />
+      <Button label="Send" onPress={() => runAction(handleSubmit(submitFeedback, revealError))} />
     </>
   );
 
@@ -75,12 +79,13 @@ export default function FeedbackScreen({ navigation, route }) {
       <MessageField
         value={messageField.value}
         onChange={messageField.onChange}
+        onFocus={() => setSubmittedItemId(null)}
         errorMessage={formState.errors.message?.message}
         onLayout={recordFieldLayout}
       />
       <AppText variant="caption" color={colors.mutedText}>
-        Your message goes to the app’s author. Nothing about a player is sent with it, so please
-        leave out names too.
+        Your message goes to the app’s author. The app adds nothing about a player. Please leave out
+        names.
       </AppText>
       <FeedbackHistory />
     </Screen>

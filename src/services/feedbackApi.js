@@ -1,4 +1,5 @@
-import axios from 'axios';
+// Metro defers a named import until its first use, but evaluates a default import at once.
+import { create as createAxiosClient } from 'axios';
 import { MISSING_URL_ERROR_CODE } from '../domain/feedbackQueue.js';
 
 /** @param {string | undefined} baseUrl The server's address, without the `/feedback` path. */
@@ -13,13 +14,12 @@ export function createFeedbackService(baseUrl) {
         const error = new Error('EXPO_PUBLIC_FEEDBACK_URL was not set at build time');
         throw Object.assign(error, { code: MISSING_URL_ERROR_CODE });
       }
-      // Metro inlines this module's only use of axios, so axios is evaluated at the first send.
-      await axios.post('/feedback', item, {
+      const client = createAxiosClient({
         baseURL: baseUrl,
-        signal,
         // A captive portal responds with 200, which must not count as delivery.
         validateStatus: (status) => status === 201,
       });
+      await client.post('/feedback', item, { signal });
     },
   };
 }

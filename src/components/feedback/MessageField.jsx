@@ -6,7 +6,7 @@ import { formatNumber } from '@/domain/numberFormat';
 import { colors, spacing } from '@/theme/tokens';
 
 /** It sets no `maxLength`, which counts UTF-16 units and silently truncates pasted text. */
-export default function MessageField({ value, onChange, errorMessage, onLayout }) {
+export default function MessageField({ value, onChange, onFocus, errorMessage, onLayout }) {
   const messageLength = getMessageLength(value);
   const isTooLong = messageLength > MAX_MESSAGE_LENGTH;
 
@@ -17,6 +17,7 @@ export default function MessageField({ value, onChange, errorMessage, onLayout }
         multiline
         value={value}
         onChangeText={onChange}
+        onFocus={onFocus}
         errorMessage={errorMessage}
       />
       <AppText
