@@ -1,14 +1,13 @@
 import { createClaimQuestion } from '../../../authoring/claimQuestion.js';
 import { createNumericQuestion, formatText, pickChild } from '../../../authoring/index.js';
-import { applyIntermediateResultAsAnswer } from '../../../misconceptions/rules/wordProblems.js';
 import { drawConversionTable, drawDifferenceTapes } from './conversionFigures.js';
 import { appendGivenFact, formatFactorClue } from './conversions.js';
-import { propagateErrors } from './distractors.js';
 import {
   createMeasure,
   explainConversion,
   formatMeasure,
   listConversionDistractors,
+  listTwoStepDistractors,
   listWrongTotals,
   pickMeasure,
 } from './measures.js';
@@ -90,10 +89,7 @@ export function createMeasureDifferenceQuestion(random, situations) {
     }),
     answer,
     unit: smallUnit.plural,
-    distractors: [
-      ...propagateErrors(listWrongTotals(measure), (total) => Math.abs(total - subtrahend)),
-      applyIntermediateResultAsAnswer(measure.total),
-    ],
+    distractors: listTwoStepDistractors(measure, (total) => Math.abs(total - subtrahend)),
     clue: `The units do not match yet. Change ${formatMeasure(measure)} to ${smallUnit.plural} first.`,
     steps: [
       ...explainConversion(measure),
@@ -103,7 +99,14 @@ export function createMeasureDifferenceQuestion(random, situations) {
   });
 }
 
-/** Asks whether a child converted a compound measure correctly. Each situation has a `claimedFactor`. */
+function formatEqualityClaim({ largeAmount, smallAmount, result }) {
+  return `${largeAmount} ${smallAmount} is the same as ${result}.`;
+}
+
+/**
+ * Asks whether a child converted a compound measure correctly. Each situation has a `claimedFactor`,
+ * and may have a `formatClaim` that replaces `formatEqualityClaim`.
+ */
 export function createFactorClaimQuestion(random, situations) {
   const situation = random.pickInRotation(situations);
   const child = pickChild(random);
@@ -111,16 +114,22 @@ export function createFactorClaimQuestion(random, situations) {
   const { conversion, largeCount, smallCount, total } = measure;
   const convertWithFactor = (factor) => largeCount * factor + smallCount;
   const claim = convertWithFactor(situation.claimedFactor);
+  const { formatClaim = formatEqualityClaim } = situation;
+  const claimText = formatClaim({
+    largeAmount: formatAmount(largeCount, conversion.largeUnit),
+    smallAmount: formatAmount(smallCount, conversion.smallUnit),
+    result: formatAmount(claim, conversion.smallUnit),
+  });
   const formatWork = (result) => {
     const factor = (result - smallCount) / largeCount;
     return factor === 1
       ? `${largeCount} + ${smallCount}`
-      : `(${largeCount} × ${factor}) + ${smallCount}`;
+      : formatText`(${largeCount} × ${factor}) + ${smallCount}`;
   };
   return createClaimQuestion({
     child,
     claim,
-    prompt: `${child.name} says, “${formatMeasure(measure)} is the same as ${formatAmount(claim, conversion.smallUnit)}.”`,
+    prompt: `${child.name} says, “${claimText}”`,
     formatStatement: (result) =>
       `It is ${formatWork(result)}, or ${formatAmount(result, conversion.smallUnit)}.`,
     answer: total,

@@ -1,6 +1,12 @@
 import { createChoiceQuestion, createRange, formatList } from '../../../authoring/index.js';
 import { formatConversionFact } from './conversions.js';
-import { createMeasure, formatMeasure, formatTotal, pickMeasure } from './measures.js';
+import {
+  createCompoundMeasure,
+  createMeasure,
+  formatMeasure,
+  formatTotal,
+  pickMeasure,
+} from './measures.js';
 
 function getMeasureForm({ largeCount, smallCount }) {
   if (largeCount === 0) return 'small';
@@ -25,7 +31,7 @@ function drawCloseMeasures(random, { conversion, largeCounts, step }) {
     .map((offset) => wholeMeasure.total + offset);
   return random.shuffleItems([
     wholeMeasure,
-    createMeasure(conversion, Math.floor(compoundTotal / factor), compoundTotal % factor),
+    createCompoundMeasure(conversion, compoundTotal),
     ...smallTotals.map((total) => createMeasure(conversion, 0, total)),
   ]);
 }

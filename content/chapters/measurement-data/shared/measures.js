@@ -5,7 +5,9 @@ import {
   applyMixedUnitsNotConverted,
   applyTimeBase100,
 } from '../../../misconceptions/rules/measurement.js';
+import { applyIntermediateResultAsAnswer } from '../../../misconceptions/rules/wordProblems.js';
 import { formatConversionFact, HOURS_TO_MINUTES } from './conversions.js';
+import { propagateErrors } from './distractors.js';
 import { formatAmount, formatShortAmount } from './units.js';
 
 /**
@@ -14,6 +16,15 @@ import { formatAmount, formatShortAmount } from './units.js';
  */
 export function createMeasure(conversion, largeCount, smallCount = 0) {
   return { conversion, largeCount, smallCount, total: largeCount * conversion.factor + smallCount };
+}
+
+/** Creates the measure of `total` small units that has as many large units as possible. */
+export function createCompoundMeasure(conversion, total) {
+  return createMeasure(
+    conversion,
+    Math.floor(total / conversion.factor),
+    total % conversion.factor,
+  );
 }
 
 /** Picks each count of a measure from the counts that are believable in a situation. */
@@ -71,6 +82,14 @@ export function listWrongTotals(measure) {
   return [
     applyMixedUnitsNotConverted([measure.largeCount, measure.smallCount]),
     ...listWrongFactorTotals(measure),
+  ];
+}
+
+/** Returns the distractors of a question that converts `measure`, then applies `finishSolution`. */
+export function listTwoStepDistractors(measure, finishSolution) {
+  return [
+    ...propagateErrors(listWrongTotals(measure), finishSolution),
+    applyIntermediateResultAsAnswer(measure.total),
   ];
 }
 

@@ -23,12 +23,13 @@ export function pickCandidateValues(random, requiredValues, { max, intervalCount
 /**
  * Creates a question that is answered with a level on a milliliter beaker, and adds its last step.
  * @param {object} fields The fields of `createTapFigureQuestion`, with `max` instead of `figure`.
- *   The answer and the distractors are multiples of `max` / 20, at least `max` / 10 apart.
+ *   The answer, the distractors and any `wrongLevels` are multiples of `max` / 20, at least
+ *   `max` / 10 apart.
  */
-export function createBeakerLevelQuestion(random, { max, ...fields }) {
+export function createBeakerLevelQuestion(random, { max, wrongLevels = [], ...fields }) {
   const { answer, distractors, steps } = fields;
   const scale = { max, intervalCount: BEAKER_INTERVAL_COUNT };
-  const requiredValues = [answer, ...distractors.map(({ response }) => response)];
+  const requiredValues = [answer, ...distractors.map(({ response }) => response), ...wrongLevels];
   const candidates = pickCandidateValues(random, requiredValues, { ...scale, minGap: max / 10 });
   const figure = drawBeaker({ ...scale, labelInterval: 5, unit: MILLILITER.symbol, candidates });
   const { label } = figure.regions.find(({ id }) => id === String(answer));

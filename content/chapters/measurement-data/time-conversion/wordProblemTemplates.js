@@ -1,12 +1,10 @@
 import { createNumericQuestion, formatText, pickChild } from '../../../authoring/index.js';
-import { applyIntermediateResultAsAnswer } from '../../../misconceptions/rules/wordProblems.js';
 import { createMeasureDifferenceQuestion } from '../shared/conversionQuestions.js';
 import { HOURS_TO_MINUTES, MINUTES_TO_SECONDS, WEEKS_TO_DAYS } from '../shared/conversions.js';
-import { propagateErrors } from '../shared/distractors.js';
 import {
   explainConversion,
   formatMeasure,
-  listWrongTotals,
+  listTwoStepDistractors,
   pickMeasure,
 } from '../shared/measures.js';
 
@@ -100,10 +98,7 @@ export function createSteadyRateQuestion(random) {
     prompt: formatPrompt({ child: pickChild(random), rate, amount: formatMeasure(measure) }),
     answer,
     unit: items,
-    distractors: [
-      ...propagateErrors(listWrongTotals(measure), (total) => total * rate),
-      applyIntermediateResultAsAnswer(measure.total),
-    ],
+    distractors: listTwoStepDistractors(measure, (total) => total * rate),
     clue: `The story tells about one ${smallUnit.singular}. How many ${smallUnit.plural} are in ${formatMeasure(measure)}?`,
     steps: [
       ...explainConversion(measure),
