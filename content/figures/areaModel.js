@@ -9,7 +9,6 @@ import { getLetter } from './parts/panels.js';
 const MODEL_LEFT = 30;
 const MODEL_TOP = 24;
 const MARGIN = 2;
-const REMAINDER_WIDTH = 44;
 const FONT_SIZE = 16;
 const ROW_HEIGHTS = [64, 48];
 const CELL_FILLS = [
@@ -25,9 +24,9 @@ function getSizeRank(parts, index) {
 }
 
 /** Cells narrow from left to right, as the places do. True scale would leave the ones no room. */
-function layOutColumns(columnParts, totalWidth) {
+function layOutColumns(columnParts) {
   const weights = columnParts.map((_, index) => 1.2 ** -getSizeRank(columnParts, index));
-  const scale = totalWidth / sumBy(weights);
+  const scale = (FIGURE_WIDTH - MARGIN - MODEL_LEFT) / sumBy(weights);
   const getEdgeX = (index) => Math.round(MODEL_LEFT + scale * sumBy(weights.slice(0, index)));
   return columnParts.map((part, index) => ({
     part,
@@ -72,20 +71,13 @@ function drawSideLabels(rows, columns) {
   ];
 }
 
-function drawCell({ box, label, letter }, style) {
+function drawCell({ box, label, letter }, index) {
   const center = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
   return [
-    createRect({ ...box, ...style }),
+    createRect({ ...box, fill: CELL_FILLS[index % CELL_FILLS.length] }),
     label && createLabel(label, { ...center, fontSize: FONT_SIZE }),
     letter && createLabel(letter, { x: box.x + 11, y: box.y + 12, color: palette.mutedInk }),
   ];
-}
-
-function drawRemainder(remainder) {
-  const size = REMAINDER_WIDTH - 8;
-  const y = MODEL_TOP + ROW_HEIGHTS[0] - size;
-  const box = { x: FIGURE_WIDTH - MARGIN - size, y, width: size, height: size };
-  return drawCell({ box, label: `R ${remainder}` }, { strokeDasharray: '3 5', strokeWidth: 1.5 });
 }
 
 function describeCell({ sides, label, letter }) {
@@ -101,25 +93,18 @@ function describeCell({ sides, label, letter }) {
  *   first. A part such as '?' needs a label for its cells.
  * @param {Array<Array<number | string | null>>} [parameters.cellLabels] One list per row. A cell
  *   shows its product by default and for null. Pass '' for nothing, '?' or a wrong value.
- * @param {number} [parameters.remainder] Drawn in a dashed box beside the model.
  * @param {'cell'} [parameters.tapTarget] Letters the cells in reading order. The region ids are
  *   the letters.
  */
-export function drawAreaModel({ rowParts, columnParts, cellLabels, remainder = 0, tapTarget }) {
-  const width = FIGURE_WIDTH - MARGIN - MODEL_LEFT - (remainder > 0 ? REMAINDER_WIDTH : 0);
+export function drawAreaModel({ rowParts, columnParts, cellLabels, tapTarget }) {
   const rows = layOutRows(rowParts);
-  const columns = layOutColumns(columnParts, width);
+  const columns = layOutColumns(columnParts);
   const cells = layOutCells({ rows, columns, cellLabels, tapTarget });
-  const remainderText = remainder > 0 ? ` A dashed box shows a remainder of ${remainder}.` : '';
   return createFigure({
     type: 'areaModel',
     height: rows.at(-1).y + rows.at(-1).height + MARGIN,
-    elements: [
-      cells.map((cell, index) => drawCell(cell, { fill: CELL_FILLS[index % CELL_FILLS.length] })),
-      drawSideLabels(rows, columns),
-      remainder > 0 && drawRemainder(remainder),
-    ],
-    altText: `Area model. ${cells.map(describeCell).join(' ')}${remainderText}`,
+    elements: [cells.map(drawCell), drawSideLabels(rows, columns)],
+    altText: `Area model. ${cells.map(describeCell).join(' ')}`,
     regions: cells
       .filter((cell) => cell.letter)
       .map(({ letter, box }) => ({ id: letter, label: `Box ${letter}`, ...box })),

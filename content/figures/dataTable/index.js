@@ -78,7 +78,7 @@ function getTopEdge({ x, y, width }) {
   ];
 }
 
-function drawGrid(columns, rowBoxes, { highlightedRowIndex, hasTotalRow }) {
+function drawGrid(columns, rowBoxes, hasTotalRow) {
   const [headerBox, ...bodyBoxes] = rowBoxes;
   const frame = { ...headerBox, height: sumBy(rowBoxes, (box) => box.height) };
   const columnEdges = columns.slice(1).map(({ x }) => [
@@ -91,7 +91,6 @@ function drawGrid(columns, rowBoxes, { highlightedRowIndex, hasTotalRow }) {
     fillBox(frame, palette.white),
     fillBox(headerBox, palette.lightBlue),
     fillBox(totalBox, palette.cream),
-    fillBox(bodyBoxes[highlightedRowIndex], palette.lightYellow),
     createLines([...columnEdges, ...bodyBoxes.slice(1).map(getTopEdge)], {
       stroke: palette.mutedInk,
       strokeWidth: 0.75,
@@ -138,13 +137,12 @@ function describeTable({ title, headers, rows }) {
  * @param {string[]} parameters.headers One per column. '' leaves a header empty.
  * @param {Array<Array<string | number | { tally: number }>>} parameters.rows A number gets
  *   thousands commas. Pass money, times and decimals as text, and '?' or '□' for a hidden value.
- * @param {number} [parameters.highlightedRowIndex] Tints one row.
  * @param {boolean} [parameters.hasTotalRow] Sets the last row apart with a heavy line.
  * @param {'row' | 'cell'} [parameters.tapTarget] Region ids are letters in reading order, so row
  *   `index` has the id `getLetter(index)`. `cell` skips the first column. A region's label names
  *   the row's first cell, which must be unique: add a column of letters if the rows have no names.
  */
-export function drawDataTable({ title, headers, rows, tapTarget, ...emphasis }) {
+export function drawDataTable({ title, headers, rows, hasTotalRow, tapTarget }) {
   const titleLayout = title && layOutCell(title, TABLE_WIDTH);
   const top = title ? Math.ceil(titleLayout.height) + 10 : 1;
   const columns = layOutColumns(headers, rows);
@@ -155,7 +153,7 @@ export function drawDataTable({ title, headers, rows, tapTarget, ...emphasis }) 
     height: top + sumBy(rowBoxes, (box) => box.height) + 1,
     elements: [
       title && titleLayout.draw({ x: FIGURE_WIDTH / 2, y: top / 2 - 2 }),
-      drawGrid(columns, rowBoxes, emphasis),
+      drawGrid(columns, rowBoxes, hasTotalRow),
       columns.map((column) => drawColumn(column, rowBoxes)),
     ],
     altText: describeTable({ title, headers, rows }),

@@ -9,12 +9,12 @@ const SEGMENT_NOUNS = {
 };
 
 function describeRun(run) {
-  const { label, letter, style } = run[0];
+  const { label, style } = run[0];
   const noun = SEGMENT_NOUNS[style];
   if (run.length > 1) {
     return formatCount(run.length, `equal ${noun}`) + (label && `, each labeled ${label}`);
   }
-  return (letter ? `${noun} ${letter}` : `1 ${noun}`) + (label && ` labeled ${label}`);
+  return `1 ${noun}` + (label && ` labeled ${label}`);
 }
 
 function describeBraceSpan({ startIndex, endIndex }, segmentCount) {
@@ -25,7 +25,7 @@ function describeBraceSpan({ startIndex, endIndex }, segmentCount) {
 
 function describeTape({ label, segments, braces }) {
   const runs = splitIntoRuns(segments, (segment) =>
-    [segment.value, segment.label, segment.style, segment.letter].join(),
+    [segment.value, segment.label, segment.style].join(),
   );
   return [
     `${label ? `Tape labeled ${label}` : 'A tape'}: ${runs.map(describeRun).join(', then ')}.`,

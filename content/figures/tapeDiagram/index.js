@@ -19,31 +19,27 @@ export function createEqualSegments(count, segment = {}) {
 }
 
 function normalizeTapes(tapes, tapTarget) {
-  return tapes.map(({ label, segments, braces = [] }, tapeIndex) => {
-    const firstLetterIndex = sumBy(tapes.slice(0, tapeIndex), (tape) => tape.segments.length);
-    return {
-      label: label ?? (tapTarget === 'tape' ? getLetter(tapeIndex) : ''),
-      segments: segments.map((segment, index) => ({
-        value: segment.value ?? 1,
-        style: segment.style ?? 'solid',
-        label: formatLabelText(segment.label),
-        letter: tapTarget === 'segment' ? getLetter(firstLetterIndex + index) : '',
-      })),
-      braces: braces.map((brace) => ({
-        side: 'above',
-        startIndex: 0,
-        endIndex: segments.length - 1,
-        ...brace,
-        label: formatLabelText(brace.label),
-      })),
-    };
-  });
+  return tapes.map(({ label, segments, braces = [] }, tapeIndex) => ({
+    label: label ?? (tapTarget === 'tape' ? getLetter(tapeIndex) : ''),
+    segments: segments.map((segment, index) => ({
+      value: segment.value ?? 1,
+      style: segment.style ?? 'solid',
+      label: formatLabelText(segment.label),
+    })),
+    braces: braces.map((brace) => ({
+      side: 'above',
+      startIndex: 0,
+      endIndex: segments.length - 1,
+      ...brace,
+      label: formatLabelText(brace.label),
+    })),
+  }));
 }
 
 /** Finds the horizontal extent of the longest tape. Long names go above their tapes. */
-function measureFrame({ tapes, totalLabel, tapTarget }) {
+function measureFrame({ tapes, totalLabel }) {
   const nameWidth = Math.max(...tapes.map((tape) => measureLabel(tape.label).width));
-  const hasSideNames = nameWidth > 0 && nameWidth <= MAX_SIDE_NAME_WIDTH && tapTarget !== 'segment';
+  const hasSideNames = nameWidth > 0 && nameWidth <= MAX_SIDE_NAME_WIDTH;
   const left = MARGIN + (hasSideNames ? Math.ceil(nameWidth) + 8 : 0);
   const totalWidth = TOTAL_LABEL_OFFSET + measureLabel(totalLabel, BRACE_FONT_SIZE).width + 2;
   const right = FIGURE_WIDTH - (totalLabel ? Math.max(MIN_REGION_SIZE, totalWidth) : MARGIN);
@@ -89,11 +85,6 @@ function createRegions(tapTarget, rows, totalBraces) {
   if (tapTarget === 'tape') {
     return rows.map(({ label, box }) => ({ id: label, label: `Tape ${label}`, ...box }));
   }
-  if (tapTarget === 'segment') {
-    return rows
-      .flatMap((row) => row.segments)
-      .map(({ letter, box }) => ({ id: letter, label: `Part ${letter}`, ...box }));
-  }
   if (tapTarget === 'brace') {
     const braces = [...rows.flatMap((row) => row.braces), ...totalBraces];
     return braces.map(({ label, box }) => ({ id: label, label: `Brace ${label}`, ...box }));
@@ -114,10 +105,9 @@ function createRegions(tapTarget, rows, totalBraces) {
  *   Each spans the segments from `startIndex` to `endIndex` inclusive: by default all, from above.
  * @param {boolean} [parameters.tapes[].isReference] Excludes the tape from the tap regions.
  * @param {string | number} [parameters.totalLabel] Labels a brace on the right of all the tapes.
- * @param {'tape' | 'segment' | 'brace'} [parameters.tapTarget] The region id of a tape or brace is
- *   its label, and an unnamed tape gets the letter of its index. Segments are lettered in reading
- *   order. A segment or brace must be 44 pt wide: a sixth of the longest tape, or a fourth of it
- *   between side names and a total.
+ * @param {'tape' | 'brace'} [parameters.tapTarget] The region id of a tape or brace is its label,
+ *   and an unnamed tape gets the letter of its index. A brace must be 44 pt wide: a sixth of the
+ *   longest tape, or a fourth of it between side names and a total.
  */
 export function drawTapeDiagram({ tapes, totalLabel, tapTarget }) {
   const diagram = {

@@ -14,7 +14,6 @@ describe('drawTapeDiagram', () => {
 
   it.each([
     { tapTarget: 'tape', expectedLabels: ['Tape Ben', 'Tape Ana'] },
-    { tapTarget: 'segment', expectedLabels: ['Part A', 'Part B', 'Part C', 'Part D'] },
     { tapTarget: 'brace', expectedLabels: ['Brace A', 'Brace B', 'Brace C'] },
     { tapTarget: undefined, expectedLabels: [] },
   ])('names the regions when tapTarget is $tapTarget', ({ tapTarget, expectedLabels }) => {

@@ -10,7 +10,6 @@ import { splitIntoRuns } from './runs.js';
 export const BRACE_FONT_SIZE = 15;
 export const BRACE_GAP = 4;
 const MIN_BAR_HEIGHT = 32;
-const LETTER_ROW_HEIGHT = 22;
 
 function getSpanBox(segments) {
   return { ...segments[0].box, width: sumBy(segments, (segment) => segment.box.width) };
@@ -36,7 +35,7 @@ function drawRun(run, fill) {
   ];
 }
 
-function drawSegmentText({ label, letter, style, box }) {
+function drawSegmentText({ label, style, box }) {
   const x = box.x + box.width / 2;
   const y = box.y + box.height / 2;
   const { width, height } = measureLabel(label);
@@ -53,10 +52,7 @@ function drawSegmentText({ label, letter, style, box }) {
     fill: palette.white,
     stroke: 'none',
   });
-  return [
-    label && [style === 'striped' && backdrop, createLabel(label, { x, y })],
-    letter && createLabel(letter, { x, y: box.y + box.height + 12, color: palette.mutedInk }),
-  ];
+  return label && [style === 'striped' && backdrop, createLabel(label, { x, y })];
 }
 
 function measureBraceRow(braces, side, minHeight) {
@@ -93,14 +89,14 @@ export function layOutTape(tape, { left, top, scale, fill, tapTarget }) {
   const belowHeight = measureBraceRow(tape.braces, 'below', minBraceRowHeight);
   const y = top + aboveHeight;
   const height = Math.max(
-    tapTarget === 'segment' ? MIN_REGION_SIZE : MIN_BAR_HEIGHT,
+    MIN_BAR_HEIGHT,
     ...tape.segments.map(({ label }) => Math.ceil(measureLabel(label).height) + 10),
   );
   const segments = tape.segments.map((segment, index) => {
     const x = left + scale * sumBy(tape.segments.slice(0, index), ({ value }) => value);
     return { ...segment, box: { x, y, width: scale * segment.value, height } };
   });
-  const lowerEdgeY = y + height + (tapTarget === 'segment' ? LETTER_ROW_HEIGHT : 0);
+  const lowerEdgeY = y + height;
   const braceRows = {
     above: { segments, edgeY: y, rowHeight: aboveHeight },
     below: { segments, edgeY: lowerEdgeY, rowHeight: belowHeight },
