@@ -11,7 +11,7 @@ import {
 } from '../domain/feedbackQueue.js';
 import { rejectAfterTimeout } from '../services/timeout.js';
 import { FEEDBACK_QUEUE_RECORD } from '../storage/records.js';
-import { createWriteQueue } from '../storage/writeQueue.js';
+import { createMutex } from '../storage/writeQueue.js';
 
 const SEND_TIMEOUT_MS = 10_000;
 
@@ -36,7 +36,7 @@ async function attemptDelivery(feedbackService, item) {
 
 export function createFeedbackStore({ database, services, runStorageTask, dialogStore }) {
   // All items share one storage key, so concurrent changes would overwrite each other.
-  const { runOnce: runExclusively } = createWriteQueue(() => {});
+  const runExclusively = createMutex();
   let isLoaded = false;
   let wasOffline = false;
 
