@@ -108,7 +108,7 @@ function layOutJumps({ jumps }, getX) {
   return { height: labels.height + Math.max(0, ...arcs.map((arc) => arc.rise)), draw };
 }
 
-function drawAxis({ ticks, highlightedRange }, { getX, axisY }) {
+function drawAxis({ ticks }, { getX, axisY }) {
   const start = { x: 2, y: axisY };
   const end = { x: FIGURE_WIDTH - 2, y: axisY };
   const tickSegments = ticks.map(({ value, label }) => {
@@ -116,11 +116,6 @@ function drawAxis({ ticks, highlightedRange }, { getX, axisY }) {
     return createVerticalSegment(getX(value), axisY - reach, axisY + reach);
   });
   return [
-    highlightedRange &&
-      createLine(
-        [highlightedRange.from, highlightedRange.to].map((value) => ({ x: getX(value), y: axisY })),
-        { stroke: palette.teal, strokeWidth: 10, strokeLinecap: 'butt' },
-      ),
     createLine([start, end]),
     createArrowhead(start, end, { length: 7 }),
     createArrowhead(end, start, { length: 7 }),

@@ -28,18 +28,13 @@ function describeJump({ from, to, label }, ticks) {
   return `${subject} starts ${describePosition(from, ticks)} and ends ${describePosition(to, ticks)}.`;
 }
 
-function describeRange({ from, to }, ticks) {
-  return `A thick part starts ${describePosition(from, ticks)} and ends ${describePosition(to, ticks)}.`;
-}
-
 export function describeScale(scale) {
-  const { ticks, title, intervalCount, points, jumps, candidateValues, highlightedRange } = scale;
+  const { ticks, title, intervalCount, points, jumps, candidateValues } = scale;
   const subject = title ? `A number line titled ${title}` : 'A number line';
   const spaces = intervalCount > 1 ? ` with ${intervalCount} equal spaces` : '';
   const labels = ticks.flatMap((tick) => tick.label ?? []).join('; ');
   return [
     `${subject}${spaces}, labeled ${labels}.`,
-    ...(highlightedRange ? [describeRange(highlightedRange, ticks)] : []),
     ...points.map(
       ({ value, label }) =>
         `${label ? `A dot labeled ${label}` : 'A dot'} is ${describePosition(value, ticks)}.`,

@@ -54,7 +54,6 @@ function drawZoomBeam(primary, secondary) {
  * @param {string} [parameters.title] A heading for the line, such as "Meters".
  * @param {Array<{ value: number, label?: string }>} [parameters.points] Dots, labeled above the line.
  * @param {Array<{ from: number, to: number, label?: string }>} [parameters.jumps] Arrows, either way.
- * @param {{ from: number, to: number }} [parameters.highlightedRange] A stretch to draw thick.
  * @param {number[]} [parameters.candidateValues] Ascending values, drawn as lettered points. Each is a
  *   region (id "A", label "Point A"). Keep them at least a fifth of the line apart.
  * @param {object} [parameters.secondaryScale] A second line below the first, with aligned ends. It

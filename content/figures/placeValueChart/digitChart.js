@@ -77,13 +77,10 @@ function describeRow({ digits, highlightedPlaceValues }, { columns, header }) {
  * @param {object} parameters
  * @param {Array<number | string>} parameters.values One row each, up to 1,000,000 and down to
  *   hundredths. A string keeps trailing zeros ("0.40") and may hide digits ("4□2"). "" is an empty row.
- * @param {number[]} [parameters.placeValues] The columns, greatest first, such as `[1, 0.1, 0.01]`.
- *   Defaults to the places that `values` use.
  * @param {'names' | 'periods' | 'letters'} [parameters.header] `names` names each place. `periods`
  *   names only the groups "Thousands" and "Ones", and needs 5 or 6 columns. `letters` shows A, B, C,
  *   for questions whose answer a place name would reveal.
- * @param {Array<{ placeValue: number, rowIndex?: number }>} [parameters.highlights] Digits to circle.
- *   Without `rowIndex`, the place is circled in every row.
+ * @param {Array<{ placeValue: number }>} [parameters.highlights] Places to circle in every row.
  * @param {'left' | 'right'} [parameters.shiftDirection] Draws an arrow from each digit to the adjacent
  *   column of the next row, for multiplying or dividing by 10.
  * @param {boolean} [parameters.isTappable] Makes each of at most 6 columns a region. Its id is the
@@ -91,24 +88,21 @@ function describeRow({ digits, highlightedPlaceValues }, { columns, header }) {
  */
 export function drawPlaceValueChart({
   values,
-  placeValues,
   header = 'names',
   highlights = [],
   shiftDirection,
   isTappable = false,
 }) {
   const digitMaps = values.map(getDigitsByPlaceValue);
-  const places =
-    placeValues?.map(getPlace) ??
-    PLACES.filter(({ placeValue }) => digitMaps.some((digits) => digits.has(placeValue)));
+  const places = PLACES.filter(({ placeValue }) =>
+    digitMaps.some((digits) => digits.has(placeValue)),
+  );
   const layout = layOutChart(places, header);
   const rowHeight = shiftDirection ? SHIFTED_ROW_HEIGHT : ROW_HEIGHT;
   const rows = digitMaps.map((digits, index) => ({
     digits,
     y: layout.bodyY + (index + 0.5) * rowHeight,
-    highlightedPlaceValues: highlights
-      .filter(({ rowIndex = index }) => rowIndex === index)
-      .map((highlight) => highlight.placeValue),
+    highlightedPlaceValues: highlights.map((highlight) => highlight.placeValue),
   }));
   const rowBottomYs = rows.map((row) => row.y + rowHeight / 2);
   const regions = layout.columns.map((column) => ({

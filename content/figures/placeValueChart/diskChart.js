@@ -1,7 +1,7 @@
 import { createRange } from '../../../src/domain/collections.js';
 import { formatCount } from '../../../src/domain/numberFormat.js';
 import { palette } from '../../drawing/palette.js';
-import { createCircle, createGroup, createLines, createRect } from '../../drawing/svg.js';
+import { createCircle, createGroup, createRect } from '../../drawing/svg.js';
 import { createCurvedArrow } from '../parts/curvedArrow.js';
 import { createFigure } from '../parts/figure.js';
 import { CHART_INSET, drawChartFrame, getPlace, layOutChart } from './chartFrame.js';
@@ -68,13 +68,8 @@ function drawRing(disks, { pitch, lineHeight }) {
   });
 }
 
-function drawCell({ column, disks, tradedDisks, crossedOutCount }, grid) {
+function drawCell({ column, disks, tradedDisks }, grid) {
   const radius = grid.pitch * 0.38;
-  const keptDisks = disks.filter((disk) => !tradedDisks.includes(disk));
-  const strikeLines = keptDisks.slice(keptDisks.length - crossedOutCount).map(({ x, y }) => [
-    { x: x - radius - 1, y: y + radius + 1 },
-    { x: x + radius + 1, y: y - radius - 1 },
-  ]);
   const circles = disks.map(({ x, y, isReceived }) =>
     createCircle({
       cx: x,
@@ -86,11 +81,10 @@ function drawCell({ column, disks, tradedDisks, crossedOutCount }, grid) {
   return [
     tradedDisks.length > 0 && drawRing(tradedDisks, grid),
     createGroup(circles, { strokeWidth: 1.3 }),
-    createLines(strikeLines),
   ];
 }
 
-function layOutRow(counts, { columns, grid, topY, regroupArrows, crossedOutCounts }) {
+function layOutRow(counts, { columns, grid, topY, regroupArrows }) {
   const cells = columns.map((column, index) => {
     const { placeValue, centerX } = column;
     const count = counts[index];
@@ -99,7 +93,7 @@ function layOutRow(counts, { columns, grid, topY, regroupArrows, crossedOutCount
     );
     const outgoingArrow = regroupArrows.find((arrow) => arrow.from === placeValue);
     const tradedDisks = getTradedDisks(disks, outgoingArrow);
-    return { column, count, disks, tradedDisks, crossedOutCount: crossedOutCounts[index] ?? 0 };
+    return { column, count, disks, tradedDisks };
   });
   const lastDiskY = Math.max(...cells.flatMap((cell) => cell.disks.map((disk) => disk.y)));
   return { cells, bottomY: lastDiskY + grid.lineHeight / 2 + CELL_PADDING };
@@ -132,12 +126,10 @@ function describeRegroupArrow({ from, to }) {
 }
 
 function describeChart(rows, regroupArrows) {
-  const crossedOutCells = rows[0].cells.filter((cell) => cell.crossedOutCount > 0);
   return [
     'A place value chart with disks.',
     rows.map((row) => row.cells.map(describeCell).join(' ')).join(' Next row. '),
     ...regroupArrows.map(describeRegroupArrow),
-    ...crossedOutCells.map((cell) => `${cell.column.name} crossed out: ${cell.crossedOutCount}.`),
   ].join(' ');
 }
 
@@ -150,22 +142,15 @@ function describeChart(rows, regroupArrows) {
  * @param {Array<{ from: number, to: number }>} [parameters.regroupArrows] Trades between adjacent place
  *   values, for a one-row chart. The traded disks (ten, or one) are ringed, and the disks received
  *   (one, or ten) are added in white. Trades may chain, as in subtraction across zeros.
- * @param {number[]} [parameters.crossedOutCounts] Disks taken away from each column after the trades,
- *   for a one-row chart.
  */
-export function drawPlaceValueDisks({
-  placeValues,
-  rows,
-  regroupArrows = [],
-  crossedOutCounts = [],
-}) {
+export function drawPlaceValueDisks({ placeValues, rows, regroupArrows = [] }) {
   const layout = layOutChart(placeValues.map(getPlace));
   const { columns } = layout;
   const grid = getDiskGrid(columns);
   const rowLayouts = [];
   for (const counts of rows) {
     const topY = rowLayouts.at(-1)?.bottomY ?? layout.bodyY;
-    rowLayouts.push(layOutRow(counts, { columns, grid, topY, regroupArrows, crossedOutCounts }));
+    rowLayouts.push(layOutRow(counts, { columns, grid, topY, regroupArrows }));
   }
   const rowBottomYs = rowLayouts.map((row) => row.bottomY);
   const bottomY = rowBottomYs.at(-1);

@@ -25,9 +25,9 @@ describe('drawPlaceValueChart', () => {
     expect(drawPlaceValueChart({ values: [4062], header: 'letters' }).altText).not.toMatch(/tens/i);
   });
 
-  it('highlights only the row at rowIndex', () => {
-    const highlights = [{ placeValue: 10, rowIndex: 1 }];
-    expect(countCircles(drawPlaceValueChart({ values: [45, 67], highlights }))).toBe(1);
+  it('circles a highlighted place value in every row', () => {
+    const highlights = [{ placeValue: 10 }];
+    expect(countCircles(drawPlaceValueChart({ values: [45, 67], highlights }))).toBe(2);
   });
 
   it('throws when 7 columns are tappable', () => {
