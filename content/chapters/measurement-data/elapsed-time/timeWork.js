@@ -31,7 +31,7 @@ export function listIntervalClocks({ start, end }) {
 }
 
 /** Returns the steps that find the duration of `interval` in minutes. */
-export function explainDuration(interval) {
+function explainDuration(interval) {
   const jumps = splitIntoJumps(interval);
   const explainJump = ({ start, end, duration }) => {
     const conversionText = duration < MINUTES_PER_HOUR ? '' : `, or ${duration} minutes`;

@@ -10,6 +10,7 @@ import {
   KILOMETERS_TO_METERS,
   LITERS_TO_MILLILITERS,
   METERS_TO_CENTIMETERS,
+  METRIC_CONVERSIONS,
 } from '../shared/conversions.js';
 import { pickMeasure } from '../shared/measures.js';
 
@@ -96,10 +97,5 @@ export function createCompoundMeasureQuestion(random) {
 }
 
 export function createConversionTableQuestion(random) {
-  return createSkippedRowsQuestion(random, [
-    KILOMETERS_TO_METERS,
-    METERS_TO_CENTIMETERS,
-    KILOGRAMS_TO_GRAMS,
-    LITERS_TO_MILLILITERS,
-  ]);
+  return createSkippedRowsQuestion(random, METRIC_CONVERSIONS);
 }

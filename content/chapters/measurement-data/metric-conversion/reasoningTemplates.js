@@ -7,6 +7,7 @@ import {
   KILOMETERS_TO_METERS,
   LITERS_TO_MILLILITERS,
   METERS_TO_CENTIMETERS,
+  METRIC_CONVERSIONS,
 } from '../shared/conversions.js';
 import { createExtremeMeasureQuestion } from '../shared/measureComparison.js';
 import {
@@ -57,13 +58,6 @@ const RANKING_SITUATIONS = [
   },
 ];
 
-const TABLE_CONVERSIONS = [
-  KILOMETERS_TO_METERS,
-  METERS_TO_CENTIMETERS,
-  KILOGRAMS_TO_GRAMS,
-  LITERS_TO_MILLILITERS,
-];
-
 export function createMeasureRankingQuestion(random) {
   return createExtremeMeasureQuestion(random, RANKING_SITUATIONS);
 }
@@ -75,9 +69,9 @@ function createWrongRow(measure) {
 }
 
 export function createCorrectRowQuestion(random) {
-  const conversion = random.pickInRotation(TABLE_CONVERSIONS);
+  const conversion = random.pickInRotation(METRIC_CONVERSIONS);
   const [dividedConversion, ...otherConversions] = random.shuffleItems(
-    TABLE_CONVERSIONS.filter((other) => other !== conversion),
+    METRIC_CONVERSIONS.filter((other) => other !== conversion),
   );
   const [correctCount, quotient, ...otherCounts] = random.pickItems([2, 3, 4, 5, 6, 7, 8, 9], 4);
   const correctRow = createMeasure(conversion, correctCount);

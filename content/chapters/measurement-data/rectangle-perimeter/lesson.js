@@ -4,7 +4,11 @@ import {
   createTextBlock,
   createWatchOutBlock,
 } from '../../../authoring/index.js';
-import { drawRectangle, drawUnrolledPerimeter } from '../../../figures/rectangleGrid/index.js';
+import {
+  drawRectangle,
+  drawRectanglePair,
+  drawUnrolledPerimeter,
+} from '../../../figures/rectangleGrid/index.js';
 
 export default {
   blocks: [
@@ -48,6 +52,18 @@ export default {
         'A square has four equal sides: 7 + 7 + 7 + 7.',
         'Multiplying is quicker: 4 × 7 = **28 feet**.',
       ],
+    }),
+    createFigureBlock({
+      picture: drawRectanglePair({
+        rectangles: [
+          { length: 4, width: 3, caption: '14 m of fence' },
+          { length: 6, width: 2, caption: '16 m of fence' },
+        ],
+        unit: 'm',
+        tiling: 'full',
+        measure: 'perimeter',
+      }),
+      caption: 'Both of these pens cover 12 square meters. The long, thin one needs more fence.',
     }),
     createWatchOutBlock(
       'Most pictures label only two sides, but a rectangle has four. If you buy just 6 + 4 = 10 meters of fence, half of the pen is wide open. Goodbye, puppy!',

@@ -53,6 +53,13 @@ export const LITERS_TO_MILLILITERS = {
   smallUnit: MILLILITER,
 };
 
+export const METRIC_CONVERSIONS = [
+  KILOMETERS_TO_METERS,
+  METERS_TO_CENTIMETERS,
+  KILOGRAMS_TO_GRAMS,
+  LITERS_TO_MILLILITERS,
+];
+
 export const FEET_TO_INCHES = {
   largeUnit: FOOT,
   smallUnit: INCH,
