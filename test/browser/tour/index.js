@@ -1,6 +1,7 @@
 // A tour is `{ name, getStorageEntries?, run(page, inspect) }`. It starts at the player picker, and
 // calls `inspect(screenName)` at each screen. The layout test and the screenshots share the tours.
 import { adultTours } from './adultTours.js';
+import { backupTours } from './backupTours.js';
 import { childTours } from './childTours.js';
 import { documentTours } from './documentTours.js';
 import { feedbackTours } from './feedbackTours.js';
@@ -10,6 +11,7 @@ export const tours = [
   ...childTours,
   ...toolTours,
   ...adultTours,
+  ...backupTours,
   ...documentTours,
   ...feedbackTours,
 ];
