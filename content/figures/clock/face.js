@@ -10,7 +10,6 @@ import { createLabel, measureLabel } from '../parts/label.js';
 const MARK_COUNT = 60;
 const MARKS_PER_NUMERAL = 5;
 const DEGREES_PER_MARK = 6;
-const MIN_FULLY_NUMBERED_RADIUS = 56;
 
 function getDialDegrees(position) {
   return 90 - position * DEGREES_PER_MARK;
@@ -67,8 +66,7 @@ function drawMarks({ center, radius, hasMinuteMarks }) {
 }
 
 function drawNumerals({ center, radius }) {
-  const numerals =
-    radius < MIN_FULLY_NUMBERED_RADIUS ? [3, 6, 9, 12] : createRange(12).map((index) => index + 1);
+  const numerals = createRange(12).map((index) => index + 1);
   return numerals.map((numeral) => {
     const getInsetPoint = (inset) =>
       getDialPoint(center, radius - inset, numeral * MARKS_PER_NUMERAL);

@@ -1,4 +1,3 @@
-import { sumBy } from '../../../src/domain/collections.js';
 import { formatClockTime } from '../../authoring/quantityFormat.js';
 import { palette } from '../../drawing/palette.js';
 import { createRect } from '../../drawing/svg.js';
@@ -18,26 +17,19 @@ const PANEL_RADIUS = 61;
  * @typedef {object} Clock
  * @property {number} time Minutes after midnight: `3 * 60` is 3:00.
  * @property {string} [caption] Printed below the clock, such as "Start".
- * @property {number} [radius] From 40 to 100 pt. Below 56 pt only 3, 6, 9 and 12 are numbered.
  * @property {number} [elapsedMinutes] From 1 to 60. Shades what the minute hand swept to reach `time`.
  * @property {boolean} [isAngleShaded] Shades the smaller angle between the hands instead.
  */
 
 /**
  * Draws one analog clock, or two side by side. The hands are at their true angles.
- * @param {{ clocks: Clock[] }} parameters The radii of two clocks add up to at most 136 pt.
+ * @param {{ clocks: Clock[] }} parameters
  */
 export function drawClocks({ clocks }) {
-  const defaultRadius = clocks.length === 1 ? SINGLE_RADIUS : PAIR_RADIUS;
-  const diameters = clocks.map(({ radius = defaultRadius }) => 2 * radius);
-  const gap = (FIGURE_WIDTH - sumBy(diameters)) / clocks.length;
-  if (gap < 2 * MARGIN) {
-    throw new RangeError(`clocks must fit in ${FIGURE_WIDTH} pt, received diameters ${diameters}`);
-  }
-  const rowHeight = Math.max(...diameters) + 2 * MARGIN;
+  const radius = clocks.length === 1 ? SINGLE_RADIUS : PAIR_RADIUS;
+  const rowHeight = 2 * (radius + MARGIN);
   const elements = clocks.map((clock, index) => {
-    const radius = diameters[index] / 2;
-    const x = sumBy(diameters.slice(0, index)) + (index + 0.5) * gap + radius;
+    const x = ((index + 0.5) * FIGURE_WIDTH) / clocks.length;
     return [
       drawFace(clock, { center: { x, y: rowHeight / 2 }, radius, hasMinuteMarks: true }),
       clock.caption && createLabel(clock.caption, { x, y: rowHeight + CAPTION_HEIGHT / 2 }),

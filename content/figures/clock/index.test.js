@@ -42,11 +42,6 @@ describe('drawClocks', () => {
       expect(largeArcFlag).toBe(expectedLargeArcFlag);
     },
   );
-
-  it('throws when two clocks exceed the figure width', () => {
-    const clocks = [60, 120].map((time) => ({ time, radius: 80 }));
-    expect(() => drawClocks({ clocks })).toThrow('received diameters 160,160');
-  });
 });
 
 describe('drawClockPanels', () => {
