@@ -41,6 +41,7 @@ export function createDatabase(storage, { onDamage, onSaveStatusChange }) {
   const writeQueue = createWriteQueue(onSaveStatusChange);
   const writableKeysByRecordKey = new Map();
   const queuedDataByRecordKey = new Map();
+  const newerVersionKeys = new Set();
 
   async function readText(key) {
     try {
@@ -68,7 +69,10 @@ export function createDatabase(storage, { onDamage, onSaveStatusChange }) {
         return { data: null, isDamaged: damagedCount > 0 };
       }
       const value = parseJsonOrNull(text);
-      if (value?.formatVersion > FORMAT_VERSION) throw new StorageError('newerVersion', key);
+      if (value?.formatVersion > FORMAT_VERSION) {
+        newerVersionKeys.add(key);
+        throw new StorageError('newerVersion', key);
+      }
       const result = schema.safeParse(value?.data);
       if (result.success && value.formatVersion === FORMAT_VERSION) {
         writableKeysByRecordKey.set(key, candidateKey);
@@ -78,6 +82,7 @@ export function createDatabase(storage, { onDamage, onSaveStatusChange }) {
   }
 
   function createWrite({ key }, data) {
+    if (newerVersionKeys.has(key)) throw new StorageError('newerVersion', key);
     const writableKey = writableKeysByRecordKey.get(key);
     if (!writableKey) throw new StorageError('unreadable', key);
     return () => storage.setItem(writableKey, encodeValue(data));

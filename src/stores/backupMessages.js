@@ -56,10 +56,12 @@ export function describeStoppedImport(steps, failedIndex) {
 
 export function describeFinishedImport(steps) {
   const addedCount = steps.filter((step) => step.action === 'add').length;
-  const mergedCount = steps.length - addedCount;
+  const mergedCount = steps.filter((step) => step.action === 'merge').length;
+  const skippedCount = steps.length - addedCount - mergedCount;
   return [
     addedCount > 0 && `${formatCount(addedCount, 'player')} added.`,
     mergedCount > 0 && `${formatCount(mergedCount, 'player')} up to date.`,
+    skippedCount > 0 && `${formatCount(skippedCount, 'player')} left out.`,
   ]
     .filter(Boolean)
     .join(' ');

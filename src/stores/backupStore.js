@@ -135,12 +135,13 @@ export function createBackupStore({
         : mergeImportedPlayer(localProfile.id, progress);
     }
 
-    async function runSteps(steps) {
+    async function runSteps(allSteps) {
+      const steps = allSteps.filter(isImportStep);
       for await (const [index, step] of trackProgress('importing', steps)) {
         const isSaved = await runStorageTask(() => runStep(step));
         if (!isSaved) return { isFinished: false, message: describeStoppedImport(steps, index) };
       }
-      return { isFinished: true, message: describeFinishedImport(steps) };
+      return { isFinished: true, message: describeFinishedImport(allSteps) };
     }
 
     return {
@@ -171,7 +172,7 @@ export function createBackupStore({
 
       confirmImport: () =>
         runTask(async () => {
-          const outcome = await runSteps(get().preview.steps.filter(isImportStep));
+          const outcome = await runSteps(get().preview.steps);
           set({ preview: null, outcome });
         }),
 

@@ -4,6 +4,7 @@ import { getStorageMessage } from './storageMessages.js';
 export function createLaunchStore({
   library,
   reportProblem,
+  dialogStore,
   playerStore,
   settingsStore,
   purchaseStore,
@@ -16,6 +17,8 @@ export function createLaunchStore({
 
     /** Only an unavailable player index stops the launch. Other records fall back to defaults. */
     async loadState() {
+      // A failed launch leaves messages queued about records that may load this time.
+      dialogStore.getState().closeAllDialogs();
       try {
         await Promise.all([
           playerStore.getState().loadPlayers(),
