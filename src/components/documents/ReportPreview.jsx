@@ -1,4 +1,4 @@
-import { Fragment } from 'react';
+import { View } from 'react-native';
 import AppText from '@/components/common/AppText';
 import MathText from '@/components/common/MathText';
 import Overline from '@/components/common/Overline';
@@ -11,15 +11,13 @@ import { colors, themeColors } from '@/theme/tokens';
 
 function ThemeBars({ themes }) {
   return themes.map(({ id, title, totals: { percentage } }) => (
-    <Fragment key={id}>
-      <Row accessible aria-label={`${title}: ${percentage}%`} isSpread>
-        <AppText variant="caption">{title}</AppText>
+    <View key={id} accessible aria-label={`${title}: ${percentage}%`}>
+      <AppText variant="caption">{title}</AppText>
+      <Row>
+        <ProgressBar percentage={percentage} color={themeColors[id].main} />
         <AppText variant="smallLabel">{`${percentage}%`}</AppText>
       </Row>
-      <Row>
-        <ProgressBar percentage={percentage} color={themeColors[id].main} height={8} />
-      </Row>
-    </Fragment>
+    </View>
   ));
 }
 
@@ -28,7 +26,7 @@ export default function ReportPreview({ report, isInitiallyExpanded }) {
   const { player, totals, themes, strongChapters, activeNeeds } = report;
   const summary = `${totals.percentage}% mastered · ${formatCount(activeNeeds.length, 'need')}`;
   const strengthLines = strongChapters.map(
-    (chapter) => `${chapter.title}: ${describeAccuracy(chapter.totals)}`,
+    (chapter) => `${chapter.title} (${describeAccuracy(chapter.totals)})`,
   );
   const needLines = activeNeeds.map((need) => need.title);
   const header = (

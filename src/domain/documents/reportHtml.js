@@ -15,18 +15,19 @@ const REPORT_CSS = `
 body { font-size: 12px; line-height: 1.3; }
 .figures { display: flex; justify-content: space-between; padding: 8px 0; border-bottom: 1px solid #bbb; }
 .figures b { font-size: 18px; }
-th, td { padding: 3px 0; }
+h2 { margin-top: 13px; }
+th, td { padding: 2px 0; }
 .value { padding-left: 12px; text-align: right; white-space: nowrap; }
 .percentage { display: inline-block; width: 36px; }
 .bar { vertical-align: middle; }
 .themes .bar { width: 190px; }
 .columns { display: flex; gap: 24px; }
 .columns > * { flex: 1; min-width: 0; }
-.need { gap: 14px; margin-bottom: 6px; padding: 7px 10px; border: 1px solid; border-radius: 8px; break-inside: avoid; }
+.need { gap: 14px; margin-bottom: 6px; padding: 6px 10px; border: 1px solid; border-radius: 8px; font-size: 11.5px; break-inside: avoid; }
 .need > :last-child { padding-left: 14px; border-left: 1px solid #bbb; }
 .need .muted { margin-top: 2px; font-size: 10px; }
 .titles { margin-top: 5px; }
-.note-line { height: 27px; border-bottom: 1px solid #bbb; }
+.note-line { height: 30px; border-bottom: 1px solid #bbb; }
 .standards { font-size: 11px; }
 .standards th, .standards td { padding: 1.5px 0; }
 .standards tbody th { padding-top: 7px; border-bottom-color: #000; }
@@ -75,7 +76,7 @@ function renderThemes(themes) {
       </tr></thead>
       <tbody>${renderEach(themes, renderThemeRow)}</tbody>
     </table>
-    <p class="legend muted">Mastery is not a grade. It is the share of all the questions, tried or not, whose latest answer was right, so it grows through the year. An answer given after a clue counts as half.</p>`;
+    <p class="legend muted">Mastery grows through the year: it is the share of all questions, tried or not, last answered right. An answer after a clue counts half.</p>`;
 }
 
 function renderChapterList({ heading, chapters, emptyText }) {

@@ -27,7 +27,7 @@ const WORKSHEET_CSS = `
 .choices.short li { width: 50%; }
 .choice-letter { flex: none; width: 21px; border: 1px solid; border-radius: 50%; font-size: 12px; font-weight: bold; line-height: 19px; text-align: center; }
 .answer { display: flex; flex: 1 0 140px; align-items: flex-end; justify-content: flex-end; gap: 6px; }
-img + .answer { flex-basis: 72px; }
+img + .answer { flex-basis: 56px; }
 .answer-line { flex: 0 1 130px; margin-bottom: 3px; border-bottom: 1.5px solid; }
 `;
 

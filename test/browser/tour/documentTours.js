@@ -9,7 +9,7 @@ const documentTour = {
     await openAdultScreen(page, 'Progress');
     await tapControl(page, 'Progress report');
     await inspect('report');
-    await page.getByText('STRENGTHS', { exact: true }).scrollIntoViewIfNeeded();
+    await page.getByText('NEEDS', { exact: true }).scrollIntoViewIfNeeded();
     await inspect('report-preview');
     await tapControl(page, 'Whole class', 'radio');
     await inspect('report-class');
