@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { buildWorksheet } from '../../../test/support/documentBuilders.js';
 import { getChapterQuestions, library } from '../../../test/support/progressBuilders.js';
 import { getTestedMisconceptionIds } from '../misconceptions.js';
