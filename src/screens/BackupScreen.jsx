@@ -1,5 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import BackupProgress from '@/components/backup/BackupProgress';
 import ExportSection from '@/components/backup/ExportSection';
 import ImportOutcome from '@/components/backup/ImportOutcome';
@@ -12,6 +12,8 @@ import { useBackupStore } from '@/hooks/useAppContext';
 export default function BackupScreen({ navigation, route }) {
   const { task, preview, outcome, clearImport } = useBackupStore((state) => state);
   const isRestoreOnly = route.params?.isRestoreOnly ?? false;
+  // Held here, because the progress screen unmounts the export section.
+  const [exportedPlayerId, setExportedPlayerId] = useState(null);
 
   // A quiz or a deletion during an import would write the same keys.
   usePreventRemove(task !== null, () => {});
@@ -33,7 +35,9 @@ export default function BackupScreen({ navigation, route }) {
       title={isRestoreOnly ? 'Restore a backup' : 'Backup and restore'}
       onBack={navigation.goBack}
     >
-      {!isRestoreOnly && <ExportSection />}
+      {!isRestoreOnly && (
+        <ExportSection playerId={exportedPlayerId} onSelect={setExportedPlayerId} />
+      )}
       <ImportSection />
     </Screen>
   );

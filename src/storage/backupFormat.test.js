@@ -1,5 +1,5 @@
 import { text as readText } from 'node:stream/consumers';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { BACKUP_TEXT, editBackup } from '../../test/support/backupFixture.js';
 import {
   assertBackupSize,

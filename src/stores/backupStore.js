@@ -72,6 +72,8 @@ export function createBackupStore({
       for await (const [, player] of trackProgress('exporting', players)) {
         yield await playerRepository.loadProgress(player);
       }
+      // The share sheet opens next, and the screen must not stay locked for as long as it is open.
+      set({ task: null });
     }
 
     function shareBackup(players) {

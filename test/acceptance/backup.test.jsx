@@ -81,6 +81,13 @@ describe('export', () => {
     expect(getExportedNames(services)).toEqual(['Sam']);
   });
 
+  it('keeps the chosen player for the next export', async () => {
+    await launchToBackup(['Ava', 'Sam']);
+    await pressControl('One player');
+    await runTask('Export a backup');
+    expect(screen.getByLabelText('One player')).toBeChecked();
+  });
+
   it('carries players only, so no entitlement or PIN', async () => {
     const services = await launchToBackup();
     await runTask('Export a backup');

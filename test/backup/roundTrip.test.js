@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { getWrongResponse } from '../../dev/simulation/responses.js';
 import { createRange } from '../../src/domain/collections.js';
 import { POWER_UP_TYPES } from '../../src/domain/powerUps.js';

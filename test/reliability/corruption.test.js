@@ -14,7 +14,6 @@ import {
   importBackup,
   loadProgresses,
   openQuiz,
-  practiceChapter,
   relaunchDevice,
 } from '../support/storeDriver.js';
 import { copyDevice, rejectAccess } from './faultInjection.js';

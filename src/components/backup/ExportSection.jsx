@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import AppText from '@/components/common/AppText';
 import Button from '@/components/common/Button';
 import Card from '@/components/common/Card';
@@ -14,11 +13,10 @@ const SCOPE_OPTIONS = [
   { label: 'One player', value: 'one' },
 ];
 
-export default function ExportSection() {
+/** @param {string | null} props.playerId The one player to export, or null for all. */
+export default function ExportSection({ playerId, onSelect }) {
   const { players, unavailableProfiles, activePlayerId } = usePlayerStore((state) => state);
   const { isBusy, exportPlayers } = useBackupStore((state) => state);
-  const [scope, setScope] = useState('all');
-  const [playerId, setPlayerId] = useState(activePlayerId);
   const player = players.find(({ id }) => id === playerId);
 
   return (
@@ -29,13 +27,11 @@ export default function ExportSection() {
           <RadioGroup
             label="Players to export"
             options={SCOPE_OPTIONS}
-            value={scope}
-            onChange={setScope}
+            value={player ? 'one' : 'all'}
+            onChange={(scope) => onSelect(scope === 'one' ? (playerId ?? activePlayerId) : null)}
           />
         )}
-        {scope === 'one' && (
-          <PlayerSwitcher player={player} players={players} onSelect={setPlayerId} />
-        )}
+        {player && <PlayerSwitcher player={player} players={players} onSelect={onSelect} />}
         {unavailableProfiles.map(({ id, name }) => (
           <StatusMessage key={id} message={`${name} did not open, and will be left out.`} />
         ))}
@@ -43,7 +39,7 @@ export default function ExportSection() {
           icon="file-upload"
           label="Export a backup"
           disabled={isBusy}
-          onPress={() => exportPlayers(scope === 'one' ? [player] : players)}
+          onPress={() => exportPlayers(player ? [player] : players)}
         />
         <AppText variant="caption" color={colors.mutedText}>
           The file has children’s names and answers, so keep it private. It has no purchases or PIN.

@@ -36,7 +36,7 @@ export default function NameConflictSection({ steps }) {
       </AppText>
       {steps.length > 1 && (
         <Card tone="warm">
-          <AppText variant="label">{`Apply to all ${steps.length}`}</AppText>
+          <AppText variant="label">Apply to all</AppText>
           <ChoiceGroup label="Apply to all" steps={steps} />
         </Card>
       )}
