@@ -26,6 +26,8 @@ export default {
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.RECORD_AUDIO',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'com.google.android.gms.permission.AD_ID',
     ],
@@ -39,6 +41,9 @@ export default {
       'expo-audio',
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
     ],
+    // The plugin's Android backup rules include shared preferences only, which would leave
+    // AsyncStorage's database, and so all progress, out of device backups.
+    ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
     [withStorageLimit, { megabytes: 256 }],
   ],
 };

@@ -1,6 +1,7 @@
 import { createBrowserFilePickerService } from './browserFilePicker';
 import { createBrowserFileService } from './browserFiles';
 import { createBrowserPrintingService } from './browserPrinting';
+import { createBrowserSecureStorageService } from './browserSecureStorage';
 
 /** Stand-ins for the device services that a browser lacks. */
 export function createBrowserServices() {
@@ -8,6 +9,7 @@ export function createBrowserServices() {
     filePicker: createBrowserFilePickerService(),
     files: createBrowserFileService(),
     printing: createBrowserPrintingService(),
+    secureStorage: createBrowserSecureStorageService(),
     // react-native-web has no sendAccessibilityEvent.
     moveAccessibilityFocus() {},
   };

@@ -23,6 +23,7 @@ export const useDialogStore = createStoreHook('dialogStore');
 export const useFeedbackStore = createStoreHook('feedbackStore');
 export const useGateStore = createStoreHook('gateStore');
 export const useLaunchStore = createStoreHook('launchStore');
+export const usePinStore = createStoreHook('pinStore');
 export const usePlayerStore = createStoreHook('playerStore');
 export const usePurchaseStore = createStoreHook('purchaseStore');
 export const useSettingsStore = createStoreHook('settingsStore');

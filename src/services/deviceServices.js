@@ -6,6 +6,7 @@ import { createFilePickerService } from './filePicker';
 import { createFileService } from './files';
 import { createNetworkService } from './network';
 import { createPrintingService } from './printing';
+import { createSecureStorageService } from './secureStorage';
 import { createSoundService } from './sound';
 import { createSpeechService } from './speech';
 
@@ -13,6 +14,7 @@ import { createSpeechService } from './speech';
 export function createDeviceServices() {
   return {
     storage: AsyncStorage,
+    secureStorage: createSecureStorageService(),
     network: createNetworkService(),
     speech: createSpeechService(),
     sound: createSoundService(),

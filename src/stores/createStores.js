@@ -6,6 +6,7 @@ import { createDialogStore } from './dialogStore.js';
 import { createFeedbackStore } from './feedbackStore.js';
 import { createGateStore } from './gateStore.js';
 import { createLaunchStore } from './launchStore.js';
+import { createPinStore } from './pinStore.js';
 import { createPlayerStore } from './playerStore.js';
 import { createPurchaseStore } from './purchaseStore.js';
 import { createQuizStore } from './quizStore.js';
@@ -49,6 +50,7 @@ export function createStores(services, library) {
   stores.playerStore = createPlayerStore({ ...shared, ...stores });
   stores.quizStore = createQuizStore({ ...shared, ...stores });
   stores.gateStore = createGateStore({ ...shared, ...stores });
+  stores.pinStore = createPinStore({ ...shared, ...stores });
   stores.speechStore = createSpeechStore({ ...shared, ...stores });
   stores.feedbackStore = createFeedbackStore({ ...shared, ...stores });
   stores.backupStore = createBackupStore({ ...shared, ...stores });

@@ -10,8 +10,20 @@ import StatusMessage from '@/components/common/StatusMessage';
 import { useDisplay } from '@/hooks/useDisplay';
 import { spacing } from '@/theme/tokens';
 
-/** One step of the gate: `children` ask for a number, and `onSubmit` receives its digits. */
-export default function GateEntry({ maxLength, errorMessage, onSubmit, onClose, children }) {
+export const GATE_TITLE = 'Ask a grown-up';
+
+/** A keypad screen: `children` ask for a number, and `onSubmit` receives its digits. */
+export default function GateEntry({
+  title = GATE_TITLE,
+  label,
+  isMasked = false,
+  minLength = 1,
+  maxLength,
+  errorMessage,
+  onSubmit,
+  onClose,
+  children,
+}) {
   const { isShort } = useDisplay();
   const [digits, setDigits] = useState('');
 
@@ -33,16 +45,16 @@ export default function GateEntry({ maxLength, errorMessage, onSubmit, onClose, 
       {errorMessage && <StatusMessage message={errorMessage} />}
       <Row isSpread>
         <View style={styles.field}>
-          <AnswerBox label="Your answer" text={digits} />
+          <AnswerBox label={label} text={isMasked ? '•'.repeat(digits.length) : digits} />
         </View>
-        <Button label="Enter" disabled={digits === ''} onPress={submitDigits} />
+        <Button label="Enter" disabled={digits.length < minLength} onPress={submitDigits} />
       </Row>
       <Keypad isCompact={isShort} onKeyPress={handleKeyPress} />
     </>
   );
 
   return (
-    <Screen title="Ask a grown-up" onBack={onClose} footer={footer}>
+    <Screen title={title} onBack={onClose} footer={footer}>
       {!isShort && (
         <View style={styles.mascot}>
           <Mascot mood="thinking" size={120} />

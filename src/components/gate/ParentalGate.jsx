@@ -1,54 +1,45 @@
 import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
-import AppText from '@/components/common/AppText';
-import Card from '@/components/common/Card';
-import { formatCount } from '@/domain/numberFormat';
-import { createGateQuestion, MAX_GATE_MISS_COUNT } from '@/domain/parentalGate';
-import { getSpokenText } from '@/domain/spokenText';
-import { useServices } from '@/hooks/useAppContext';
-import GateEntry from './GateEntry';
+import Button from '@/components/common/Button';
+import EmptyState from '@/components/common/EmptyState';
+import Screen from '@/components/common/Screen';
+import { usePinStore } from '@/hooks/useAppContext';
+import { GATE_TITLE } from './GateEntry';
+import MultiplicationStep from './MultiplicationStep';
+import PinStep from './PinStep';
 
-const MAX_PRODUCT_LENGTH = 4;
-
+/** Asks for a multiplication, and then for the adult PIN unless it is known that there is none. */
 export default function ParentalGate({ onPass, onClose }) {
-  const { getRandom } = useServices();
-  const [question, setQuestion] = useState(() => createGateQuestion(getRandom));
-  const [missCount, setMissCount] = useState(0);
+  const { status: pinStatus, loadPin } = usePinStore((state) => state);
+  const [isProductCorrect, setProductCorrect] = useState(false);
 
   // A text field of the covered screen may still hold the keyboard.
   useEffect(() => Keyboard.dismiss(), []);
 
-  function checkProduct(digits) {
-    if (Number(digits) === question.product) {
-      onPass();
-    } else if (missCount + 1 >= MAX_GATE_MISS_COUNT) {
-      onClose();
-    } else {
-      setMissCount(missCount + 1);
-      setQuestion(createGateQuestion(getRandom));
-    }
-  }
+  useEffect(() => {
+    loadPin();
+  }, [loadPin]);
 
-  const expression = `${question.firstFactor} × ${question.secondFactor}`;
-  const remainingTries = formatCount(MAX_GATE_MISS_COUNT - missCount, 'try', 'tries');
-  return (
-    <GateEntry
-      maxLength={MAX_PRODUCT_LENGTH}
-      errorMessage={missCount > 0 && `Not quite. ${remainingTries} left.`}
-      onSubmit={checkProduct}
-      onClose={onClose}
-    >
-      <Card>
-        <AppText isCentered>Grown-ups, multiply to go on.</AppText>
-        <AppText
-          variant="title"
-          aria-label={getSpokenText(expression)}
-          isCentered
-          testID="gate-question"
-        >
-          {expression}
-        </AppText>
-      </Card>
-    </GateEntry>
-  );
+  useEffect(() => {
+    if (isProductCorrect && pinStatus === 'disabled') onPass();
+  }, [isProductCorrect, pinStatus, onPass]);
+
+  if (isProductCorrect && pinStatus === 'enabled') {
+    return <PinStep onPass={onPass} onClose={onClose} />;
+  }
+  if (isProductCorrect && pinStatus === 'unreadable') {
+    return (
+      <Screen
+        title={GATE_TITLE}
+        onBack={onClose}
+        footer={<Button label="Try again" onPress={loadPin} />}
+      >
+        <EmptyState
+          title="The PIN could not be checked"
+          message="This device’s secure storage did not open, so this page stays closed. Try again, or restart the device."
+        />
+      </Screen>
+    );
+  }
+  return <MultiplicationStep onPass={() => setProductCorrect(true)} onClose={onClose} />;
 }

@@ -3,6 +3,7 @@
 import { adultTours } from './adultTours.js';
 import { backupTours } from './backupTours.js';
 import { childTours } from './childTours.js';
+import { classroomTours } from './classroomTours.js';
 import { documentTours } from './documentTours.js';
 import { feedbackTours } from './feedbackTours.js';
 import { toolTours } from './toolTours.js';
@@ -11,6 +12,7 @@ export const tours = [
   ...childTours,
   ...toolTours,
   ...adultTours,
+  ...classroomTours,
   ...backupTours,
   ...documentTours,
   ...feedbackTours,
