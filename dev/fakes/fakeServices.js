@@ -45,6 +45,7 @@ export function createFakeServices({ seed = 'device', storageEntries } = {}) {
   const clock = createFakeClock();
   const playedSounds = [];
   const sharedTexts = [];
+  const focusedViews = [];
 
   return {
     storage: createFakeStorage(storageEntries),
@@ -60,7 +61,8 @@ export function createFakeServices({ seed = 'device', storageEntries } = {}) {
     printing: createFakePrintingService(),
     sharedTexts,
     shareText: async (text) => sharedTexts.push(text),
-    moveAccessibilityFocus() {},
+    focusedViews,
+    moveAccessibilityFocus: (view) => focusedViews.push(view),
     clock,
     getCurrentDate: () => clock.date,
     getAppVersion: () => '1.0.0',

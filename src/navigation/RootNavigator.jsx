@@ -35,8 +35,9 @@ export default function RootNavigator() {
     if (!(routes[index].name in ADULT_ROUTES)) revokePass();
   }
 
+  // `onReady` covers the error boundary, which mounts the navigator afresh without a state change.
   return (
-    <NavigationContainer theme={theme} onStateChange={handleStateChange}>
+    <NavigationContainer theme={theme} onReady={revokePass} onStateChange={handleStateChange}>
       <Stack.Navigator
         screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
       >
