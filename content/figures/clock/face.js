@@ -11,6 +11,11 @@ const MARK_COUNT = 60;
 const MARKS_PER_NUMERAL = 5;
 const DEGREES_PER_MARK = 6;
 
+// Distances from the rim, in points, that clear the numerals. The sector also passes the inner
+// corner of the 10, which is nearer to the center than any other numeral.
+const MINUTE_HAND_INSET = 28;
+const SECTOR_INSET = 31;
+
 function getDialDegrees(position) {
   return 90 - position * DEGREES_PER_MARK;
 }
@@ -81,13 +86,12 @@ export function drawFace(clock, dial) {
   const { center, radius } = dial;
   const { hour, minute } = getHandPositions(clock.time);
   const sector = getShadedSector(clock);
-  // The minute hand and the sector end before the numerals, so that they cover none.
-  const minuteHandLength = radius - 26;
+  const minuteHandLength = radius - MINUTE_HAND_INSET;
   const drawHand = (position, length, style) =>
     createLine([center, getDialPoint(center, length, position)], style);
   return [
     createCircle({ cx: center.x, cy: center.y, r: radius, fill: palette.white, strokeWidth: 3 }),
-    sector && drawSector(sector, center, minuteHandLength),
+    sector && drawSector(sector, center, radius - SECTOR_INSET),
     drawMarks(dial),
     drawNumerals(dial),
     drawHand(hour, minuteHandLength * 0.62, { strokeWidth: 4.5 }),

@@ -1,5 +1,6 @@
 import { findSvgElements } from '../../../test/support/svgElements.js';
 import { getDirectionDegrees } from '../../drawing/geometry.js';
+import { measureLabel } from '../parts/label.js';
 import { drawClockPanels, drawClocks, drawDigitalClocks } from './index.js';
 
 const findPaths = (clock) => findSvgElements(drawClocks({ clocks: [clock] }).svg, 'path');
@@ -40,6 +41,19 @@ describe('drawClocks', () => {
     ({ clock, expectedLargeArcFlag }) => {
       const [, largeArcFlag] = findPaths(clock)[0].d.match(/A\S+ \S+ 0 (\d)/);
       expect(largeArcFlag).toBe(expectedLargeArcFlag);
+    },
+  );
+
+  it.each([{ clockCount: 1 }, { clockCount: 2 }])(
+    'keeps the shading at least 3 pt from the numeral 10 when clockCount is $clockCount',
+    ({ clockCount }) => {
+      const clocks = Array(clockCount).fill({ time: 60, elapsedMinutes: 60 });
+      const { svg } = drawClocks({ clocks });
+      const [, shading] = findSvgElements(svg, 'circle');
+      const numeral = findSvgElements(svg, 'text')[9];
+      const rightX = numeral.x + measureLabel(10).width / 2;
+      const cornerDistance = Math.hypot(rightX - shading.cx, numeral.y - shading.cy);
+      expect(cornerDistance - shading.r).toBeGreaterThanOrEqual(3);
     },
   );
 });
