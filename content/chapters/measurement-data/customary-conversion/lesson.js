@@ -10,7 +10,7 @@ import { createEqualSegments, drawTapeDiagram } from '../../../figures/tapeDiagr
 export default {
   blocks: [
     createTextBlock(
-      'The sign at the roller coaster says that riders must be 48 inches tall. You know that you are 4 feet 5 inches tall. Can you ride? To find out, change your height to inches.',
+      'The sign at the roller coaster says that riders must be at least 48 inches tall. You know that you are 4 feet 5 inches tall. Can you ride? To find out, change your height to inches.',
     ),
     createFigureBlock({
       picture: drawTapeDiagram({
@@ -31,7 +31,7 @@ export default {
         'Each foot is 12 inches. Four feet make 4 × 12 = 48 inches, and 5 more make 53. Hop on!',
     }),
     createTextBlock(
-      'Feet, pounds, and gallons are **customary units**. Every large unit breaks into an equal group of small units. That is why you multiply. The size of the group is different for each pair.',
+      'Feet, pounds, and gallons are **customary units**. Every foot is the same 12 inches. The groups are equal, so you can multiply. Other pairs of units work the same way. You just need to know the size of one group.',
     ),
     createFigureBlock({
       picture: drawDataTable({
@@ -47,6 +47,9 @@ export default {
       }),
       caption: 'Look closely. Not one of these pairs uses 10 or 100.',
     }),
+    createTextBlock(
+      'It helps to picture the units. A **foot** is as long as a school ruler, and a **yard** is about one big step. A slice of bread weighs about an **ounce**. The whole loaf weighs about a **pound**.',
+    ),
     createExampleBlock({
       problem: 'You win a stuffed bear that weighs 3 pounds 4 ounces. How many ounces is that?',
       steps: [

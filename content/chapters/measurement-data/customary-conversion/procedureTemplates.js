@@ -1,6 +1,15 @@
-import { createChoiceQuestion } from '../../../authoring/index.js';
+import {
+  createChoiceQuestion,
+  createNumericQuestion,
+  formatSum,
+  getExpandedAddends,
+} from '../../../authoring/index.js';
+import { drawAreaModel } from '../../../figures/areaModel.js';
 import { drawConversionTable } from '../shared/conversionFigures.js';
-import { createConversionStoryQuestion } from '../shared/conversionQuestions.js';
+import {
+  createConversionStoryQuestion,
+  getConversionStoryFields,
+} from '../shared/conversionQuestions.js';
 import {
   appendGivenFact,
   FEET_TO_INCHES,
@@ -11,6 +20,7 @@ import {
   QUARTS_TO_PINTS,
   YARDS_TO_FEET,
 } from '../shared/conversions.js';
+import { formatTotal, pickMeasure } from '../shared/measures.js';
 
 // Each count is a multiple of its factor, so that dividing by mistake gives a whole number.
 const SINGLE_UNIT_SITUATIONS = [
@@ -91,8 +101,29 @@ const TABLE_AMOUNTS = [
   { conversion: POUNDS_TO_OUNCES, largeCounts: [2, 4, 5] },
 ];
 
+/** Adds an area model to `fields` when converting `measure` multiplies two 2-digit numbers. */
+function addAreaModel(fields, measure) {
+  const rowParts = getExpandedAddends(measure.conversion.factor);
+  const columnParts = getExpandedAddends(measure.largeCount);
+  if (rowParts.length === 1 || columnParts.length === 1) return fields;
+  const partialProducts = rowParts.flatMap((rowPart) =>
+    columnParts.map((columnPart) => rowPart * columnPart),
+  );
+  return {
+    ...fields,
+    steps: [
+      ...fields.steps,
+      `The area model shows the parts: ${formatSum(partialProducts)} = ${formatTotal(measure)}.`,
+    ],
+    explanationPicture: drawAreaModel({ rowParts, columnParts }),
+  };
+}
+
 export function createSingleUnitQuestion(random) {
-  return createConversionStoryQuestion(random, SINGLE_UNIT_SITUATIONS);
+  const situation = random.pickInRotation(SINGLE_UNIT_SITUATIONS);
+  const measure = pickMeasure(random, situation);
+  const fields = getConversionStoryFields(measure, situation.formatStory);
+  return createNumericQuestion(addAreaModel(fields, measure));
 }
 
 export function createCompoundMeasureQuestion(random) {

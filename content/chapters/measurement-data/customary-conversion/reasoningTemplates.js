@@ -2,12 +2,8 @@ import { capitalizeText, createTapFigureQuestion } from '../../../authoring/inde
 import { drawDataTable } from '../../../figures/dataTable/index.js';
 import { getLetter } from '../../../figures/parts/panels.js';
 import { createFactorClaimQuestion } from '../shared/conversionQuestions.js';
-import {
-  FEET_TO_INCHES,
-  formatConversionFact,
-  POUNDS_TO_OUNCES,
-  YARDS_TO_FEET,
-} from '../shared/conversions.js';
+import { FEET_TO_INCHES, POUNDS_TO_OUNCES, YARDS_TO_FEET } from '../shared/conversions.js';
+import { mapResponses } from '../shared/distractors.js';
 import { drawMeasureComparison } from '../shared/measureComparison.js';
 import { formatShortMeasure, formatTotal } from '../shared/measures.js';
 
@@ -33,7 +29,7 @@ const PET_SITUATIONS = [
     largeCounts: [5, 6],
     superlative: 'heaviest',
     selectValue: Math.max,
-    targetForm: 'compound',
+    targetForm: 'small',
   },
   {
     animal: 'rabbit',
@@ -41,7 +37,7 @@ const PET_SITUATIONS = [
     largeCounts: [3],
     superlative: 'lightest',
     selectValue: Math.min,
-    targetForm: 'small',
+    targetForm: 'compound',
   },
   {
     animal: 'hen',
@@ -59,7 +55,7 @@ export function createConversionClaimQuestion(random) {
 
 export function createPetWeightsQuestion(random) {
   const { animal, names, superlative, ...situation } = random.pickInRotation(PET_SITUATIONS);
-  const { measures, target, unconvertedTarget, conversionSteps } = drawMeasureComparison(random, {
+  const { measures, target, distractors, steps } = drawMeasureComparison(random, {
     ...situation,
     conversion: POUNDS_TO_OUNCES,
     step: 1,
@@ -73,17 +69,8 @@ export function createPetWeightsQuestion(random) {
       tapTarget: 'row',
     }),
     answer: getLetter(targetIndex),
-    distractors: [
-      {
-        response: getLetter(measures.indexOf(unconvertedTarget)),
-        misconceptionId: 'mixed-units-not-converted',
-      },
-    ],
+    distractors: mapResponses(distractors, (measure) => getLetter(measures.indexOf(measure))),
     clue: 'The table mixes pounds (lb) and ounces (oz). Change every weight to ounces.',
-    steps: [
-      `Use ${formatConversionFact(POUNDS_TO_OUNCES)} to make the units match.`,
-      ...conversionSteps,
-      `${names[targetIndex]} is the ${superlative}, at ${formatTotal(target)}.`,
-    ],
+    steps: [...steps, `${names[targetIndex]} is the ${superlative}, at ${formatTotal(target)}.`],
   });
 }

@@ -26,7 +26,7 @@ const LIMIT_SITUATIONS = [
     smallCounts: [3, 6, 7],
     subtrahends: [42, 44, 46],
     formatPrompt: ({ child, amount, smallAmount }) =>
-      `Roller coaster riders must be at least ${smallAmount} tall. ${child.name} is ${amount} tall. By how many inches does ${child.subject} pass that height?`,
+      `The height mark for a roller coaster is at ${smallAmount}. ${child.name} is ${amount} tall. How many inches taller than the mark is ${child.subject}?`,
   },
   {
     conversion: POUNDS_TO_OUNCES,
@@ -56,30 +56,35 @@ const LIMIT_SITUATIONS = [
 const SERVING_SITUATIONS = [
   {
     conversion: QUARTS_TO_CUPS,
+    owner: 'snack stand',
     foods: ['lemonade', 'iced tea'],
     containers: 'glasses',
     largeCount: 8,
   },
   {
     conversion: PINTS_TO_CUPS,
+    owner: 'camp cook',
     foods: ['peach yogurt', 'plain yogurt'],
     containers: 'bowls',
     largeCount: 6,
   },
   {
     conversion: GALLONS_TO_QUARTS,
+    owner: 'juice shop',
     foods: ['apple juice', 'grape juice'],
     containers: 'bottles',
     largeCount: 12,
   },
   {
     conversion: QUARTS_TO_PINTS,
+    owner: 'farmer',
     foods: ['plum jam', 'berry jam'],
     containers: 'jars',
     largeCount: 10,
   },
   {
     conversion: QUARTS_TO_CUPS,
+    owner: 'food truck',
     foods: ['bean soup', 'tomato soup'],
     containers: 'mugs',
     largeCount: 16,
@@ -91,7 +96,8 @@ export function createAmountOverLimitQuestion(random) {
 }
 
 export function createServingCountQuestion(random) {
-  const { conversion, foods, containers, largeCount } = random.pickInRotation(SERVING_SITUATIONS);
+  const { conversion, owner, foods, containers, largeCount } =
+    random.pickInRotation(SERVING_SITUATIONS);
   const { largeUnit, smallUnit } = conversion;
   const measure = createMeasure(conversion, largeCount);
   const firstCount = random.drawInteger(2, largeCount - 2);
@@ -101,7 +107,7 @@ export function createServingCountQuestion(random) {
   );
   return createNumericQuestion({
     prompt: appendGivenFact(
-      `A cook has ${formatList(amounts)}. How many 1-${smallUnit.singular} ${containers} can the cook fill in all?`,
+      `A ${owner} has ${formatList(amounts)}. How many 1-${smallUnit.singular} ${containers} can the ${owner} fill in all?`,
       conversion,
     ),
     answer: measure.total,

@@ -11,7 +11,7 @@ import { KILOMETERS_TO_METERS, METERS_TO_CENTIMETERS } from '../shared/conversio
 export default {
   blocks: [
     createTextBlock(
-      'Time for a hike! The trail is 3 kilometers long. Your bottle holds 1 liter, and your backpack has a mass of 2 kilograms. Each of these large units is made of many small ones.',
+      'Time for a hike! The trail is 3 kilometers long. Your bottle holds 1 liter, and your backpack has a mass of 2 kilograms. **Mass** tells how heavy something is. Each of these large units is made of many small ones.',
     ),
     createFigureBlock({
       picture: drawDataTable({
@@ -24,13 +24,16 @@ export default {
         ],
       }),
       caption:
-        '**Kilo** means one thousand. **Centi** is like cents: it takes 100 to make one whole.',
+        '**Kilo** means one thousand. **Centi** is like cents: it takes 100 to make one whole. With **milli**, it takes 1,000.',
     }),
     createTextBlock(
       'How small are the small units? Your fingertip is about 1 **centimeter** (cm) wide. A paper clip has a mass of about 1 **gram** (g). One **milliliter** (mL) is about 20 drops of water.',
     ),
     createTextBlock(
-      'A meter is one giant step. How many meters long is the trail? Each kilometer is another group of 1,000 meters, so multiply.',
+      'Now picture the large units. A **kilogram** feels like a thick book. A **liter** fills a big water bottle. A **meter** is about one giant step.',
+    ),
+    createTextBlock(
+      'How many meters long is the trail? Each kilometer is another group of 1,000 meters, so multiply.',
     ),
     createFigureBlock({
       picture: drawConversionLine(KILOMETERS_TO_METERS, 3),
@@ -56,6 +59,13 @@ export default {
       steps: [
         'Change the kilograms first: 2 × 1,000 = 2,000 grams.',
         'Then add the extra grams: 2,000 + 50 = **2,050 grams**.',
+      ],
+    }),
+    createExampleBlock({
+      problem: 'A second trail is 2,600 meters long. Which trail is longer, and by how much?',
+      steps: [
+        'Make the units match. Your 3-kilometer trail is 3,000 meters, so it is longer.',
+        '3,000 − 2,600 = **400 meters** longer.',
       ],
     }),
     createWatchOutBlock(

@@ -1,5 +1,4 @@
 import { createNumericQuestion } from '../../../authoring/index.js';
-import { applyZeroPlaceholderOmitted } from '../../../misconceptions/rules/placeValue.js';
 import {
   createConversionStoryQuestion,
   createSkippedRowsQuestion,
@@ -12,6 +11,7 @@ import {
   METERS_TO_CENTIMETERS,
   METRIC_CONVERSIONS,
 } from '../shared/conversions.js';
+import { retagOmittedZero } from '../shared/distractors.js';
 import { pickMeasure } from '../shared/measures.js';
 
 const SINGLE_UNIT_SITUATIONS = [
@@ -88,12 +88,7 @@ export function createSingleUnitQuestion(random) {
 export function createCompoundMeasureQuestion(random) {
   const situation = random.pickInRotation(COMPOUND_SITUATIONS);
   const fields = getConversionStoryFields(pickMeasure(random, situation), situation.formatStory);
-  // 340 for 3 kg 40 g also follows from a factor of 100, but the omitted zero is the likelier cause.
-  const omittedZero = applyZeroPlaceholderOmitted(fields.answer);
-  const distractors = fields.distractors.map((distractor) =>
-    distractor.response === omittedZero.response ? omittedZero : distractor,
-  );
-  return createNumericQuestion({ ...fields, distractors });
+  return createNumericQuestion(retagOmittedZero(fields));
 }
 
 export function createConversionTableQuestion(random) {

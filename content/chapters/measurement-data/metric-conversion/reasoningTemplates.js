@@ -33,7 +33,7 @@ const RANKING_SITUATIONS = [
     opening: 'Four boxes wait at the post office.',
     superlative: 'heaviest',
     selectValue: Math.max,
-    targetForm: 'compound',
+    targetForm: 'small',
     conversion: KILOGRAMS_TO_GRAMS,
     largeCounts: [5, 6, 7],
     step: 50,
@@ -42,9 +42,9 @@ const RANKING_SITUATIONS = [
     opening: 'The gym has four jump ropes.',
     superlative: 'shortest',
     selectValue: Math.min,
-    targetForm: 'small',
+    targetForm: 'compound',
     conversion: METERS_TO_CENTIMETERS,
-    largeCounts: [3, 4],
+    largeCounts: [3],
     step: 5,
   },
   {
@@ -86,7 +86,7 @@ export function createCorrectRowQuestion(random) {
   });
   const [dividedMeasure, ...otherMeasures] = miscalculatedMeasures;
   return createTapFigureQuestion({
-    prompt: 'Only one row shows two equal amounts. Tap the row that is **correct**.',
+    prompt: 'Tap the row that shows two **equal** amounts.',
     figure: drawDataTable({
       headers: ['Row', 'Large unit', 'Small unit'],
       rows: options.map((row, index) => [
@@ -104,7 +104,7 @@ export function createCorrectRowQuestion(random) {
       ...otherMeasures.map(
         (measure) => `${formatMeasure(measure)} should be ${formatTotal(measure)}.`,
       ),
-      `Row ${answer} is correct: ${formatMeasure(correctRow)} = ${formatTotal(correctRow)}.`,
+      `Only row ${answer} has equal amounts: ${formatMeasure(correctRow)} = ${formatTotal(correctRow)}.`,
     ],
   });
 }

@@ -57,14 +57,20 @@ export function createSkippedRowsQuestion(random, conversions) {
   const conversion = random.pickInRotation(conversions);
   const measure = createMeasure(conversion, random.pickInRotation([6, 7, 8, 9, 12]));
   const firstCount = random.drawInteger(2, 3);
+  const knownCounts = [firstCount, firstCount + 1];
+  const fields = getConversionFields(measure);
   return createNumericQuestion({
     prompt: `How many ${conversion.smallUnit.plural} belong in the last row of the table?`,
     picture: drawConversionTable({
       conversion,
-      largeCounts: [firstCount, firstCount + 1, measure.largeCount],
-      knownRowCount: 2,
+      largeCounts: [...knownCounts, measure.largeCount],
+      knownRowCount: knownCounts.length,
     }),
-    ...getConversionFields(measure),
+    ...fields,
+    // A response that the table already shows may be copied, so it identifies no misconception.
+    distractors: fields.distractors.filter(({ response }) =>
+      knownCounts.every((count) => count * conversion.factor !== response),
+    ),
     clue: formatText`The table skips some rows, so look across. What do you multiply ${firstCount} by to get ${firstCount * conversion.factor}?`,
   });
 }

@@ -1,5 +1,11 @@
-import { createChoiceQuestion, createRange, formatList } from '../../../authoring/index.js';
+import {
+  createChoiceQuestion,
+  createRange,
+  formatNumber,
+  sortBy,
+} from '../../../authoring/index.js';
 import { formatConversionFact } from './conversions.js';
+import { mapResponses } from './distractors.js';
 import {
   createCompoundMeasure,
   createMeasure,
@@ -36,57 +42,59 @@ function drawCloseMeasures(random, { conversion, largeCounts, step }) {
   ]);
 }
 
+function explainComparison(measures) {
+  const [{ conversion }] = measures;
+  const sortedTotals = sortBy(measures, ({ total }) => total).map(({ total }) =>
+    formatNumber(total),
+  );
+  return [
+    `Use ${formatConversionFact(conversion)} to make the units match.`,
+    ...measures
+      .filter((measure) => measure.largeCount > 0)
+      .map((measure) => `${formatMeasure(measure)} = ${formatTotal(measure)}.`),
+    `Now compare the ${conversion.smallUnit.plural}: ${sortedTotals.join(' < ')}.`,
+  ];
+}
+
 /**
- * Draws four measures for which comparing the numbers without their units gives the wrong one.
+ * Draws four measures to compare. The distractor's response is the measure that comparing the
+ * numbers without their units selects. There is no distractor when that measure is `target`.
  * @param {object} situation
  * @param {object} situation.conversion
  * @param {number[]} situation.largeCounts Each at least 2. All measures are within 1 large unit of one.
  * @param {number} situation.step Every total is a multiple of it. It divides `conversion.factor`.
  * @param {Function} situation.selectValue `Math.max` or `Math.min`.
- * @param {'large' | 'small' | 'compound'} situation.targetForm The units of the selected measure.
- *   `large` needs `Math.max`, and `small` needs `Math.min`.
- * @returns {{ measures, target, unconvertedTarget, conversionSteps: string[] }}
+ * @param {'large' | 'small' | 'compound'} situation.targetForm The units of `target`. Vary it for
+ *   each `selectValue`, or the units alone identify the answer.
+ * @returns {{ measures, target, distractors, steps: string[] }}
  */
 export function drawMeasureComparison(random, { selectValue, targetForm, ...situation }) {
-  const compareMeasures = (measures) => ({
-    measures,
-    target: findExtremeMeasure(measures, ({ total }) => total, selectValue),
-    unconvertedTarget: findExtremeMeasure(
-      measures,
-      ({ largeCount, smallCount }) => largeCount + smallCount,
-      selectValue,
-    ),
-    conversionSteps: measures
-      .filter((measure) => measure.largeCount > 0)
-      .map((measure) => `${formatMeasure(measure)} = ${formatTotal(measure)}.`),
-  });
-  return random.drawUntil(
-    () => compareMeasures(drawCloseMeasures(random, situation)),
-    ({ target, unconvertedTarget }) =>
-      target !== unconvertedTarget && getMeasureForm(target) === targetForm,
+  const findTarget = (measures) => findExtremeMeasure(measures, ({ total }) => total, selectValue);
+  const measures = random.drawUntil(
+    () => drawCloseMeasures(random, situation),
+    (candidates) => getMeasureForm(findTarget(candidates)) === targetForm,
   );
+  const target = findTarget(measures);
+  const response = findExtremeMeasure(
+    measures,
+    ({ largeCount, smallCount }) => largeCount + smallCount,
+    selectValue,
+  );
+  const distractors =
+    response === target ? [] : [{ response, misconceptionId: 'mixed-units-not-converted' }];
+  return { measures, target, distractors, steps: explainComparison(measures) };
 }
 
 /** Each situation has the parameters of `drawMeasureComparison`, an `opening` and a `superlative`. */
 export function createExtremeMeasureQuestion(random, situations) {
   const { opening, superlative, ...situation } = random.pickInRotation(situations);
-  const { measures, target, unconvertedTarget, conversionSteps } = drawMeasureComparison(
-    random,
-    situation,
-  );
-  const { smallUnit } = situation.conversion;
+  const { measures, target, distractors, steps } = drawMeasureComparison(random, situation);
   return createChoiceQuestion({
     prompt: `${opening} Which is the **${superlative}**?`,
     answer: formatMeasure(target),
-    distractors: [
-      { response: formatMeasure(unconvertedTarget), misconceptionId: 'mixed-units-not-converted' },
-    ],
+    distractors: mapResponses(distractors, formatMeasure),
     wrongChoices: measures.map(formatMeasure),
-    clue: `Write all four amounts in ${smallUnit.plural} before you compare them.`,
-    steps: [
-      `Use ${formatConversionFact(situation.conversion)} to make the units match.`,
-      ...conversionSteps,
-      `Compare ${formatList(measures.map(({ total }) => total))} ${smallUnit.plural}. The ${superlative} is ${formatMeasure(target)}.`,
-    ],
+    clue: `Write all four amounts in ${situation.conversion.smallUnit.plural} before you compare them.`,
+    steps: [...steps, `The ${superlative} is ${formatMeasure(target)}.`],
   });
 }

@@ -22,4 +22,18 @@ describe('drawMeasureComparison', () => {
     });
     fc.assert(property, { seed: 1 });
   });
+
+  it.each([
+    { targetForm: 'large', expectedCount: 1 },
+    { targetForm: 'small', expectedCount: 0 },
+  ])(
+    'returns $expectedCount distractors when the greatest measure has the form $targetForm',
+    ({ targetForm, expectedCount }) => {
+      const { distractors } = drawMeasureComparison(createRandom('test', 0), {
+        ...SITUATION,
+        targetForm,
+      });
+      expect(distractors).toHaveLength(expectedCount);
+    },
+  );
 });

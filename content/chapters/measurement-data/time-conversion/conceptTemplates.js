@@ -17,8 +17,8 @@ import {
 } from '../shared/measures.js';
 import { pickCandidateValues } from '../shared/scaleCandidates.js';
 
-const MINUTE_SCALE = { max: 320, intervalCount: 16 };
-const MINUTE_SCALE_LABELS = [0, 80, 160, 240, 320];
+const MINUTE_SCALE = { max: 400, intervalCount: 20 };
+const MINUTE_SCALE_LABELS = [0, 100, 200, 300, 400];
 
 const LONG_EVENTS = [
   { event: 'A movie', hourCount: 2, minuteCount: 0 },
@@ -39,7 +39,7 @@ export function createMinuteLineQuestion(random) {
   const distractor = applyTimeBase100(hourCount, minuteCount);
   const candidateValues = pickCandidateValues(random, [measure.total, distractor.response], {
     ...MINUTE_SCALE,
-    minGap: 60,
+    minGap: 80,
   });
   const { answer, distractors } = assignLetters(candidateValues, {
     answer: measure.total,
@@ -56,7 +56,10 @@ export function createMinuteLineQuestion(random) {
     answer,
     distractors,
     clue: 'Change the hours to minutes first. Each space on the line is 20 minutes.',
-    steps: [...explainConversion(measure), `Point ${answer} is at ${formatTotal(measure)}.`],
+    steps: [
+      ...explainConversion(measure),
+      `Each space on the line is 20 minutes. Point ${answer} is at ${formatTotal(measure)}.`,
+    ],
   });
 }
 

@@ -26,6 +26,9 @@ export default {
       caption: 'Count by fives around the clock. Halfway is half an hour. All the way is 1 hour.',
     }),
     createTextBlock(
+      'Cut the hour into 4 equal parts, and each part is 60 ÷ 4 = 15 minutes. That is 1/4 of an hour.',
+    ),
+    createTextBlock(
       'Now imagine rolling the clock along a line. Every full turn lays down 60 more minutes. So you can multiply the hours by 60.',
     ),
     createFigureBlock({
