@@ -1,8 +1,9 @@
 import {
-  createChoiceQuestion,
   createFractionQuestion,
+  createNumericQuestion,
   formatCount,
   formatFraction,
+  formatHundredths,
   formatList,
   formatMoney,
   joinDigits,
@@ -30,18 +31,13 @@ export function createPicturedMoneyQuestion(random) {
   const dimeCount = random.pickInRotation([0, 0, 0, 4]);
   const pennyCount = random.pickInRotation([2, 3, 6, 7, 8]);
   const measure = createMeasure(DOLLARS_TO_CENTS, dollarCount, joinDigits([dimeCount, pennyCount]));
-  const wrongDigitOrders = [
-    [dollarCount, pennyCount, dimeCount],
-    [dollarCount, dimeCount, pennyCount, 0],
-    [dimeCount, dollarCount, pennyCount],
-    [dollarCount, dimeCount + pennyCount],
-  ];
-  return createChoiceQuestion({
-    prompt: 'How much money is in the chart?',
+  return createNumericQuestion({
+    prompt: 'How much money is in the chart? Write it in dollars, using a decimal point.',
     picture: drawPlaceValueCoins({ dollarCount, dimeCount, pennyCount }),
-    answer: formatMoney(measure.total),
-    distractors: dimeCount === 0 ? mapResponses([omitTenthsPlaceholder(measure)], formatMoney) : [],
-    wrongChoices: wrongDigitOrders.map(joinDigits).map(formatMoney),
+    answer: formatHundredths(measure.total),
+    unit: '$',
+    distractors:
+      dimeCount === 0 ? mapResponses([omitTenthsPlaceholder(measure)], formatHundredths) : [],
     clue: 'Write one digit for each column. Where does the decimal point go?',
     steps: [
       `The chart has ${formatAmount(dollarCount, DOLLAR)}, so write ${dollarCount} before the decimal point.`,
@@ -71,12 +67,12 @@ export function createDollarFractionQuestion(random) {
     answer: pennyCount === 0 ? tenths : hundredths,
     distractors: [
       dimeCount > 0 && applyTenthsNotConverted(dimeCount, pennyCount, 100),
-      pennyCount > 0 && applyTenthsNotConverted(dimeCount, pennyCount, 10),
+      dimeCount > 0 && pennyCount > 0 && applyTenthsNotConverted(dimeCount, pennyCount, 10),
     ],
     clue: 'How many cents are the coins worth? How many cents make a whole dollar?',
     steps: [
-      `The coins are worth ${formatCents(centCount)}, and a dollar is 100 cents.`,
-      `So they make ${hundredths} of a dollar.`,
+      `A dime is 10 cents and a penny is 1 cent. These coins are worth ${formatCents(centCount)}.`,
+      `A dollar is 100 cents, so they make ${hundredths} of a dollar.`,
       pennyCount === 0 && `Each dime is 1/10 of a dollar, so you can also write ${tenths}.`,
     ],
   });

@@ -10,7 +10,7 @@ import { drawChangeLine } from './moneyWork.js';
 export default {
   blocks: [
     createTextBlock(
-      'The toy stall is open, and your pocket is full of money. A price tag says $2.35. What does each digit mean?',
+      'The toy stall is open, and your pocket is full of money. You ask about a balloon. It costs $2.35. What does each digit mean?',
     ),
     createFigureBlock({
       picture: drawPlaceValueCoins({ dollarCount: 2, dimeCount: 3, pennyCount: 5 }),
@@ -24,9 +24,9 @@ export default {
       'Each dollar is 100 cents, so $2.35 is 235 cents. Change prices to cents, and you can work with whole numbers. Change back to dollars at the end.',
     ),
     createExampleBlock({
-      problem: 'You buy a ball for $2.35 and a whistle for 80 cents. What is the total?',
+      problem: 'You buy the balloon for $2.35 and a whistle for 80 cents. What is the total?',
       steps: [
-        'Use cents for both prices. The ball costs 235 cents.',
+        'Use cents for both prices. The balloon costs 235 cents.',
         '235 + 80 = 315 cents.',
         'That is 3 dollars and 15 cents, or **$3.15**.',
       ],
@@ -36,15 +36,19 @@ export default {
     ),
     createFigureBlock({
       picture: drawChangeLine(315, 500),
-      caption: 'Count up to the next dollar, and then to $5. Your change is $1.85.',
+      caption: 'Count up to the next dollar, and then to $5. Add the jumps. Your change is $1.85.',
     }),
     createExampleBlock({
-      problem: 'A friend buys 3 toy cars for $1.32 each and pays with $5. What is the change?',
+      problem: 'A friend buys 3 pinwheels for $1.32 each and pays with $5. What is the change?',
       steps: [
-        'The cars cost 3 × 132 = 396 cents.',
+        'The pinwheels cost 3 × 132 = 396 cents.',
         '$5 is 500 cents, and 500 − 396 = 104 cents.',
         'That is 1 dollar and 4 cents, or **$1.04**.',
       ],
+    }),
+    createExampleBlock({
+      problem: 'Four friends split the cost of the $5 bear equally. How much does each one pay?',
+      steps: ['$5 is 500 cents.', '500 ÷ 4 = 125 cents, or **$1.25** each.'],
     }),
     createWatchOutBlock(
       'Write 3 dollars and 5 cents as $3.05. Without the 0, the 5 slips into the dimes place. Then it would mean 50 cents!',

@@ -8,7 +8,7 @@ import { applyMixedUnitsNotConverted } from '../../../misconceptions/rules/measu
 import { applyIntermediateResultAsAnswer } from '../../../misconceptions/rules/wordProblems.js';
 import { getConversionFields } from '../shared/conversionQuestions.js';
 import { DOLLARS_TO_CENTS } from '../shared/conversions.js';
-import { mapResponses } from '../shared/distractors.js';
+import { mapResponses, retagOmittedZero } from '../shared/distractors.js';
 import { createMeasure } from '../shared/measures.js';
 import { CENT } from '../shared/units.js';
 import {
@@ -31,7 +31,7 @@ export function createTotalCentsQuestion(random) {
   const smallCount = random.pickInRotation([6, 45, 9, 70]);
   const measure = createMeasure(DOLLARS_TO_CENTS, random.drawInteger(2, 9), smallCount);
   return createNumericQuestion({
-    ...getConversionFields(measure),
+    ...retagOmittedZero(getConversionFields(measure)),
     prompt: `${pickChild(random).name} ${verb} ${formatDollarsAndCents(measure)}. How many **cents** is that in all?`,
     clue: `Imagine trading the ${measure.largeCount} dollars for pennies. How many would you get?`,
   });

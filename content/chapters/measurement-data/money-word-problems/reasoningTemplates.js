@@ -4,13 +4,11 @@ import {
   createTapFigureQuestion,
   formatDecimal,
   formatMoney,
-  joinDigits,
   pickChild,
 } from '../../../authoring/index.js';
 import { drawDataTable } from '../../../figures/dataTable/index.js';
 import { shuffleOptions } from '../../fractions-decimals/shared/tapOptions.js';
 import { DOLLARS_TO_CENTS } from '../shared/conversions.js';
-import { mapResponses } from '../shared/distractors.js';
 import { createMeasure } from '../shared/measures.js';
 import {
   CENTS_PER_DOLLAR,
@@ -27,34 +25,37 @@ const SHOPS = [
   { category: 'gift', items: ['Mug', 'Candle', 'Poster', 'Magnet'], dollarCount: 5 },
 ];
 
+// Choices name a position instead of a price, which speech would read as dollars and cents.
+const HUNDREDTHS_POSITION = 'two places after';
+const TENTHS_POSITION = 'one place after';
+const WHOLE_DOLLAR_POSITIONS = ['one place before', 'two places before'];
+
 export function createNotationClaimQuestion(random) {
   const child = pickChild(random);
-  const [dollarCount, centCount] = random.pickItems([2, 4, 6, 7, 8, 9], 2);
+  const dollarCount = random.pickInRotation([4, 7, 9]);
+  const centCount = random.pickInRotation([8, 2, 6]);
   const measure = createMeasure(DOLLARS_TO_CENTS, dollarCount, centCount);
-  const answer = formatMoney(measure.total);
-  const [distractor] = mapResponses(
-    [omitTenthsPlaceholder(measure)],
-    (cents) => `$${formatDecimal(cents)}`,
-  );
-  const claim = random.pickInRotation([distractor.response, answer, distractor.response]);
-  const opening = `${child.name} writes ${formatDollarsAndCents(measure)} as`;
+  const distractor = omitTenthsPlaceholder(measure);
+  const isClaimCorrect = random.pickInRotation([false, true, false]);
+  const notation = formatDecimal(isClaimCorrect ? measure.total : distractor.response);
+  const formatPrompt = (price) =>
+    `${child.name} writes ${price} to show ${formatDollarsAndCents(measure)}.`;
+  const spelledPrice = `dollar sign, ${[...notation].join(', ').replace('.', 'point')},`;
   return createClaimQuestion({
     child,
-    claim,
-    prompt: `${opening} “${claim}.”`,
+    claim: isClaimCorrect ? HUNDREDTHS_POSITION : TENTHS_POSITION,
+    prompt: formatPrompt(`“$${notation}”`),
     // Speech would read a correct claim back as the same dollars and cents.
-    spokenPrompt: `${opening} dollar sign, ${[...claim.slice(1)].join(', ').replace('.', 'point')}. Is ${child.subject} right?`,
-    formatStatement: (notation) => `It is written ${notation}.`,
-    answer,
-    distractors: [distractor],
-    wrongChoices: [
-      [dollarCount, centCount],
-      [dollarCount, centCount, 0, 0],
-    ]
-      .map(joinDigits)
-      .map(formatMoney),
-    clue: `The first place after the decimal point counts dimes. How many dimes are in ${formatCents(centCount)}?`,
-    steps: explainTenthsPlaceholder(measure),
+    spokenPrompt: `${formatPrompt(spelledPrice)} Is ${child.subject} right?`,
+    formatStatement: (position) => `The ${centCount} goes ${position} the decimal point.`,
+    answer: HUNDREDTHS_POSITION,
+    distractors: [{ ...distractor, response: TENTHS_POSITION }],
+    wrongChoices: WHOLE_DOLLAR_POSITIONS,
+    clue: `Would you pay ${formatCents(centCount)} with dimes or with pennies? Which place counts that coin?`,
+    steps: [
+      ...explainTenthsPlaceholder(measure),
+      `The ${centCount} is ${HUNDREDTHS_POSITION} the decimal point.`,
+    ],
   });
 }
 

@@ -8,8 +8,10 @@ import {
   formatNumberWords,
   formatSum,
   formatText,
+  getExpandedAddends,
   pickChild,
 } from '../../../authoring/index.js';
+import { drawPartialQuotients } from '../../../figures/columnArithmetic/index.js';
 import { applySmallerFromLarger } from '../../../misconceptions/rules/additionSubtraction.js';
 import { applyRemainderRoundingReversed } from '../../../misconceptions/rules/multiplicationDivision.js';
 import { applyIntermediateResultAsAnswer } from '../../../misconceptions/rules/wordProblems.js';
@@ -69,7 +71,7 @@ export function createChangeQuestion(random) {
     steps: [
       `The ${items} cost ${itemCount} × ${price} = ${formatCents(cost)}.`,
       formatText`$${billDollars} is ${formatCents(payment)}, and ${payment} − ${cost} = ${formatCents(change)}.`,
-      `The change is ${formatMoney(change)}.`,
+      `You can also count up from ${formatMoney(cost)} to ${formatMoney(payment)}. The change is ${formatMoney(change)}.`,
     ],
     explanationPicture: drawChangeLine(cost, payment),
   });
@@ -98,6 +100,11 @@ export function createEqualShareQuestion(random) {
       formatText`Each share is ${cost} ÷ ${friendCount} = ${formatCents(share)}.`,
       `Each friend pays ${formatMoney(share)}.`,
     ],
+    explanationPicture: drawPartialQuotients({
+      dividend: cost,
+      divisor: friendCount,
+      steps: getExpandedAddends(share).map((quotient) => ({ quotient })),
+    }),
   });
 }
 
