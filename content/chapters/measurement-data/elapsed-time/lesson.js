@@ -44,6 +44,7 @@ export default {
       }),
       caption: 'Jump to 3:00, and then on to 3:20. The ride takes 15 + 20 = 35 minutes.',
     }),
+    createTextBlock('A quick sketch works too. Draw the jumps any size, and label each one.'),
     createExampleBlock({
       problem: 'Another trip lasts from 9:50 a.m. to 12:15 p.m. How many minutes is that?',
       picture: drawTimeline(createInterval(createTime(9, 50), 145)),
@@ -51,6 +52,19 @@ export default {
         'Jump to the next full hour. It is 10 minutes to 10:00.',
         'Jump by whole hours. It is 2 hours, or 120 minutes, to 12:00.',
         'Jump the last 15 minutes. Then add: 10 + 120 + 15 = **145 minutes**.',
+      ],
+    }),
+    createExampleBlock({
+      problem:
+        'A train leaves at 11:40 a.m. The trip takes 1 hour 30 minutes. When does it arrive?',
+      picture: drawOpenNumberLine({
+        stopLabels: ['11:40', '12:00', '1:00', '?'],
+        jumpLabels: ['20 min', '1 hr', '10 min'],
+      }),
+      steps: [
+        'Jump ahead 20 minutes to 12:00. That is noon, when a.m. changes to p.m.',
+        'Jump 1 hour. After 12, the hours start over, so it is 1:00.',
+        'There are 10 minutes still to go. The train arrives at **1:10 p.m.**',
       ],
     }),
     createExampleBlock({

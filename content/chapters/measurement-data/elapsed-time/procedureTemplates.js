@@ -55,7 +55,7 @@ export function createAnalogClocksQuestion(random) {
   const fields = getDurationFields(interval);
   return createNumericQuestion({
     ...fields,
-    prompt: `${child.name} ${activity}. The clocks show when ${child.subject} starts and ends. How many minutes go by?`,
+    prompt: `${child.name} ${activity}. The clocks show when ${child.subject} starts and finishes. How many minutes go by?`,
     picture: drawClocks({ clocks: listIntervalClocks(interval) }),
     clue: 'Read both clocks. Then count by fives from the start time to the next full hour.',
     steps: [
@@ -76,7 +76,7 @@ export function createDigitalClocksQuestion(random) {
 }
 
 /** Returns the choices and the explanation for the unknown end of `interval`. */
-function getUnknownTimeFields(interval, { isBackward }) {
+function getUnknownTimeFields(random, interval, { isBackward }) {
   const { start, end, duration } = interval;
   const { knownTime, unknownTime, operator, sign, name } = isBackward
     ? { knownTime: end, unknownTime: start, operator: '−', sign: -1, name: 'start' }
@@ -86,12 +86,17 @@ function getUnknownTimeFields(interval, { isBackward }) {
     applyKeywordOperationInverted(knownTime, operator, duration),
     wholeHourMinutes > 0 && applyIntermediateResultAsAnswer(knownTime + sign * wholeHourMinutes),
   ];
+  // Every distractor falls short of `unknownTime`. A choice beyond it keeps the answer from always
+  // being the latest or the earliest time.
+  const wrongOffsets = random.pickInRotation([
+    [10, -MINUTES_PER_HOUR],
+    [-MINUTES_PER_HOUR, -10],
+    [MINUTES_PER_HOUR, 10],
+  ]);
   return {
     answer: formatTimeOfDay(unknownTime),
     distractors: mapResponses(distractors.filter(Boolean), formatTimeOfDay),
-    wrongChoices: [unknownTime - sign * MINUTES_PER_HOUR, unknownTime + sign * 10].map(
-      formatTimeOfDay,
-    ),
+    wrongChoices: wrongOffsets.map((offset) => formatTimeOfDay(unknownTime + sign * offset)),
     steps: [
       ...explainCounting(interval, { isBackward }),
       `The ${name} time is ${formatTimeOfDay(unknownTime)}`,
@@ -104,7 +109,7 @@ export function createEndTimeQuestion(random) {
   const { event, ...situation } = random.pickInRotation(END_TIME_SITUATIONS);
   const interval = pickInterval(random, situation);
   return createChoiceQuestion({
-    ...getUnknownTimeFields(interval, { isBackward: false }),
+    ...getUnknownTimeFields(random, interval, { isBackward: false }),
     prompt: `A ${event} starts at ${formatTimeOfDay(interval.start)} and lasts ${formatDuration(interval.duration)}. What time does it **end**?`,
     clue: `Jump from ${formatClockTime(interval.start)} to the next full hour. How much of the ${event} is left?`,
   });
@@ -114,7 +119,7 @@ export function createStartTimeQuestion(random) {
   const { event, ...situation } = random.pickInRotation(START_TIME_SITUATIONS);
   const interval = pickInterval(random, situation);
   return createChoiceQuestion({
-    ...getUnknownTimeFields(interval, { isBackward: true }),
+    ...getUnknownTimeFields(random, interval, { isBackward: true }),
     prompt: `A ${event} lasted ${formatDuration(interval.duration)} and ended at ${formatTimeOfDay(interval.end)} What time did it **start**?`,
     clue: `Was the start before or after ${formatClockTime(interval.end)}? Jump that way to a full hour first.`,
   });

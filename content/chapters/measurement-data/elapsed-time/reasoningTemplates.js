@@ -1,6 +1,7 @@
 import { createClaimQuestion } from '../../../authoring/claimQuestion.js';
 import {
   capitalizeText,
+  createRange,
   createTapFigureQuestion,
   formatClockTime,
   formatSum,
@@ -45,9 +46,19 @@ const findLongestTrip = (trips, getDuration) => sortBy(trips, getDuration).at(-1
 const getComponentwiseDuration = ({ start, end }) =>
   applyElapsedTimeComponentwise(start, end).response;
 
+/** Picks `tripCount` distinct durations in minutes. The longest rotates in value and in index. */
+function pickTripDurations(random, tripCount) {
+  const longestDuration = random.pickInRotation([45, 55, 40, 50]);
+  const longestIndex = random.pickInRotation(createRange(tripCount));
+  return random
+    .pickItems([5, 10, 15, 20], tripCount - 1)
+    .map((difference) => longestDuration - difference)
+    .toSpliced(longestIndex, 0, longestDuration);
+}
+
 export function createLongestTripQuestion(random) {
   const { vehicle, names, period, startHours } = random.pickInRotation(SCHEDULES);
-  const durations = random.pickItems([20, 25, 30, 35, 40, 45, 50, 55], names.length);
+  const durations = pickTripDurations(random, names.length);
   const trips = names.map((name, index) => ({
     name,
     letter: getLetter(index),

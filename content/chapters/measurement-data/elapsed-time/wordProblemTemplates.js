@@ -67,7 +67,7 @@ export function createActivityDurationQuestion(random) {
   const interval = createInterval(start + startOffset, duration - startOffset + endOffset);
   return createNumericQuestion({
     ...getDurationFields(interval),
-    prompt: `${child.name} ${startAction} at ${formatTimeOfDay(interval.start)} and ${endAction} at ${formatTimeOfDay(interval.end)} For how many **minutes** does ${child.subject} ${verb}?`,
+    prompt: `${child.name} ${startAction} at ${formatTimeOfDay(interval.start)} and ${endAction} at ${formatTimeOfDay(interval.end)} How many **minutes** does ${child.subject} ${verb}?`,
   });
 }
 
