@@ -33,7 +33,7 @@ export function createSideEquationQuestion(random) {
       { response: `${total} − ${length} = w`, misconceptionId: sumMisconceptionId },
     ],
     wrongChoices: [`${length} × w × ${length} × w = ${total}`],
-    clue: `If you knew the width, how would you work out the ${measure}?`,
+    clue: `If you knew the width, how would you find the ${measure}?`,
     steps: [
       `The ${measure} of a rectangle is ${meaning}.`,
       `The length is ${length}, the width is w, and the ${measure} is ${total}. So ${answer}.`,

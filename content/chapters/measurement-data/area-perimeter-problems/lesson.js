@@ -4,7 +4,11 @@ import {
   createTextBlock,
   createWatchOutBlock,
 } from '../../../authoring/index.js';
-import { drawLShape, drawRectangle } from '../../../figures/rectangleGrid/index.js';
+import {
+  drawLShape,
+  drawRectangle,
+  drawRectangleBorder,
+} from '../../../figures/rectangleGrid/index.js';
 import { drawTapeDiagram } from '../../../figures/tapeDiagram/index.js';
 
 const LENGTH_SEGMENT = { value: 8, label: '8 ft' };
@@ -40,7 +44,7 @@ export default {
         ],
       }),
       caption:
-        'Half of the perimeter is one length and one width. So the width is 12 − 8 = 4 feet.',
+        'One length and one width go halfway around: 24 ÷ 2 = 12 feet. So the width is 12 − 8 = 4 feet.',
     }),
     createExampleBlock({
       problem:
@@ -73,14 +77,29 @@ export default {
         'Together they cover 28 + 18 = **46 square meters**.',
       ],
     }),
+    createExampleBlock({
+      problem: 'A path goes around the garden bed. What is the area of just the path?',
+      picture: drawRectangleBorder({
+        length: 12,
+        width: 8,
+        cutout: { length: 8, width: 4, name: 'Bed' },
+        unit: 'ft',
+      }),
+      steps: [
+        'The path and the bed together cover 12 × 8 = 96 square feet.',
+        'The bed covers 8 × 4 = 32 square feet.',
+        'Take the bed away: 96 − 32 = **64 square feet**.',
+      ],
+    }),
     createWatchOutBlock(
-      'Do not subtract a side from the area. For the garden bed, 32 − 8 gives 24. But 8 × 24 is far more than 32! Always put your answer back in to check it.',
+      'Do not subtract a side from the area. For the lawn, 54 − 9 gives a width of 45. But 9 × 45 is far more than 54! Always put your answer back in to check it.',
     ),
   ],
   summary: [
     'If you know the area, divide it by the side you know.',
     'If you know the perimeter, take half. Then subtract the side you know.',
     'Cut an L shape into two rectangles, and add their areas.',
+    'For a path or a frame, subtract the inside area from the whole area.',
     'Check a missing side by finding the area or perimeter again.',
   ],
 };

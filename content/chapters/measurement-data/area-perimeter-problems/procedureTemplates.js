@@ -29,14 +29,19 @@ const L_SHAPED_SURFACES = [
 ];
 
 const BORDER_SITUATIONS = [
-  { name: 'pool', border: 'deck', unit: METER },
-  { name: 'photo', border: 'frame', unit: INCH },
-  { name: 'pond', border: 'path', unit: YARD },
+  { name: 'pool', border: 'deck', unit: METER, lengths: [8, 10], widths: [5, 6], borderWidth: 2 },
+  { name: 'photo', border: 'frame', unit: INCH, lengths: [7], widths: [5], borderWidth: 1 },
+  { name: 'pond', border: 'path', unit: YARD, lengths: [9, 10], widths: [4, 6], borderWidth: 1 },
 ];
 
 export function createSideFromAreaQuestion(random) {
   const length = random.pickInRotation([5, 6, 7, 8, 9]);
-  const rectangle = createRectangle(length, length - random.drawInteger(1, 3));
+  // A response equal to `length` may be copied from the label, so it identifies no misconception.
+  const rectangle = random.drawUntil(
+    () => createRectangle(length, length - random.drawInteger(1, 3)),
+    ({ area }) =>
+      listSideFromAreaDistractors(area, length).every(({ response }) => response !== length),
+  );
   const unit = random.pickInRotation(SIDE_UNITS);
   const { width, area } = rectangle;
   return createNumericQuestion({
@@ -86,10 +91,11 @@ export function createLShapeAreaQuestion(random) {
   const right = createRectangle(random.drawInteger(4, 7), random.drawInteger(3, 5));
   const outer = createRectangle(left.length + right.length, left.width);
   const cutout = { length: right.length, width: left.width - right.width };
+  const shape = { ...outer, cutout, unit: unit.symbol };
   const answer = left.area + right.area;
   return createNumericQuestion({
     prompt: `This ${noun} is made of two rectangles. What is its area in ${formatSquareUnit(unit)}?`,
-    picture: drawLShape({ ...outer, cutout, unit: unit.symbol }),
+    picture: drawLShape(shape),
     answer,
     unit: formatSquareUnit(unit),
     distractors: [
@@ -104,13 +110,15 @@ export function createLShapeAreaQuestion(random) {
       `The right part covers ${formatAreaEquation(right, unit)}.`,
       `The whole ${noun} covers ${left.area} + ${right.area} = ${formatArea(answer, unit)}.`,
     ],
+    explanationPicture: drawLShape({ ...shape, isSplit: true }),
   });
 }
 
 export function createBorderAreaQuestion(random) {
-  const { name, border, unit } = random.pickInRotation(BORDER_SITUATIONS);
-  const inner = createRectangle(random.drawInteger(7, 10), random.drawInteger(4, 6));
-  const addedLength = 2 * random.pickInRotation([1, 2]);
+  const { name, border, unit, lengths, widths, borderWidth } =
+    random.pickInRotation(BORDER_SITUATIONS);
+  const inner = createRectangle(random.pickItem(lengths), random.pickItem(widths));
+  const addedLength = 2 * borderWidth;
   const outer = createRectangle(inner.length + addedLength, inner.width + addedLength);
   const answer = outer.area - inner.area;
   return createNumericQuestion({

@@ -1,4 +1,9 @@
-import { BLANK, createNumericQuestion } from '../../../authoring/index.js';
+import {
+  BLANK,
+  createNumericQuestion,
+  formatList,
+  getExpandedAddends,
+} from '../../../authoring/index.js';
 import {
   applyAreaPerimeterSwap,
   applyPerimeterTwoSides,
@@ -37,7 +42,7 @@ const LONG_SURFACES = [
 const FENCED_PLOTS = [
   { noun: 'vegetable garden', unit: METER },
   { noun: 'chicken pen', unit: FOOT },
-  { noun: 'play yard', unit: YARD },
+  { noun: 'dog run', unit: YARD },
   { noun: 'strawberry patch', unit: FOOT },
   { noun: 'goat pen', unit: METER },
 ];
@@ -55,6 +60,9 @@ export function createLengthFromAreaQuestion(random) {
     random.drawInteger(minLength, maxLength),
     random.pickItem(widths),
   );
+  const partialDivisions = getExpandedAddends(length).map(
+    (quotient) => `${quotient * width} ÷ ${width} = ${quotient}`,
+  );
   return createNumericQuestion({
     prompt: `A ${noun} is a rectangle that covers ${formatArea(area, unit)}. It is ${formatAmount(width, unit)} wide. How many ${unit.plural} long is it?`,
     answer: length,
@@ -66,8 +74,9 @@ export function createLengthFromAreaQuestion(random) {
     clue: `Is ${area} the area or the perimeter? Write an equation with a box for the length.`,
     steps: [
       `The area is ${formatArea(area, unit)}, so ${BLANK} × ${width} = ${area}.`,
-      `Dividing undoes multiplying: ${area} ÷ ${width} = ${length}.`,
-      `The ${noun} is ${formatAmount(length, unit)} long.`,
+      `Dividing undoes multiplying, so divide ${area} by ${width}.`,
+      partialDivisions.length > 1 && `Split it into easy parts: ${formatList(partialDivisions)}.`,
+      `So ${area} ÷ ${width} = ${length}. The ${noun} is ${formatAmount(length, unit)} long.`,
     ],
   });
 }
@@ -115,7 +124,7 @@ export function createScaledLengthQuestion(random) {
         (wrongLength) => wrongLength * width,
       ),
     ],
-    clue: `The story does not give the length of the ${noun}. Work that out first.`,
+    clue: `The story does not give the length of the ${noun}. Find that first.`,
     steps: [
       `The length is ${multiplier} × ${width} = ${formatAmount(rectangle.length, unit)}.`,
       `The area is ${formatAreaEquation(rectangle, unit)}.`,

@@ -55,7 +55,7 @@ const SCALE_SITUATIONS = [
     spaceSize: 100,
   },
   {
-    material: 'berries',
+    material: 'rice',
     instrument: 'scale',
     largeCount: 1,
     max: 500,
@@ -89,7 +89,7 @@ const EXPRESSION_SITUATIONS = [
     operator: '−',
     largeCounts: [8, 9],
     changes: [5, 7],
-    formatStory: (amount, change) => `A tent pole is ${amount} long. A camper cuts off ${change}.`,
+    formatStory: (amount, change) => `A tent rope is ${amount} long. A camper cuts off ${change}.`,
     result: 'its new length',
   },
   {
@@ -196,7 +196,7 @@ export function createStoryExpressionQuestion(random) {
         misconceptionId: 'keyword-operation-inverted',
       },
     ],
-    clue: `How would you change ${formatMeasure(measure)} to ${smallUnit.plural}? Then does the amount go up or down?`,
+    clue: `How would you change ${formatMeasure(measure)} to ${smallUnit.plural}? Does the story add to that or take some away?`,
     steps: [
       formatText`${formatConversionFact(situation.conversion)}, so multiply the ${measure.largeCount} by ${factor}.`,
       `Then ${isAddition ? 'add' : 'subtract'} the ${changeText}. The expression is ${answer}.`,

@@ -54,6 +54,9 @@ export default {
         'Three fourths is 3 × 250 = **750 meters**.',
       ],
     }),
+    createTextBlock(
+      'Sometimes the units already match. For 3/4 cup of nuts and 2/4 cup of raisins, just count the fourths: 3/4 + 2/4 = 5/4 cups.',
+    ),
     createExampleBlock({
       problem:
         'You need 1 kilogram of trail mix. The scale shows what you have. How many more grams do you need?',

@@ -57,7 +57,7 @@ const SHARING_SITUATIONS = [
     conversion: LITERS_TO_MILLILITERS,
     material: 'water',
     container: 'jug',
-    largeCount: 12,
+    largeCount: 8,
     shareCount: 4,
   },
   {
@@ -170,11 +170,11 @@ export function createEqualSharesQuestion(random) {
   const measure = createMeasure(conversion, largeCount);
   const answer = measure.total / shareCount;
   return createNumericQuestion({
-    prompt: `${pickChild(random).name} shares ${formatMeasure(measure)} of ${material} equally among ${formatCount(shareCount, container)}. How many **${smallUnit.plural}** go in each ${container}?`,
+    prompt: `${pickChild(random).name} splits ${formatMeasure(measure)} of ${material} equally among ${formatCount(shareCount, container)}. How many **${smallUnit.plural}** go in each ${container}?`,
     answer,
     unit: smallUnit.plural,
     distractors: listTwoStepDistractors(measure, (total) => total / shareCount),
-    clue: `Change the ${formatMeasure(measure)} to ${smallUnit.plural} before you share.`,
+    clue: `Change the ${formatMeasure(measure)} to ${smallUnit.plural} before you divide.`,
     steps: [
       ...explainConversion(measure),
       formatText`Each ${container} gets ${measure.total} ÷ ${shareCount} = ${formatAmount(answer, smallUnit)}.`,

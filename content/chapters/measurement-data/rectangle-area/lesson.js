@@ -45,8 +45,15 @@ export default {
         '9 × 9 = **81 square inches**.',
       ],
     }),
+    createExampleBlock({
+      problem: 'You use 24 tiles for a porch, with 8 in each row. How many rows are there?',
+      steps: [
+        'This time you know the area. Some number of rows of 8 makes 24.',
+        'Dividing undoes multiplying: 24 ÷ 8 = **3 rows**.',
+      ],
+    }),
     createWatchOutBlock(
-      'Adding the sides tells how far it is around the edge. It does not count the squares inside. Check your unit, too. A rope can be 28 feet long, but a floor covers 28 **square** feet.',
+      'Adding all four sides gives the **perimeter**, the distance around the edge. It does not count the squares inside. Check your unit, too. A rope can be 28 feet long, but a floor covers 28 **square** feet.',
     ),
   ],
   summary: [

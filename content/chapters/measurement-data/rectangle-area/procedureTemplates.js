@@ -26,7 +26,7 @@ const FLAT_OBJECTS = [
   { noun: 'photo', unit: INCH, minSide: 4, maxSide: 10 },
   { noun: 'swimming pool', unit: METER, minSide: 5, maxSide: 12 },
   { noun: 'stage', unit: YARD, minSide: 5, maxSide: 11 },
-  { noun: 'book cover', unit: INCH, minSide: 7, maxSide: 12 },
+  { noun: 'lunch tray', unit: INCH, minSide: 7, maxSide: 12 },
 ];
 
 export function createLabeledSidesQuestion(random) {
@@ -45,9 +45,13 @@ export function createSquareAreaQuestion(random) {
   const side = random.pickInRotation([5, 6, 7, 8, 11, 12]);
   const square = createRectangle(side, side);
   const unit = random.pickInRotation(SIDE_UNITS);
+  const sideLabel = formatShortAmount(side, unit);
   return createNumericQuestion({
     prompt: `This shape is a **square**. What is its area in ${formatSquareUnit(unit)}?`,
-    picture: drawRectangle({ ...square, sideLabels: { top: formatShortAmount(side, unit) } }),
+    picture: {
+      ...drawRectangle({ ...square, sideLabels: { top: sideLabel } }),
+      altText: `A square: the top side is labeled ${sideLabel}.`,
+    },
     ...getAreaFields(square, unit),
     clue: 'Only one side has a label. What do you know about the other sides of a square?',
     steps: [

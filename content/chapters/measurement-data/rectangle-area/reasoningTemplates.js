@@ -24,7 +24,7 @@ export function createAreaClaimQuestion(random) {
   const methodsByResult = {
     [answer]: 'Multiply length by width',
     [linearResult]: 'Multiply length by width',
-    [fourSideResult]: 'Add up all four sides',
+    [fourSideResult]: 'Add all four side lengths',
     [twoSideResult]: 'Add the length and width',
   };
   const claim = random.pickInRotation([fourSideResult, answer, linearResult, twoSideResult]);

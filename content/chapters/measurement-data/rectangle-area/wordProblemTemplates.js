@@ -27,13 +27,13 @@ const JOB_SETS = [
     lengthJobs: ['The height of a bedroom door', 'The distance from the bed to the desk'],
   },
   {
-    areaJob: 'The size of a backyard lawn',
-    perimeterJob: 'The amount of fence around a lawn',
+    areaJob: 'The amount of lawn to mow',
+    perimeterJob: 'The amount of rope around a garden',
     lengthJobs: ['The length of a garden hose', 'The height of an apple tree'],
   },
   {
-    areaJob: 'The amount of wall to be painted',
-    perimeterJob: 'The amount of border around a poster',
+    areaJob: 'The amount of wall to paint',
+    perimeterJob: 'The amount of ribbon around a poster',
     lengthJobs: ['The height of the school flagpole', 'The length of the school hallway'],
   },
   {
@@ -45,7 +45,7 @@ const JOB_SETS = [
 
 const JOB_VARIANTS = [
   {
-    prompt: 'For which of these do you need to find an **area**?',
+    prompt: 'Which of these is an **area**?',
     misconceptionId: 'area-perimeter-swap',
     conclusion: 'is an area',
   },
