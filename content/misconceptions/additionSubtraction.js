@@ -8,7 +8,7 @@ export const additionSubtractionMisconceptions = [
     remediationActivity:
       'Build 48 cents and 27 cents with dimes and pennies. Have your child push the piles together and trade 10 pennies for a dime. Then add 48 + 27 on paper and ask: where does the new dime go? Repeat with 36 + 59.',
     studentFeedback:
-      'It looks like a regrouped 1 got left behind. When a column makes 10 or more, trade ten for 1 in the next place. Remember to add that 1 too.',
+      'It looks like a regrouped 1 got left behind. When a column makes 10 or more, write a small 1 above the next column. Remember to add that 1 too.',
   },
   {
     id: 'operands-left-aligned',
@@ -41,7 +41,7 @@ export const additionSubtractionMisconceptions = [
     remediationActivity:
       'Lay out 6 dimes and 3 pennies, and write 63. Have your child trade a dime for 10 pennies and write both changes: 5 dimes, 13 pennies. Count to check that it is still 63 cents. Take away 38 cents. Repeat with 41 − 16, saying “one trade, two changes.”',
     studentFeedback:
-      'It looks like you regrouped but still counted the unit that you traded. Every trade makes two changes. One part gets more, and the part you took from goes down by 1.',
+      'It looks like you made a trade but kept what you traded away. Every trade makes two changes. One part gets more, and the part you took from goes down by 1.',
   },
   {
     id: 'borrow-from-zero',
@@ -59,7 +59,7 @@ export const additionSubtractionMisconceptions = [
     chapterId: 'multi-digit-subtraction',
     title: 'Skips over a zero when borrowing',
     description:
-      'Jumps over a 0 and trades a hundred or a thousand for only 10 of a much smaller unit, so part of the number is lost. For example, gets 265 for 503 − 148 instead of 355.',
+      'Jumps over a 0 and makes an unequal trade, such as 1 hundred for only 10 ones, so part of the number is lost. For example, gets 265 for 503 − 148 instead of 355.',
     remediationActivity:
       'Put out 2 dollar bills and 3 pennies. Offer your child 10 pennies for a dollar, and ask why that is unfair. Make fair trades together: a dollar for 10 dimes, then a dime for 10 pennies. Record each trade above 203, then subtract 47.',
     studentFeedback:

@@ -26,7 +26,7 @@ export const decimalMisconceptions = [
     chapterId: 'decimal-comparison',
     title: 'Thinks a shorter decimal is greater',
     description:
-      'Knows that tenths are larger than hundredths, and concludes that any number of tenths is greater. For example, says that 0.3 is greater than 0.48.',
+      'Knows that tenths are larger than hundredths, and concludes that a decimal that stops at tenths is always the greater one. For example, says that 0.3 is greater than 0.48.',
     remediationActivity:
       'Write 0.3 and 0.48. Have your child build each with dimes for tenths and pennies for hundredths. Ask how many dimes each pile has, and point out that 0.48 has tenths too. Try 0.5 and 0.52, then 0.7 and 0.61, comparing the dimes first each time.',
     studentFeedback:
@@ -52,6 +52,6 @@ export const decimalMisconceptions = [
     remediationActivity:
       'Line up 10 dimes as one dollar, and have your child take 3/10 of them. Write $3.10 and $0.30, and ask which one matches the coins. Read 3/10 and 0.3 aloud, both as “three tenths.” Repeat with 7 dimes and 9 dimes.',
     studentFeedback:
-      'It looks like you treated the fraction bar and the decimal point as the same thing. Say the number in words first. “Three tenths” is written 3/10 or 0.3.',
+      'It looks like you treated the fraction bar and the decimal point as the same thing. Say the number in words first. For example, “three tenths” is written 3/10 or 0.3.',
   },
 ];

@@ -8,7 +8,7 @@ export const factorPatternMisconceptions = [
     remediationActivity:
       'Have your child split 6 beans into equal groups in every possible way and list the group sizes under “Factors of 6.” Then add 6 beans at a time and list the totals under “Multiples of 6,” starting with 6. Ask which list could go on forever.',
     studentFeedback:
-      'It looks like factors and multiples traded places. Factors divide a number with nothing left over. Multiples are what you say when you skip-count by it.',
+      'It looks like factors and multiples traded places. Factors divide a number with nothing left over. Multiples are what you say when you skip-count by that number.',
   },
   {
     id: 'trivial-factors-omitted',
@@ -48,7 +48,7 @@ export const factorPatternMisconceptions = [
     chapterId: 'number-shape-patterns',
     title: 'Is one step off in a pattern',
     description:
-      "Applies a pattern's rule once too often or too seldom, usually by not counting the start as the first term. For example, with “start at 5, add 3,” gives 23 as the sixth term instead of 20.",
+      "Applies a pattern's rule one time too many or too few, usually by not counting the start as the first term. For example, with “start at 5, add 3,” gives 23 as the sixth term instead of 20.",
     remediationActivity:
       'Number five scraps of paper 1 to 5. Put 4 beans on the first, and have your child build each next pile with 2 more. Lay a spoon between neighboring piles for each “add 2.” Count the piles and the spoons, and ask how many spoons 10 piles would need.',
     studentFeedback:

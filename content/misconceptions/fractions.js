@@ -8,7 +8,7 @@ export const fractionMisconceptions = [
     remediationActivity:
       'Cut a slice of toast into 4 equal pieces. Have your child count them all and write 4 as the denominator first. Spread jam on 1 piece and write the numerator. Add jam to one more piece at a time, and ask why the denominator stays 4.',
     studentFeedback:
-      'It looks like you compared one part with the rest. The denominator counts all the equal parts in one whole, not just the ones left over.',
+      'It looks like you used the denominator to count only the leftover parts. The denominator counts all the equal parts in one whole.',
   },
   {
     id: 'numerator-denominator-swap',
@@ -52,7 +52,7 @@ export const fractionMisconceptions = [
     remediationActivity:
       'Fold a sheet of paper into 4 equal parts and color 3. Have your child write 3/4, then fold the sheet in half the other way and open it. Count all the parts, then the colored parts. Ask which numbers changed, and write 3/4 = 6/8.',
     studentFeedback:
-      'It looks like only one number in the fraction changed. When the pieces change size, the number you need changes too. Multiply or divide the top and bottom by the same number.',
+      'It looks like only one number in the fraction changed. When the pieces change size, you need a different number of them. Multiply or divide the top and bottom by the same number.',
   },
   {
     id: 'larger-denominator-is-larger',
@@ -61,7 +61,7 @@ export const fractionMisconceptions = [
     description:
       'Picks the fraction with the larger denominator as the greater one, although more parts make each part smaller. For example, says that 3/8 is greater than 3/4.',
     remediationActivity:
-      'Take two matching paper strips and call them fruit bars. Have your child cut one into 4 equal pieces and the other into 8. Line up 3 pieces from each, and ask which snack is bigger and why. Have your child predict how 3 pieces out of 16 would look.',
+      'Take two matching paper strips and call them fruit bars. Have your child cut one into 4 equal pieces and the other into 8. Line up 3 pieces from each, and ask which snack is bigger and why. Then ask whether 3 pieces would be more or less if the strip were cut into 16.',
     studentFeedback:
       'It looks like you thought a greater denominator makes a greater fraction. Cutting a whole into more parts makes each part smaller. Think about the size of the pieces too.',
   },
@@ -107,18 +107,18 @@ export const fractionMisconceptions = [
     remediationActivity:
       'Fold a paper strip in half three times to make eighths. Have your child color 2 parts, then 3 more in another color, and say “2 eighths and 3 eighths make 5 eighths.” Ask: did the parts change size? Are there 16 parts anywhere? Write the equation together.',
     studentFeedback:
-      'It looks like you added the denominators too. The denominator names the size of the pieces. Putting same-size pieces together or taking them apart does not change their size.',
+      'It looks like you added the denominators, or split one apart. The denominator names the size of the pieces. Putting same-size pieces together or taking them apart does not change their size.',
   },
   {
     id: 'whole-as-numerator-units',
     chapterId: 'mixed-number-conversion',
-    title: 'Counts a whole number as that many pieces',
+    title: 'Counts each whole as a single piece',
     description:
       'Combines a whole number directly with the numerator, as if each whole or each group were a single piece. For example, writes 2 3/4 as 5/4 instead of 11/4.',
     remediationActivity:
-      'Put out 2 whole sheets of paper and 3 fourths of another sheet. Ask your child to guess how many fourths there are in all. Cut the whole sheets into fourths and count. Write 4 + 4 + 3 = 11, and ask why each whole counted as 4 instead of 1.',
+      'Cut a sheet of paper into fourths, and put 3 of the pieces beside 2 whole sheets. Ask your child to guess how many fourths there are in all. Cut the whole sheets into fourths and count. Write 4 + 4 + 3 = 11, and ask why each whole counted as 4 instead of 1.',
     studentFeedback:
-      'It looks like you counted the whole number as that many small pieces. A whole number counts wholes or groups. Ask how many pieces are in each one.',
+      'It looks like you treated the whole number like part of the numerator. A whole number counts wholes or groups, not single pieces. First find how many pieces are in each whole or group.',
   },
   {
     id: 'mixed-regroup-base-ten',
@@ -129,7 +129,7 @@ export const fractionMisconceptions = [
     remediationActivity:
       'Have your child fill a 1-cup measure with water using a 1/4-cup scoop, then a 1/3-cup scoop, counting each time. Write 1 = 4/4 and 1 = 3/3. Ask where each count shows up in the fraction. Then ask how many fourths are in 1 1/4 cups, and scoop to check.',
     studentFeedback:
-      'It looks like you traded one whole for 10 pieces. The denominator tells how many pieces make a whole. For example, 1 whole is 4 fourths or 8 eighths.',
+      'It looks like you counted 10 pieces as one whole. The denominator tells how many pieces make a whole. For example, 1 whole is 4 fourths or 8 eighths.',
   },
   {
     id: 'mixed-smaller-from-larger',
@@ -140,7 +140,7 @@ export const fractionMisconceptions = [
     remediationActivity:
       'Give your child 3 whole paper strips and 1/4 of a strip, and ask for 1 3/4 strips. When there are too few fourths, have your child cut one whole into fourths. Write 3 1/4 = 2 5/4, hand over the strips, and count what is left.',
     studentFeedback:
-      'It looks like you subtracted the fraction parts backward. When there are not enough pieces to take away, rename 1 whole as pieces first.',
+      'It looks like you subtracted the fraction parts backward, or just copied one. When there are not enough pieces to take away, rename 1 whole as pieces first.',
   },
   {
     id: 'both-terms-multiplied',

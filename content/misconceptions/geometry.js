@@ -30,7 +30,7 @@ export const geometryMisconceptions = [
     remediationActivity:
       'Stand a book on a table and open its cover to different angles. Have your child test each opening with the corner of an envelope, and say “acute” if it is narrower or “obtuse” if it is wider. Then call out a name and have your child make that angle.',
     studentFeedback:
-      'It looks like acute and obtuse traded places. An acute angle is narrower than a square corner. An obtuse angle is wider than a square corner.',
+      'It looks like acute and obtuse traded places. An acute angle is narrower than a square corner. An obtuse angle is wider than a square corner, but not as wide as a straight line.',
   },
   {
     id: 'protractor-opposite-scale',
@@ -52,7 +52,7 @@ export const geometryMisconceptions = [
     remediationActivity:
       'Have your child face a door and make four quarter turns, calling out 90, 180, 270, and 360. Then tear the four corners off a sheet of paper and label each 90°. Fit two together to make a straight line, and all four to make a full turn, adding as you go.',
     studentFeedback:
-      'It looks like you started from a different number of degrees. A right angle is 90°, a straight angle is 180°, and a full turn is 360°.',
+      'It looks like the degrees in a special angle got mixed up. A right angle is 90°, a straight angle is 180°, and a full turn is 360°.',
   },
   {
     id: 'parallel-perpendicular-swap',
@@ -101,11 +101,11 @@ export const geometryMisconceptions = [
   {
     id: 'area-bisector-as-symmetry',
     chapterId: 'line-symmetry',
-    title: 'Takes any halving line as symmetry',
+    title: 'Mistakes equal halves for symmetry',
     description:
       'Accepts any line that cuts a shape into two parts of the same size, even if they do not match when folded. For example, counts the diagonals of a long rectangle and finds 4 lines of symmetry instead of 2.',
     remediationActivity:
-      'Have your child fold a sheet of printer paper top to bottom, side to side, and corner to opposite corner, predicting each time whether the edges will match. Trace only the folds that match. Ask why the slanted fold fails even though its two parts are the same size.',
+      'Have your child fold a sheet of printer paper top to bottom, side to side, and along a line between opposite corners, predicting each time whether the edges will match. Trace only the folds that match. Ask why the slanted fold fails even though its two parts are the same size.',
     studentFeedback:
       'It looks like you counted a line because it makes two same-size parts. A line of symmetry needs more than that. When you fold on it, the parts must match exactly.',
   },

@@ -50,7 +50,7 @@ export const graphMisconceptions = [
     description:
       'Uses each measurement on a line plot once, however many X marks are above it. For example, totals three X marks at 1/8 and one at 3/8 as 4/8 instead of 6/8.',
     remediationActivity:
-      'Pour 1/4 cup of rice into each of three bowls, and 3/4 cup into a fourth. Have your child draw a line plot with one X for each bowl. Empty the bowls into a pot one at a time, crossing off an X and adding its amount each time. Measure the total to check.',
+      'Pour 1/4 cup of rice into each of three bowls, and 3/4 cup into one more bowl. Have your child draw a line plot with one X for each bowl. Empty the bowls into a pot one at a time, crossing off an X and adding its amount each time. Measure the total to check.',
     studentFeedback:
       'It looks like you counted a stack just once. Every X stands for its own measurement. Count each X, even when several are in the same stack.',
   },

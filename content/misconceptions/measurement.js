@@ -30,7 +30,7 @@ export const measurementMisconceptions = [
     remediationActivity:
       'Cut a 1-inch piece of string and a paper square 1 inch on each side. Ask your child which one could be repeated to cover a playing card, and which to go along its edge. Estimate both amounts, saying “square inches” or “inches” each time. Repeat with an envelope.',
     studentFeedback:
-      'It looks like units and square units got mixed up. Area counts squares, so it uses square units. A length or a perimeter uses plain units.',
+      'It looks like units and square units got mixed up. Area counts squares, so it uses square units. A length or a perimeter uses length units, like feet or meters.',
   },
   {
     id: 'conversion-direction-reversed',
@@ -50,7 +50,7 @@ export const measurementMisconceptions = [
     description:
       'Converts with 10, 100, or a number that belongs to another pair of units. For example, changes 5 kilograms to 500 grams instead of 5,000 grams.',
     remediationActivity:
-      'Look at a tape measure, a measuring jug, and a food package together. Have your child make a card for each fact you find, such as “1 liter is 1,000 milliliters” or “1 foot is 12 inches.” Call out “3 liters” or “4 feet,” and have your child pick the right card before multiplying.',
+      'Look at a tape measure, a measuring cup, and a food package together. Have your child make a card for each fact you find, such as “1 liter is 1,000 milliliters” or “1 foot is 12 inches.” Call out “3 liters” or “4 feet,” and have your child pick the right card before multiplying.',
     studentFeedback:
       'It looks like you used a number that belongs to different units. Each pair of units has its own number. First ask how many small units make 1 large unit.',
   },
@@ -81,7 +81,7 @@ export const measurementMisconceptions = [
     chapterId: 'elapsed-time',
     title: 'Subtracts hours and minutes separately',
     description:
-      'Finds the gap between the hours and the gap between the minutes, then joins them. For example, says that 2:45 to 3:20 is 1 hour 25 minutes instead of 35 minutes.',
+      'Subtracts the hours, then takes the smaller minutes from the larger, whichever time they belong to. For example, says that 2:45 to 3:20 is 1 hour 25 minutes instead of 35 minutes.',
     remediationActivity:
       "Put papers marked 2:45, 3:00, and 3:20 in a line on the floor. Have your child step from each one to the next, call out the minutes, and add them. Ask whether a full hour went by. Repeat with the start and end times of tonight's dinner.",
     studentFeedback:

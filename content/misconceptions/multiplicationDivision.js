@@ -8,7 +8,7 @@ export const multiplicationDivisionMisconceptions = [
     remediationActivity:
       'Make 4 piles of 5 dimes, or of paper scraps marked 10. Have your child say the total in tens first (“20 tens”), and then count by tens to find its value. Write 4 × 50 = 200 and underline the 20. Ask what the total would be if each piece were worth 100.',
     studentFeedback:
-      'It looks like a zero went missing at the end of a number. Do the basic fact, and then name its unit. For example, 20 tens is 200.',
+      'It looks like a zero went missing at the end of a number. Do the basic fact, then ask if it counts tens, hundreds, or thousands. For example, 20 tens is 200.',
   },
   {
     id: 'multiplication-carry-omitted',
@@ -30,7 +30,7 @@ export const multiplicationDivisionMisconceptions = [
     remediationActivity:
       'Put 2 dimes and 4 pennies on each of 3 plates. Have your child gather the pennies and trade 10 for a dime, which stays on the table. Ask: is the new dime on every plate, or is there only one? Work 24 × 3 on paper, saying “multiply, then add.”',
     studentFeedback:
-      'It looks like you added the regrouped amount before multiplying. That makes it count too many times. Multiply the digit first, and then add.',
+      'It looks like you added the regrouped amount before multiplying. That way, it gets multiplied too. Multiply the digit first, and then add.',
   },
   {
     id: 'partial-product-unshifted',
@@ -41,7 +41,7 @@ export const multiplicationDivisionMisconceptions = [
     remediationActivity:
       'Write 20 on a scrap of paper and cover its 0 with a scrap marked 3 to make 23. Ask for 12 × 23. Have your child pull the scraps apart, multiply 12 by each one, and add. Ask why 12 × 2 would be far too small. Repeat with 11 × 45.',
     studentFeedback:
-      'It looks like you multiplied a digit without its place value. Say what each digit is worth before you multiply. The 2 in 26 means 20.',
+      'It looks like you multiplied a digit without its place value. Say what each digit is worth before you multiply. For example, the 2 in 26 means 20.',
   },
   {
     id: 'cross-products-omitted',
@@ -52,7 +52,7 @@ export const multiplicationDivisionMisconceptions = [
     remediationActivity:
       'Fold a sheet of paper into four boxes. For 13 × 12, write 10 and 3 along the top, and 10 and 2 down the side. Have your child fill in 10 × 10 and 3 × 2, and then ask what belongs in the two empty boxes. Add all four and check with a calculator.',
     studentFeedback:
-      'It looks like you multiplied only tens by tens and ones by ones. Each part of one factor multiplies each part of the other. That makes four products to add.',
+      'It looks like you multiplied only tens by tens and ones by ones. Each part of one factor multiplies each part of the other. Find every one of those products, and then add.',
   },
   {
     id: 'quotient-zero-omitted',
@@ -72,7 +72,7 @@ export const multiplicationDivisionMisconceptions = [
     description:
       'Stops dividing while another full group still fits. For example, answers 38 ÷ 5 with 6 R 8 instead of 7 R 3.',
     remediationActivity:
-      'Take 23 beans, make only 3 groups of 5, and announce that you are done. Have your child check the leftovers and finish the job. Take turns with new handfuls, always asking “Can we make one more group?” Ask for the most that could ever be left.',
+      'Take 23 beans, make only 3 groups of 5, and announce that you are done. Have your child check the leftovers and finish the job. Take turns with new handfuls, always asking “Can we make one more group?” Ask for the greatest number of beans that could be left with groups of 5.',
     studentFeedback:
       'It looks like there is enough left over to make another group. Keep going until the remainder is less than the number you divide by.',
   },
@@ -85,7 +85,7 @@ export const multiplicationDivisionMisconceptions = [
     remediationActivity:
       'Have your child share 7 dimes and 5 pennies among 3 plates, dimes first. When one dime is left, ask how it could still be shared. Trade it for 10 pennies and share all 15. Write 75 ÷ 3 and find the step where the 15 appears.',
     studentFeedback:
-      'It looks like the leftovers from one place got dropped. Trade them for the next smaller unit. Then share them along with that place.',
+      'It looks like the leftovers from one place got dropped. Trade them for the next smaller place, like 1 ten for 10 ones. Add them to that place and keep dividing.',
   },
   {
     id: 'quotient-remainder-swap',
@@ -96,7 +96,7 @@ export const multiplicationDivisionMisconceptions = [
     remediationActivity:
       'Have your child put 14 crayons or spoons into bundles of 4. Write 14 ÷ 4 = 3 R 2, and set the bundles by the 3 and the loose ones by the 2. Label the numbers “full bundles” and “left over.” Repeat with bundles of 3 and of 5.',
     studentFeedback:
-      'It looks like the quotient and the remainder traded places. The quotient comes from making full, equal groups. The remainder is what is left over.',
+      'It looks like the quotient and the remainder traded places. The quotient comes from making equal groups or wholes. The remainder is what is left over.',
   },
   {
     id: 'remainder-rounding-reversed',

@@ -8,7 +8,7 @@ export const placeValueMisconceptions = [
     remediationActivity:
       'Label four cups 1,000, 100, 10, and 1. Have your child drop 3 beans in one cup and write what they are worth. Move the same beans to each of the other cups. Then write 3,333 and ask what each 3 is worth.',
     studentFeedback:
-      "It looks like you used the digit by itself, without its place. A digit's place tells what it is worth. A 7 in the hundreds place is worth 700.",
+      "It looks like you used the digit by itself, without its place. A digit's place tells what it is worth. For example, a 7 in the hundreds place is worth 700.",
   },
   {
     id: 'place-value-off-by-one',
@@ -17,7 +17,7 @@ export const placeValueMisconceptions = [
     description:
       'Lands one column away from the correct place, so a value comes out ten times too large or too small. For example, says that the 4 in 245,130 is worth 4,000 instead of 40,000.',
     remediationActivity:
-      'Lay six number cards from a deck in a row, with a coin as the comma. Have your child touch each card from the right and name its place: ones, tens, hundreds, and so on. Point to a card and ask what it is worth. Trade it with its left neighbor and ask again.',
+      'Lay six playing cards, each from 2 to 9, in a row, with a coin in the middle as the comma. Have your child touch each card from the right and name its place: ones, tens, hundreds, and so on. Point to a card and ask what it is worth. Trade it with its left neighbor and ask again.',
     studentFeedback:
       'It looks like you landed one place away. Each place is worth ten times the place to its right. Start at the ones place and name each place as you go.',
   },
@@ -68,7 +68,7 @@ export const placeValueMisconceptions = [
   {
     id: 'rounding-truncation',
     chapterId: 'whole-number-rounding',
-    title: 'Always rounds down',
+    title: 'Rounds down instead of up',
     description:
       'Changes the later digits to zeros without checking which round number is nearer. For example, rounds 46,780 to the nearest thousand as 46,000 instead of 47,000.',
     remediationActivity:

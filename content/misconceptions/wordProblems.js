@@ -39,7 +39,7 @@ export const wordProblemMisconceptions = [
     description:
       'Does an early step correctly and gives that result as the answer. For example, with 6 packs of 12 cards and 15 given away, answers 72 instead of 57.',
     remediationActivity:
-      'Fill 3 cups with 5 beans each and say: “We will cook 4 of these. How many will be left?” Have your child first write an answer sentence with a blank. After each step, label the result and ask: does this number belong in the blank? Then let your child make up a story for you.',
+      'Fill 3 cups with 5 beans each and say: “We will cook 4 of these beans. How many beans will be left?” Have your child first write an answer sentence with a blank. After each step, label the result and ask: does this number belong in the blank? Then let your child make up a story for you.',
     studentFeedback:
       'It looks like you stopped partway. That number is a good step toward the answer! Read the question again to see what is left to do.',
   },
