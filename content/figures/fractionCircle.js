@@ -35,14 +35,22 @@ function drawWhole({ numerator, denominator }, center, radius) {
   ];
 }
 
-function describeCircle(circle) {
-  const { numerator, denominator, scale = 1 } = circle;
-  const noun = scale < 1 ? 'smaller circle' : 'circle';
+function describeShading(circle) {
+  const { numerator, denominator } = circle;
+  if (numerator === 0) return 'no parts';
+  if (numerator % denominator === 0) return 'all parts';
   const fullCount = countWholes(circle) - 1;
   const lastParts = formatCount(numerator - fullCount * denominator, 'part');
-  const cut = `cut into ${denominator} equal parts`;
-  if (fullCount === 0) return `a ${noun} ${cut}, with ${lastParts} shaded`;
-  return `${fullCount + 1} ${noun}s, each ${cut}, with ${formatCount(fullCount, 'full circle')} and ${lastParts} of the last circle shaded`;
+  if (fullCount === 0) return lastParts;
+  return `${formatCount(fullCount, 'full circle')} and ${lastParts} of the last circle`;
+}
+
+function describeCircle(circle) {
+  const { denominator, scale = 1 } = circle;
+  const noun = scale < 1 ? 'smaller circle' : 'circle';
+  const wholeCount = countWholes(circle);
+  const subject = wholeCount === 1 ? `a ${noun}` : `${wholeCount} ${noun}s, each`;
+  return `${subject} cut into ${denominator} equal parts, with ${describeShading(circle)} shaded`;
 }
 
 /**

@@ -40,6 +40,18 @@ describe('drawFractionCircle', () => {
       'A circle cut into 8 equal parts, with 3 parts shaded.',
     );
   });
+
+  it.each([
+    { numerator: 0, expectedShading: 'no parts' },
+    { numerator: 8, expectedShading: 'all parts' },
+    { numerator: 9, expectedShading: '2 full circles and 1 part of the last circle' },
+  ])(
+    'describes $numerator fourths as $expectedShading shaded',
+    ({ numerator, expectedShading }) => {
+      const { altText } = drawFractionCircle({ circles: [{ numerator, denominator: 4 }] });
+      expect(altText).toContain(`with ${expectedShading} shaded.`);
+    },
+  );
 });
 
 describe('drawFractionCirclePanels', () => {

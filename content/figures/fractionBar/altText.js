@@ -16,6 +16,7 @@ function describeShading(wholes) {
   const groups = [...groupBy(getFilledParts(wholes.flat()), (part) => part.pattern)];
   if (groups.length === 0) return 'no parts shaded';
   if (groups.length === 1 && wholes.length > 1) {
+    if (wholes.at(-1).every((part) => part.pattern)) return 'all parts shaded';
     const lastParts = formatCount(getFilledParts(wholes.at(-1)).length, 'part');
     return `${formatCount(wholes.length - 1, 'full bar')} and ${lastParts} of the last bar shaded`;
   }

@@ -87,6 +87,12 @@ describe('drawFractionBar', () => {
     );
   });
 
+  it('describes a whole number as fully shaded', () => {
+    expect(drawFractionBar({ bars: [{ numerator: 12, denominator: 4 }] }).altText).toBe(
+      '3 bars, each cut into 4 equal parts, with all parts shaded.',
+    );
+  });
+
   it('makes each bar a lettered region when isTappable is set', () => {
     const bars = [{ denominator: 2 }, { denominator: 3 }];
     expect(drawFractionBar({ bars, isTappable: true }).regions).toMatchObject([
