@@ -90,8 +90,8 @@ function createStrip(fraction, length) {
   return { ...fraction, length, scale: length / MAX_STRIP_LENGTH };
 }
 
-function describeStrip({ numerator, denominator, length }, index) {
-  return `Bar ${getLetter(index)} is ${length} units long, with ${numerator} of its ${denominator} equal parts shaded.`;
+function describeStrip({ numerator, denominator, value, length }, index) {
+  return `Bar ${getLetter(index)} is ${length} units long, with ${numerator} of its ${denominator} equal parts shaded, covering about ${Math.round(value * length)} units.`;
 }
 
 export function createMostShadingQuestion(random) {

@@ -14,11 +14,15 @@ import {
   ABOVE_HALF_FRACTIONS,
   BELOW_HALF_FRACTIONS,
   createOrderQuestion,
+  hasMisleadingNumerators,
   includesMisconceptions,
 } from '../shared/comparison.js';
 import { scaleFraction } from '../shared/equivalence.js';
 import { createFraction, getComplement, ONE_HALF } from '../shared/fraction.js';
-import { drawSetWithOneAboveHalf, explainHalfComparison } from './halfBenchmark.js';
+import { drawBelowHalfOptions, explainHalfComparison } from './halfBenchmark.js';
+
+// Each is above 1/2, with terms small enough for a fraction below 1/2 to have greater ones.
+const SMALL_TERM_FRACTIONS = [createFraction(3, 5), createFraction(2, 3), createFraction(3, 4)];
 
 // `nearer` is missing more pieces than `farther`, yet those pieces total the smaller `nearerGap`.
 const NEAR_ONE_PAIRS = [
@@ -33,7 +37,8 @@ const NEAR_ONE_PAIRS = [
 ];
 
 export function createAboveHalfQuestion(random) {
-  const { aboveHalf, belowHalf, distractors } = drawSetWithOneAboveHalf(random, [
+  const aboveHalf = random.pickInRotation(SMALL_TERM_FRACTIONS);
+  const { belowHalf, distractors } = drawBelowHalfOptions(random, aboveHalf, [
     'larger-denominator-is-larger',
     'numerator-only-comparison',
   ]);
@@ -51,7 +56,7 @@ export function createLeastAboveHalfQuestion(random) {
   const half = scaleFraction(ONE_HALF, random.pickInRotation([4, 5, 6]));
   const answer = createFraction(half.numerator + 1, half.denominator);
   return createNumericQuestion({
-    prompt: `What is the **least** whole number that makes this fraction greater than 1/2?\n${formatFraction(BLANK, half.denominator)}`,
+    prompt: `What is the **least** numerator that makes this fraction greater than 1/2?\n${formatFraction(BLANK, half.denominator)}`,
     answer: answer.numerator,
     distractors: [
       { response: ONE_HALF.numerator + 1, misconceptionId: 'numerator-only-comparison' },
@@ -71,6 +76,7 @@ export function createOrderAroundHalfQuestion(random) {
   const ascendingFractions = random.drawUntil(
     () => [random.pickItem(BELOW_HALF_FRACTIONS), half, random.pickItem(ABOVE_HALF_FRACTIONS)],
     (fractions) =>
+      hasMisleadingNumerators(fractions) &&
       includesMisconceptions(applyFractionOrderRules(fractions), ['term-difference-comparison']),
   );
   return createOrderQuestion(random, {

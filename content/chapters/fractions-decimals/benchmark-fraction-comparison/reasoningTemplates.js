@@ -40,7 +40,7 @@ export function createDifferentWholesQuestion(random) {
     picture: drawFractionCircle({
       circles: meals.map(({ name, half, scale }) => ({ ...half, scale, label: name })),
     }),
-    answer: `${large.name}, because ${second.possessive} whole is bigger`,
+    answer: `${large.name}, because ${second.possessive} ${food} is bigger`,
     distractors: [
       { response: 'Neither, because each eats one half', misconceptionId: 'whole-size-ignored' },
     ],
@@ -73,7 +73,7 @@ export function createOnePieceShortQuestion(random) {
           reason: 'Each is missing one piece, so they are equal.',
           misconceptionId: 'term-difference-comparison',
         },
-        { result: 'equal to', reason: 'Each is more than one half, so they are equal.' },
+        { result: 'equal to', reason: 'Each is greater than one half, so they have to be equal.' },
         {
           result: 'greater than',
           reason: `${lesser} is missing a bigger piece, so it is greater.`,

@@ -5,13 +5,30 @@ import {
   pickChildren,
 } from '../../../authoring/index.js';
 import { drawDataTable } from '../../../figures/dataTable/index.js';
-import { drawSetWithOneAboveHalf, explainHalfComparison } from './halfBenchmark.js';
+import { createFraction } from '../shared/fraction.js';
+import { drawBelowHalfOptions, explainHalfComparison } from './halfBenchmark.js';
 
 const HALFWAY_SITUATIONS = [
-  { opening: 'Four friends hike the same trail.', header: 'Part hiked' },
-  { opening: 'Four friends read the same book.', header: 'Part read' },
-  { opening: 'Four friends climb the same wall.', header: 'Part climbed' },
-  { opening: 'Four friends bike the same path.', header: 'Part biked' },
+  {
+    opening: 'Four friends hike the same trail.',
+    header: 'Part hiked',
+    aboveHalf: createFraction(5, 8),
+  },
+  {
+    opening: 'Four friends read the same book.',
+    header: 'Part read',
+    aboveHalf: createFraction(7, 12),
+  },
+  {
+    opening: 'Four friends climb the same wall.',
+    header: 'Part climbed',
+    aboveHalf: createFraction(8, 12),
+  },
+  {
+    opening: 'Four friends bike the same path.',
+    header: 'Part biked',
+    aboveHalf: createFraction(6, 10),
+  },
 ];
 
 const WHOLE_SITUATIONS = [
@@ -23,8 +40,8 @@ const WHOLE_SITUATIONS = [
 ];
 
 export function createPastHalfwayQuestion(random) {
-  const { opening, header } = random.pickInRotation(HALFWAY_SITUATIONS);
-  const { aboveHalf, belowHalf, distractors } = drawSetWithOneAboveHalf(random, [
+  const { opening, header, aboveHalf } = random.pickInRotation(HALFWAY_SITUATIONS);
+  const { belowHalf, distractors } = drawBelowHalfOptions(random, aboveHalf, [
     'term-difference-comparison',
   ]);
   const fractions = random.shuffleItems([aboveHalf, ...belowHalf]);
@@ -58,13 +75,13 @@ export function createHalfOfWholeQuestion(random) {
   const secondHalf = random.drawInteger(minHalf, maxHalf);
   const secondWhole = 2 * secondHalf;
   return createNumericQuestion({
-    prompt: `1/2 of ${first.name}'s ${whole} is ${firstHalf} ${unit}. ${second.name}'s whole ${whole} is ${secondWhole} ${unit}. How many ${unit} are in 1/2 of ${second.name}'s ${whole}?`,
+    prompt: `Half of ${first.name}'s ${whole} is ${firstHalf} ${unit}. ${second.name}'s whole ${whole} is ${secondWhole} ${unit}. How many ${unit} are in 1/2 of ${second.name}'s ${whole}?`,
     answer: secondHalf,
     unit,
     distractors: [{ response: firstHalf, misconceptionId: 'whole-size-ignored' }],
     clue: `The size of a half depends on its whole. Whose ${whole} does the question ask about?`,
     steps: [
-      `${first.name}'s whole is ${2 * firstHalf} ${unit}, and ${second.name}'s is ${secondWhole}. Different wholes have different halves.`,
+      `${first.name}'s whole ${whole} is ${2 * firstHalf} ${unit}, and ${second.name}'s is ${secondWhole}. Different wholes have different halves.`,
       `Half of ${second.name}'s ${whole} is ${secondWhole} ÷ 2 = ${secondHalf} ${unit}.`,
     ],
   });

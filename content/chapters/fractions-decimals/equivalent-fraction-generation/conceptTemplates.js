@@ -10,11 +10,11 @@ import { drawLabeledBars } from '../shared/fraction.js';
 export function createPictureMultiplierQuestion(random) {
   const { base, scaled, factor } = drawEquivalentPair(random);
   return createNumericQuestion({
-    prompt: `The picture shows that ${base} = ${scaled}. The numerator and denominator of ${base} were both multiplied by what number?`,
+    prompt: `The picture shows that ${base} = ${scaled}. What number do you multiply both ${base.numerator} and ${base.denominator} by to get ${scaled}?`,
     picture: drawLabeledBars([base, scaled]),
     answer: factor,
     distractors: [applyMissingFactorBySubtraction(scaled.denominator, base.denominator)],
-    clue: `Look under one ${formatDenominatorWords(base.denominator, 1)}. How many smaller parts did it become?`,
+    clue: `Find one ${formatDenominatorWords(base.denominator, 1)} in the top bar. How many smaller parts fit under it?`,
     steps: [
       `Every part of the top bar was split into ${factor} smaller parts.`,
       `${base.numerator} × ${factor} = ${scaled.numerator} and ${base.denominator} × ${factor} = ${scaled.denominator}.`,

@@ -10,7 +10,7 @@ import { drawFractionCircle } from '../../../figures/fractionCircle.js';
 export default {
   blocks: [
     createTextBlock(
-      'Your muffin recipe needs 3/4 cup of flour. Oh no, the big 1/4 cup scoop is in the sink! You find a small scoop that holds 1/8 cup. Two small scoops fill one big scoop, so you will need twice as many.',
+      'Your muffin recipe needs 3/4 cup of flour. The big scoop holds 1/4 cup, so 3 big scoops would do it. What if you use the small 1/8 cup scoop? Two small scoops fill one big scoop, so you will need twice as many!',
     ),
     createFigureBlock({
       picture: drawFractionBar({
@@ -22,7 +22,7 @@ export default {
       caption: 'Split every fourth in 2. The whole has 4 × 2 = 8 parts, and 3 × 2 = 6 are shaded.',
     }),
     createTextBlock(
-      'You can do this without a picture. **Multiply** the numerator and the denominator by the same number. That is just like splitting every part, so the amount stays the same.',
+      'You can do this without a picture. **Multiply** the numerator and the denominator by the same number. That is just like splitting every part, so the amount stays the same. It works for fractions above 1, too: 5/4 = 10/8.',
     ),
     createExampleBlock({
       problem: 'Find the missing number: 2/3 = □/12.',

@@ -87,7 +87,7 @@ export function createSimplestFormQuestion(random) {
   const { numerator, denominator } = scaled;
   const additiveTerm = applyEquivalenceAdditive(scaled, { numerator: 1 });
   return createFractionQuestion({
-    prompt: `Write ${scaled} in **simplest form**, with the largest possible parts.`,
+    prompt: `Write ${scaled} in **simplest form**.`,
     answer: base,
     answerForm: 'simplest',
     distractors: [

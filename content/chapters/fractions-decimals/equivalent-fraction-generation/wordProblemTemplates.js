@@ -42,7 +42,7 @@ const SITUATIONS = [
     factor: 3,
     unit: 'blocks',
     formatStory: ({ name }, amount, part) =>
-      `${name} stacks blocks that are each ${part} foot tall. How many blocks make a tower ${amount} foot tall?`,
+      `${name} stacks blocks that are each ${part} of a foot tall. How many blocks make a tower ${amount} of a foot tall?`,
   },
 ];
 

@@ -11,6 +11,7 @@ import {
   applyEquivalenceRules,
   createWrongRenamings,
   drawEquivalentPair,
+  drawNonUnitPair,
   drawSubdividedBar,
   drawUnrelatedRenaming,
 } from '../shared/equivalence.js';
@@ -34,7 +35,7 @@ export function createBarNumeratorQuestion(random) {
 }
 
 export function createCutEquationQuestion(random) {
-  const pair = drawEquivalentPair(random);
+  const pair = drawNonUnitPair(random);
   const { base, scaled, factor } = pair;
   const formatEquation = (fraction) => `${base} = ${fraction}`;
   return createChoiceQuestion({

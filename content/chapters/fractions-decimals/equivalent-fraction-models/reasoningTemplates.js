@@ -61,7 +61,7 @@ export function createUnequalCircleQuestion(random) {
     wrongOptions: equivalents,
   });
   return createTapFigureQuestion({
-    prompt: `Three circles show the same amount. Tap the circle that is **not** equivalent to ${base}.`,
+    prompt: `Three of these circles show the same amount. Tap the circle that is **not** equivalent to ${base}.`,
     figure: drawFractionCirclePanels({ circles: options }),
     answer,
     clue: `Picture ${base} of a circle. Look at how much of each circle is shaded, not how many pieces.`,

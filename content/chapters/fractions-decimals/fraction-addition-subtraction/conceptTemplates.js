@@ -20,9 +20,9 @@ import { placeCandidatePoints } from '../shared/tapOptions.js';
 
 // The landing point and the point of a forward jump both fit the line as separate regions.
 const BACKWARD_JUMPS = [
-  { start: createFraction(5, 8), jump: createFraction(2, 8) },
-  { start: createFraction(6, 10), jump: createFraction(4, 10) },
-  { start: createFraction(4, 5), jump: createFraction(1, 5) },
+  { animal: 'grasshopper', start: createFraction(5, 8), jump: createFraction(2, 8) },
+  { animal: 'tree frog', start: createFraction(6, 10), jump: createFraction(4, 10) },
+  { animal: 'bunny', start: createFraction(4, 5), jump: createFraction(1, 5) },
 ];
 
 export function createBarEquationQuestion(random) {
@@ -35,7 +35,7 @@ export function createBarEquationQuestion(random) {
   const emptyPart = getComplement(sum);
   const otherAddends = [first, emptyPart];
   return createChoiceQuestion({
-    prompt: 'Which equation correctly adds the shaded parts and the striped parts of this bar?',
+    prompt: 'Which equation shows the shaded parts plus the striped parts?',
     picture: drawFractionBar({ bars: [createSumBar(addends)] }),
     answer: formatEquation(sum),
     distractors: [{ ...addedDenominators, response: formatEquation(addedDenominators.response) }],
@@ -51,7 +51,7 @@ export function createBarEquationQuestion(random) {
 }
 
 export function createBackwardJumpQuestion(random) {
-  const { start, jump } = random.pickInRotation(BACKWARD_JUMPS);
+  const { animal, start, jump } = random.pickInRotation(BACKWARD_JUMPS);
   const { denominator } = start;
   const end = subtractFractions(start, jump);
   const { candidateValues, answer, distractors } = placeCandidatePoints(random, {
@@ -61,7 +61,7 @@ export function createBackwardJumpQuestion(random) {
     distractors: [applyKeywordOperationInverted(start.numerator, '−', jump.numerator)],
   });
   return createTapFigureQuestion({
-    prompt: `A grasshopper sits at ${start}. It jumps ${jump} toward 0. Tap the point where it lands.`,
+    prompt: `A ${animal} sits at ${start}. It jumps ${jump} toward 0. Tap the point where it lands.`,
     figure: drawNumberLine({
       max: 1,
       intervalCount: denominator,

@@ -10,7 +10,7 @@ import { drawNumberLine } from '../../../figures/numberLine/index.js';
 export default {
   blocks: [
     createTextBlock(
-      'It is spring, and your flower bed is split into equal parts. You fill some parts with tulips and some with poppies. How much of the bed have you planted?',
+      'It is spring, and your flower bed is split into 8 equal parts. You fill some parts with tulips and some with poppies. How much of the bed have you planted?',
     ),
     createFigureBlock({
       picture: drawFractionBar({ bars: [{ groupSizes: [2, 3], denominator: 8 }] }),

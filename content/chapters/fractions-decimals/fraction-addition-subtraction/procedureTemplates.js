@@ -75,9 +75,9 @@ export function createSubtractFromOneQuestion(random) {
 
 export function createMissingAddendQuestion(random) {
   const denominator = random.pickInRotation([6, 8, 10, 12]);
-  const missing = createFraction(random.pickInRotation([2, 5, 4, 7]), denominator);
-  const known = createFraction(random.drawInteger(1, denominator - missing.numerator), denominator);
-  const sum = sumFractions([known, missing]);
+  const missing = createFraction(random.pickInRotation([3, 4, 6, 7]), denominator);
+  const sum = drawProperFraction(random, [denominator], missing.numerator + 1);
+  const known = subtractFractions(sum, missing);
   return createNumericQuestion({
     prompt: `What numerator is missing?\n${known} + ${formatFraction(BLANK, denominator)} = ${sum}`,
     answer: missing.numerator,

@@ -11,6 +11,7 @@ import {
   applyPartToPartFraction,
 } from '../../../misconceptions/rules/fractions.js';
 import { createClaimChoices, createWrongArgument, formatVerdict } from '../shared/claimChoices.js';
+import { sortByValue } from '../shared/comparison.js';
 import { drawAddends, sumFractions } from '../shared/fraction.js';
 import { explainPartCountSum } from './countingSteps.js';
 
@@ -57,7 +58,9 @@ export function createSameWholeQuestion(random) {
   const food = random.pickInRotation(FOODS);
   const isSameWhole = random.pickInRotation([false, true, false]);
   const [first, second] = pickChildren(random, 2);
-  const addends = drawAddends(random, { denominator: random.pickInRotation([8, 6, 4, 5]) });
+  const denominator = random.pickInRotation([8, 6, 4, 5]);
+  // The greater addend alone exceeds the denominators-added sum, so that choice is always false.
+  const addends = sortByValue(drawAddends(random, { denominator })).toReversed();
   const sum = sumFractions(addends);
   const countArgument = {
     result: sum,

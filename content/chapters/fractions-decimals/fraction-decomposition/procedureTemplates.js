@@ -20,7 +20,10 @@ import { drawSplit } from './splits.js';
 
 export function createMissingPartQuestion(random) {
   const addendCount = random.pickInRotation([2, 3]);
-  const addends = drawSplit(random, { denominators: [8, 10, 12], addendCount });
+  const addends = random.drawUntil(
+    () => drawSplit(random, { denominators: [8, 10, 12], addendCount }),
+    (split) => split.at(-1).numerator > 1,
+  );
   const knownAddends = addends.slice(0, -1);
   const missing = addends.at(-1);
   const total = sumFractions(addends);
@@ -55,13 +58,13 @@ export function createSecondSplitQuestion(random) {
   );
   const missing = subtractFractions(total, known);
   return createNumericQuestion({
-    prompt: `This bar shows ${formatSum(addends)}. Split the same amount another way. What numerator is missing?\n${known} + ${formatFraction(BLANK, denominator)}`,
+    prompt: `This bar shows ${formatSum(addends)}. Split the same amount another way. What numerator is missing?\n${formatSum(addends)} = ${known} + ${formatFraction(BLANK, denominator)}`,
     picture: drawFractionBar({ bars: [createSumBar(addends)] }),
     answer: missing.numerator,
     distractors: [applyIntermediateResultAsAnswer(total.numerator)],
     clue: `First count how many ${total.partsName} are filled in. The new split must use all of them.`,
     steps: [
-      `The whole amount is ${formatSum(addends)} = ${total}.`,
+      `The bar shows ${formatSum(addends)} = ${total}.`,
       `The new split uses ${known.numerator} of those ${total.numerator} parts first.`,
       `${total} = ${known} + ${missing}, so the missing numerator is ${missing.numerator}.`,
     ],

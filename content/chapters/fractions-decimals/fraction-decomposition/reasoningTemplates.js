@@ -10,9 +10,9 @@ export function createUnequalSumQuestion(random) {
     [...numerators, numerator - sumBy(numerators)].map((partCount) =>
       createFraction(partCount, denominator),
     );
-  const [alteredSplit, ...trueSplits] = random.shuffleItems(
-    [[2], [4], [1, 3], [2, 2]].map(completeSplit),
-  );
+  const splits = [[2], [1, 3], [4], [2, 2]].map(completeSplit);
+  const alteredSplit = random.pickInRotation(splits);
+  const trueSplits = splits.filter((split) => split !== alteredSplit);
   const falseSplit = adjustGreatestAddend(alteredSplit, random.pickItem([-1, 1]));
   return createChoiceQuestion({
     prompt: `Which sum is **not** equal to ${total}?`,

@@ -12,11 +12,41 @@ import { createFraction, sumFractions } from '../shared/fraction.js';
 import { adjustGreatestAddend, drawSmallSplit, splitDenominator } from './splits.js';
 
 const SITUATIONS = [
-  { whole: 'pie', container: 'plate', containers: 'plates', preposition: 'on' },
-  { whole: 'bag of soil', container: 'pot', containers: 'pots', preposition: 'in' },
-  { whole: 'pizza', container: 'box', containers: 'boxes', preposition: 'in' },
-  { whole: 'bag of birdseed', container: 'feeder', containers: 'feeders', preposition: 'in' },
-  { whole: 'bottle of paint', container: 'jar', containers: 'jars', preposition: 'in' },
+  {
+    whole: 'pie',
+    referenceWhole: 'whole pie',
+    container: 'plate',
+    containers: 'plates',
+    preposition: 'on',
+  },
+  {
+    whole: 'bag of soil',
+    referenceWhole: 'full bag',
+    container: 'pot',
+    containers: 'pots',
+    preposition: 'in',
+  },
+  {
+    whole: 'pizza',
+    referenceWhole: 'whole pizza',
+    container: 'box',
+    containers: 'boxes',
+    preposition: 'in',
+  },
+  {
+    whole: 'bag of birdseed',
+    referenceWhole: 'full bag',
+    container: 'feeder',
+    containers: 'feeders',
+    preposition: 'in',
+  },
+  {
+    whole: 'bottle of paint',
+    referenceWhole: 'full bottle',
+    container: 'jar',
+    containers: 'jars',
+    preposition: 'in',
+  },
 ];
 
 // `shareCount` divides both terms, so that a split denominator is a whole number.
@@ -29,12 +59,12 @@ const EQUAL_SHARINGS = [
 ];
 
 export function createSharingPlanQuestion(random) {
-  const { whole, containers, preposition } = random.pickInRotation(SITUATIONS);
+  const { whole, referenceWhole, containers, preposition } = random.pickInRotation(SITUATIONS);
   const child = pickChild(random);
   const addends = drawSmallSplit(random);
   const total = sumFractions(addends);
   return createChoiceQuestion({
-    prompt: `${child.name} has ${total} of a ${whole}. ${capitalizeText(child.subject)} puts all of it ${preposition} two ${containers}. Which fractions of the whole ${whole} could be ${preposition} the ${containers}?`,
+    prompt: `${child.name} has ${total} of a ${whole}. ${capitalizeText(child.subject)} puts all of it ${preposition} two ${containers}. Which fractions of a ${referenceWhole} could be ${preposition} the ${containers}?`,
     answer: formatList(addends),
     distractors: [
       { response: formatList(splitDenominator(addends)), misconceptionId: 'denominators-added' },
@@ -49,20 +79,21 @@ export function createSharingPlanQuestion(random) {
 }
 
 export function createEqualSharesQuestion(random) {
-  const { whole, container, containers, preposition } = random.pickInRotation(SITUATIONS);
+  const { whole, referenceWhole, container, containers, preposition } =
+    random.pickInRotation(SITUATIONS);
   const { total, shareCount } = random.pickInRotation(EQUAL_SHARINGS);
   const child = pickChild(random);
   const share = createFraction(total.numerator / shareCount, total.denominator);
   const shares = createRange(shareCount).map(() => share);
   const [splitShare] = splitDenominator(shares);
   return createFractionQuestion({
-    prompt: `${child.name} has ${total} of a ${whole}. ${capitalizeText(child.subject)} puts it ${preposition} ${shareCount} ${containers}, in equal amounts. What fraction of the whole ${whole} is ${preposition} each ${container}?`,
+    prompt: `${child.name} has ${total} of a ${whole}. ${capitalizeText(child.subject)} puts all of it ${preposition} ${shareCount} ${containers}, in equal amounts. What fraction of a ${referenceWhole} is ${preposition} each ${container}?`,
     answer: share,
     distractors: [
       { response: splitShare, misconceptionId: 'denominators-added' },
       applyNumeratorDenominatorSwap(share),
     ],
-    clue: `Think of ${total} as ${total.numerator} parts of size ${total.unitFraction}. Deal them out to the ${shareCount} ${containers}.`,
+    clue: `Think of ${total} as ${total.numerator} parts of size ${total.unitFraction}. Share those parts into ${shareCount} equal groups.`,
     steps: [
       `Each ${container} gets ${total.numerator} ÷ ${shareCount} = ${share.numerator} of the parts. They are still ${total.partsName}.`,
       `${total} = ${formatSum(shares)}, so each ${container} holds ${share}.`,

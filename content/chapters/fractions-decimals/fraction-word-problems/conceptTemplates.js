@@ -7,7 +7,6 @@ import {
   pickChildren,
 } from '../../../authoring/index.js';
 import { getLetter } from '../../../figures/parts/panels.js';
-import { drawTapeDiagram } from '../../../figures/tapeDiagram/index.js';
 import { applyDenominatorsAdded } from '../../../misconceptions/rules/fractions.js';
 import {
   createFraction,
@@ -15,6 +14,7 @@ import {
   subtractFractions,
   sumFractions,
 } from '../shared/fraction.js';
+import { drawComparisonTapes } from './diagrams.js';
 
 // A total story gives both parts. A part story gives the total and the first part.
 const EQUATION_STORIES = [
@@ -30,21 +30,21 @@ const EQUATION_STORIES = [
     denominator: 10,
     reason: 'The whole walk is the total, and the part still to go is missing.',
     formatStory: ({ name }, [total, part]) =>
-      `The walk to school is ${total} mile. ${name} has gone ${part} mile. How much more is there to walk?`,
+      `The walk to school is ${total} mile. ${name} has gone ${part} mile. How much farther is there to walk?`,
   },
   {
     isTotalUnknown: true,
     denominator: 10,
     reason: 'The plant is the shorter one, so the stick matches the plant plus the gap.',
     formatStory: ({ name }, [height, gap]) =>
-      `${name}'s plant is ${height} meter tall. That is ${gap} meter less than a stick beside it. How tall is the stick?`,
+      `${name}'s plant is ${height} meter tall. It is ${gap} meter shorter than the stick beside it. How tall is the stick?`,
   },
   {
     isTotalUnknown: false,
     denominator: 12,
     reason: 'The time in all is the total, and the part spent on math is missing.',
     formatStory: ({ name }, [total, part]) =>
-      `${name} spends ${total} hour in all on spelling and math. Spelling takes ${part} hour. How long does math take?`,
+      `${name} spends ${total} of an hour on spelling and math. Spelling takes ${part} of an hour. How long does math take?`,
   },
   {
     isTotalUnknown: false,
@@ -102,13 +102,11 @@ export function createUnknownBraceQuestion(random) {
   const { pastVerb, verb, unit } = random.pickInRotation(ACTIVITIES);
   const { larger, smaller } = random.pickInRotation(COMPARED_AMOUNTS);
   const [first, second] = pickChildren(random, 2);
-  const [largerLetter, smallerLetter, gapLetter, totalLetter] = random.shuffleItems(
-    createRange(4).map(getLetter),
-  );
-  const gap = subtractFractions(larger, smaller);
+  const letters = random.shuffleItems(createRange(4).map(getLetter));
+  const [largerLetter, smallerLetter, gapLetter, totalLetter] = letters;
   const { question, answer, opposite, meaning } = random.pickInRotation([
     {
-      question: `How much more did ${first.name} ${verb}?`,
+      question: `How much farther did ${first.name} ${verb}?`,
       answer: gapLetter,
       opposite: totalLetter,
       meaning: 'the gap between the two distances',
@@ -120,26 +118,9 @@ export function createUnknownBraceQuestion(random) {
       meaning: 'both distances put together',
     },
   ]);
-  const smallerTape = {
-    label: second.name,
-    segments: [{ value: smaller.numerator }, { value: gap.numerator, style: 'dashed' }],
-    braces: [
-      { label: smallerLetter, side: 'below', startIndex: 0, endIndex: 0 },
-      { label: gapLetter, side: 'below', startIndex: 1, endIndex: 1 },
-    ],
-  };
-  const largerTape = {
-    label: first.name,
-    segments: [{ value: larger.numerator }],
-    braces: [{ label: largerLetter }],
-  };
   return createTapFigureQuestion({
-    prompt: `${first.name} ${pastVerb} ${larger} ${unit}, and ${second.name} ${pastVerb} ${smaller} ${unit}. ${question} Tap the letter that marks this unknown amount.`,
-    figure: drawTapeDiagram({
-      tapes: [largerTape, smallerTape],
-      totalLabel: totalLetter,
-      tapTarget: 'brace',
-    }),
+    prompt: `${first.name} ${pastVerb} ${larger} ${unit}, and ${second.name} ${pastVerb} ${smaller} ${unit}. ${question} Tap the letter that marks this distance.`,
+    figure: drawComparisonTapes({ first, second, larger, smaller, letters }),
     answer,
     distractors: [{ response: opposite, misconceptionId: 'keyword-operation-inverted' }],
     clue: `First find the letters for ${larger} and ${smaller}. What do the other two letters mark?`,

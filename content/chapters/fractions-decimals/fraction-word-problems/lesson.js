@@ -37,8 +37,10 @@ export default {
             ],
           },
         ],
+        totalLabel: '5/8',
       }),
-      caption: 'How much more did Theo paint? The gap is missing, so subtract: 3/8 − 2/8 = 1/8.',
+      caption:
+        'How much more did Theo paint? Stack the tapes. The brace on the side shows their total. The dashed gap is missing, so subtract: 3/8 − 2/8 = 1/8.',
     }),
     createTextBlock(
       'These are the same stories you know from whole numbers: joining, taking away, and comparing. If you feel stuck, retell the story with easy whole numbers. The operation will be the same.',
@@ -68,8 +70,8 @@ export default {
         'Aisha uses 1 3/4 cans of paint. Now 2/4 of a can is left. How much paint did she start with?',
       steps: [
         'The start is the total. It holds the part she used and the part that is left.',
-        'Add to put those parts back together.',
-        '1 3/4 + 2/4 = **2 1/4** cans.',
+        'Add to put those parts back together: 1 3/4 + 2/4 = 1 5/4.',
+        'Four of the fourths make another whole, so she started with **2 1/4** cans.',
       ],
     }),
     createWatchOutBlock(

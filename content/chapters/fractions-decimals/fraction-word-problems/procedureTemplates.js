@@ -1,16 +1,16 @@
 import { createFractionQuestion } from '../../../authoring/index.js';
 import { applyMixedSmallerFromLarger } from '../../../misconceptions/rules/fractions.js';
 import {
-  drawRegroupingOperands,
   explainMixedDifference,
   subtractMixedNumbers,
   sumMixedNumbers,
 } from '../shared/mixedArithmetic.js';
 import { drawPartWholeTape } from './diagrams.js';
+import { drawTotalAndPart } from './operands.js';
 
 export function createDiagramPartQuestion(random) {
   const denominator = random.pickInRotation([3, 4, 5, 8, 10]);
-  const [total, known] = drawRegroupingOperands(random, { denominator, maxWhole: 5 });
+  const [total, known] = drawTotalAndPart(random, denominator);
   const unknown = subtractMixedNumbers(total, known);
   return createFractionQuestion({
     prompt: 'What number belongs in the part with the question mark?',

@@ -55,13 +55,13 @@ export function createEnoughMaterialQuestion(random) {
   const supply = isEnough ? total.whole + 1 : total.whole;
   const pluralUnit = getUnitName(total, unit);
   const formatChoice = (amount) =>
-    `${amount.value <= supply ? 'Yes' : 'No'}. The total is ${formatMeasure(amount, unit)}.`;
+    `${amount.value <= supply ? 'Yes' : 'No'}. ${capitalizeText(child.subject)} needs ${formatMeasure(amount, unit)} in all.`;
   const addedDenominators = createMixedNumber(
     smaller.whole + larger.whole,
     createFraction(smaller.numerator + larger.numerator, 2 * denominator),
   );
   return createChoiceQuestion({
-    prompt: `${child.name} has ${supply} ${pluralUnit} of ${material}. ${capitalizeText(child.subject)} needs ${formatMeasure(parts[0], unit)} ${firstUse} and ${formatMeasure(parts[1], unit)} ${secondUse}. Is there enough for the total that ${child.subject} needs?`,
+    prompt: `${child.name} has ${supply} ${pluralUnit} of ${material}. ${capitalizeText(child.subject)} needs ${formatMeasure(parts[0], unit)} ${firstUse} and ${formatMeasure(parts[1], unit)} ${secondUse}. Does ${child.subject} have enough ${material} for both?`,
     answer: formatChoice(total),
     distractors: [
       { response: formatChoice(addedDenominators), misconceptionId: 'denominators-added' },

@@ -21,13 +21,13 @@ import {
 import {
   applyRegroupingRules,
   drawRegroupingAddends,
-  drawRegroupingOperands,
   explainMixedDifference,
   explainRegroupedSum,
   subtractMixedNumbers,
   sumMixedNumbers,
 } from '../shared/mixedArithmetic.js';
 import { drawPartWholeTape } from './diagrams.js';
+import { drawTotalAndPart } from './operands.js';
 
 const TOTAL_SITUATIONS = [
   {
@@ -80,7 +80,7 @@ const COMPARISON_SITUATIONS = [
 const START_SITUATIONS = [
   { denominator: 8, container: 'jug', contents: 'milk', action: 'pours out' },
   { denominator: 10, container: 'bag', contents: 'dog food', action: 'scoops out' },
-  { denominator: 12, container: 'carton', contents: 'eggs', action: 'boils' },
+  { denominator: 12, container: 'carton', contents: 'eggs', action: 'uses' },
   { denominator: 6, container: 'pan', contents: 'brownies', action: 'gives away' },
   { denominator: 5, container: 'bottle', contents: 'glue', action: 'spills' },
 ];
@@ -106,7 +106,7 @@ export function createTotalStoryQuestion(random) {
     steps: [
       'The total is missing, so add.',
       ...explainRegroupedSum(parts),
-      `${formatSum(parts)} = ${formatMeasure(total, unit)}.`,
+      `The total is ${formatMeasure(total, unit)}.`,
     ],
   });
 }
@@ -115,7 +115,7 @@ export function createComparisonStoryQuestion(random) {
   const { denominator, unit, verb, pastVerb, object } =
     random.pickInRotation(COMPARISON_SITUATIONS);
   const [first, second] = pickChildren(random, 2);
-  const [larger, smaller] = drawRegroupingOperands(random, { denominator, maxWhole: 5 });
+  const [larger, smaller] = drawTotalAndPart(random, denominator);
   const gap = subtractMixedNumbers(larger, smaller);
   const pluralUnit = getUnitName(gap, unit);
   return createFractionQuestion({
@@ -186,7 +186,7 @@ export function createTwoUsesQuestion(random) {
     steps: [
       `${child.name} uses ${formatSum(parts)} = ${used} in all.`,
       `The whole ${whole} is ${oneWhole}.`,
-      `${oneWhole} − ${used} = ${left} is not used.`,
+      `${oneWhole} − ${used} = ${left}, so ${left} of it is not used.`,
     ],
     explanationPicture: drawPartWholeTape({
       parts: [...parts, left],

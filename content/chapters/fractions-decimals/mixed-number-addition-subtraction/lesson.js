@@ -45,7 +45,7 @@ export default {
       ],
     }),
     createTextBlock(
-      'When you subtract, you may not have enough parts to take away. Then saw one whole into parts! This is called **renaming**. You still have just as much wood, but now it is in pieces you can use.',
+      'When you subtract, you may not have enough parts to take away. Then cut one whole into parts! This is called **renaming**. You still have just as much wood, but now it is in pieces you can use.',
     ),
     createExampleBlock({
       problem: 'A board is 3 1/4 feet long. You cut off 1 3/4 feet. How much is left?',
@@ -57,8 +57,15 @@ export default {
         'There are **1 2/4** feet left.',
       ],
     }),
+    createExampleBlock({
+      problem: 'Subtract 4 − 1 2/5.',
+      steps: [
+        'The 4 has no fifths yet. Trade 1 whole for 5/5, so 4 = 3 5/5.',
+        '3 5/5 − 1 2/5 = **2 3/5**.',
+      ],
+    }),
     createWatchOutBlock(
-      'If the first fraction part is too small, do not flip the subtraction around. Rename a whole instead. The denominator tells how many parts you get, so it is not always 10.',
+      'If the first fraction part is too small, do not flip the subtraction around. Rename a whole instead. The denominator tells how many parts you get. One whole is 4 fourths, not 10 fourths.',
     ),
   ],
   summary: [

@@ -12,7 +12,6 @@ import {
 } from '../shared/fraction.js';
 import {
   applyRegroupingRules,
-  convertToMixedNumber,
   createMixedNumber,
   drawRegroupingAddends,
   drawRegroupingOperands,
@@ -38,10 +37,7 @@ export function createMixedSumQuestion(random) {
       hasTensAndOnes && applyMixedRegroupBaseTenToParts(ungroupedSum),
     ],
     clue: `Add ${first.fraction} and ${second.fraction} first. Are there enough ${sum.fraction.partsName} to make a new whole?`,
-    steps: [
-      ...explainRegroupedSum(addends),
-      `Put them together: ${ungroupedSum.whole} + ${convertToMixedNumber(ungroupedSum.fraction)} = ${sum}.`,
-    ],
+    steps: explainRegroupedSum(addends),
   });
 }
 

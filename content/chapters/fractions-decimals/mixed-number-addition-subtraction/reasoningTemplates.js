@@ -16,14 +16,12 @@ import {
   sumMixedNumbers,
 } from '../shared/mixedArithmetic.js';
 
+const ESTIMATE_DENOMINATORS = [4, 5, 6, 8, 10];
+
 export function createDifferenceClaimQuestion(random) {
   const child = pickChild(random);
   const denominator = random.pickInRotation([3, 4, 6, 8]);
-  const [minuend, subtrahend] = random.drawUntil(
-    () => drawRegroupingOperands(random, { denominator, maxWhole: 7 }),
-    // With a gap of half a whole, two of the wrong methods give the same result.
-    ([top, bottom]) => 2 * (bottom.numerator - top.numerator) !== denominator,
-  );
+  const [minuend, subtrahend] = drawRegroupingOperands(random, { denominator, maxWhole: 7 });
   const difference = subtractMixedNumbers(minuend, subtrahend);
   const renamed = regroupOneWhole(minuend);
   const undecremented = createMixedNumber(minuend.whole, renamed.fraction);
@@ -63,7 +61,10 @@ export function createDifferenceClaimQuestion(random) {
 
 export function createSumEstimateQuestion(random) {
   const target = random.pickInRotation([5, 6, 8]);
-  const [answerDenominator, ...otherDenominators] = random.pickItems([4, 5, 6, 8, 10], 4);
+  const answerDenominator = random.pickInRotation(ESTIMATE_DENOMINATORS);
+  const otherDenominators = random.shuffleItems(
+    ESTIMATE_DENOMINATORS.filter((denominator) => denominator !== answerDenominator),
+  );
   const attachWholes = ([firstPart, secondPart]) => {
     const firstWhole = random.drawInteger(1, target - 2);
     return [

@@ -9,11 +9,11 @@ export function drawMixedNumber(random, { denominators, minWhole = 1, maxWhole }
   );
 }
 
-export function explainPartCounting({ whole, numerator, denominator, fraction, improper }) {
+export function explainPartCounting({ whole, numerator, denominator, improper }) {
   const wholePartCount = whole * denominator;
   return [
     `Each whole has ${formatPartCount(denominator, denominator)}, so start with ${whole} × ${denominator} = ${wholePartCount}.`,
-    `Add the extra ${fraction.unitForm}: ${wholePartCount} + ${numerator} = ${improper.numerator}.`,
+    `Add the ${formatCount(numerator, 'extra piece')}: ${wholePartCount} + ${numerator} = ${improper.numerator}.`,
   ];
 }
 

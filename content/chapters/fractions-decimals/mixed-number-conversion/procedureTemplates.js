@@ -16,9 +16,16 @@ import { createFraction } from '../shared/fraction.js';
 import { applyPartCountRules, createMixedNumber } from '../shared/mixedArithmetic.js';
 import { drawMixedNumber, explainPartCounting, explainWholeGrouping } from './conversions.js';
 
+// `whole` differs from `denominator`, so copying the denominator is not read as a misconception.
+const WHOLE_RENAMINGS = [
+  { whole: 2, denominator: 8 },
+  { whole: 4, denominator: 3 },
+  { whole: 5, denominator: 4 },
+  { whole: 3, denominator: 6 },
+];
+
 export function createWholeAsPartsQuestion(random) {
-  const denominator = random.pickInRotation([3, 4, 6, 8]);
-  const whole = random.pickInRotation([2, 3, 4, 5, 6]);
+  const { whole, denominator } = random.pickInRotation(WHOLE_RENAMINGS);
   const wholeNumber = createMixedNumber(whole, createFraction(0, denominator));
   const { improper } = wholeNumber;
   return createNumericQuestion({

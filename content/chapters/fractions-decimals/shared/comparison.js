@@ -9,6 +9,13 @@ export function sortByValue(fractions) {
   return sortBy(fractions, ({ value }) => value);
 }
 
+/** Tells whether ordering by numerator alone disagrees with the order of `ascendingFractions`. */
+export function hasMisleadingNumerators(ascendingFractions) {
+  return ascendingFractions
+    .slice(1)
+    .some(({ numerator }, index) => numerator < ascendingFractions[index].numerator);
+}
+
 export function includesMisconceptions(distractors, misconceptionIds) {
   return misconceptionIds.every((id) =>
     distractors.some(({ misconceptionId }) => misconceptionId === id),

@@ -101,5 +101,6 @@ export function formatMeasure(amount, unit) {
 /** Gives the singular of `unit` for an `amount` of at most 1, and otherwise the plural. */
 export function getUnitName(amount, unit) {
   if (amount.value <= 1) return unit;
-  return unit === 'foot' ? 'feet' : `${unit}s`;
+  if (unit === 'foot') return 'feet';
+  return /(s|x|ch|sh)$/.test(unit) ? `${unit}es` : `${unit}s`;
 }

@@ -75,8 +75,15 @@ export function drawRegroupingAddends(random, { denominator, maxWhole }) {
  * exceeds 1. `denominator` and `maxWhole` are at least 3.
  */
 export function drawRegroupingOperands(random, { denominator, maxWhole }) {
-  const largerPart = drawProperFraction(random, [denominator], 2);
-  const smallerPart = createFraction(random.drawInteger(1, largerPart.numerator - 1), denominator);
+  const drawPart = () => drawProperFraction(random, [denominator]);
+  const [smallerPart, largerPart] = random.drawUntil(
+    () => [drawPart(), drawPart()],
+    ([first, second]) => {
+      const numeratorGap = second.numerator - first.numerator;
+      // With a gap of half a whole, two of the regrouping rules give the same response.
+      return numeratorGap > 0 && 2 * numeratorGap !== denominator;
+    },
+  );
   const whole = random.drawInteger(3, maxWhole);
   return [
     createMixedNumber(whole, smallerPart),
@@ -105,13 +112,15 @@ export function applyRegroupingRules(minuend, subtrahend) {
   ];
 }
 
-/** Explains a sum from `drawRegroupingAddends`. The caller adds the step that states the result. */
+/** Explains a sum from `drawRegroupingAddends`, ending with its result. */
 export function explainRegroupedSum([first, second]) {
   const partSum = sumFractions([first, second]);
+  const regroupedPartSum = convertToMixedNumber(partSum);
   const wholeSum = first.whole + second.whole;
   return [
     `Add the wholes: ${first.whole} + ${second.whole} = ${wholeSum}.`,
-    `Add the parts: ${first.fraction} + ${second.fraction} = ${partSum}, which is ${convertToMixedNumber(partSum)}.`,
+    `Add the parts: ${first.fraction} + ${second.fraction} = ${partSum}, which is ${regroupedPartSum}.`,
+    `Put them together: ${wholeSum} + ${regroupedPartSum} = ${sumMixedNumbers([first, second])}.`,
   ];
 }
 

@@ -21,7 +21,7 @@ export default {
           { numerator: 3, denominator: 4, label: '3/4' },
         ],
       }),
-      caption: 'With 4 equal slices, one slice is 1/4 of the pizza. Three slices are 3/4.',
+      caption: 'If a pizza has just 4 equal slices, one slice is 1/4 of it. Three slices are 3/4.',
     }),
     createTextBlock(
       'The bottom number is the **denominator**. It tells how many equal pieces make one whole. The top number is the **numerator**. It counts the pieces you have.',

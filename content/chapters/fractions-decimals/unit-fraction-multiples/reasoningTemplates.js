@@ -16,9 +16,9 @@ export function createShadedClaimQuestion(random) {
   const partWidths = createRange(denominator).map((index) => (index > numerator ? 2 : 1));
   const countArgument = {
     result: claim,
-    reason: `Shading covers ${numerator} of the ${denominator} parts.`,
+    reason: `It has ${denominator} parts, and ${numerator} are shaded.`,
   };
-  const sizeArgument = { reason: 'The parts are different sizes.' };
+  const sizeArgument = { reason: `The ${denominator} parts are not all the same size.` };
   return createChoiceQuestion({
     prompt: `${child.name} says that ${claim} of this bar is shaded. Is ${child.subject} right?`,
     picture: drawFractionBar({ bars: [hasEqualParts ? claim : { numerator, partWidths }] }),
@@ -39,7 +39,7 @@ export function createShadedClaimQuestion(random) {
         ),
       ],
     }),
-    clue: `For the parts to be ${claim.partsName}, what must be true about their number and their size?`,
+    clue: `Count the parts, and then compare their sizes. Are they really ${claim.partsName}?`,
     steps: [
       `${claim} means ${numerator} of ${denominator} equal parts.`,
       hasEqualParts

@@ -6,7 +6,7 @@ import {
 } from '../../../authoring/index.js';
 import { applyFractionOrderRules } from '../../../misconceptions/rules/fractionComparison.js';
 import { applyIntermediateResultAsAnswer } from '../../../misconceptions/rules/wordProblems.js';
-import { createOrderQuestion, sortByValue } from '../shared/comparison.js';
+import { createOrderQuestion, hasMisleadingNumerators, sortByValue } from '../shared/comparison.js';
 import { drawEquivalentPair } from '../shared/equivalence.js';
 import {
   createFraction,
@@ -23,6 +23,15 @@ import {
   formatRenamings,
   renameFraction,
 } from './strategies.js';
+
+// Each pair is a different number of parts apart.
+const RENAMABLE_PAIRS = [
+  { greater: createFraction(5, 6), lesser: createFraction(1, 4) },
+  { greater: createFraction(3, 4), lesser: createFraction(5, 8) },
+  { greater: createFraction(7, 10), lesser: createFraction(2, 5) },
+  { greater: createFraction(3, 4), lesser: createFraction(1, 3) },
+  { greater: createFraction(5, 6), lesser: createFraction(1, 2) },
+];
 
 /** Tells whether the lesser fraction has the greater numerator, and both can be renamed. */
 function isMisleadingPair(greater, lesser) {
@@ -92,20 +101,15 @@ export function createTrueStatementQuestion(random) {
 }
 
 export function createPartsApartQuestion(random) {
-  const denominator = random.pickInRotation([12, 8, 10, 12, 6]);
-  const { greater, lesser } = drawComparablePair(
-    random,
-    (first, second) =>
-      findCommonDenominator([first, second]) === denominator &&
-      first.numerator !== second.numerator,
-  );
+  const { greater, lesser } = random.pickInRotation(RENAMABLE_PAIRS);
+  const denominator = findCommonDenominator([greater, lesser]);
   const fractions = random.shuffleItems([greater, lesser]);
   const [greaterCount, lesserCount] = [greater, lesser].map(
     (fraction) => renameFraction(fraction, denominator).numerator,
   );
   const gap = createFraction(greaterCount - lesserCount, denominator);
   return createNumericQuestion({
-    prompt: `Compare ${formatList(fractions)} using ${gap.partsName}. How many more ${gap.partsName} does the greater fraction have?`,
+    prompt: `Think of ${formatList(fractions)} as ${gap.partsName}. How many more ${gap.partsName} does the greater fraction have?`,
     answer: gap.numerator,
     distractors: [
       {
@@ -145,7 +149,9 @@ export function createOrderByRenamingQuestion(random) {
   const fractions = random.drawUntil(
     () => denominators.map((partCount) => drawProperFraction(random, [partCount])),
     (drawnFractions) =>
-      hasDistinctValues(drawnFractions) && applyFractionOrderRules(drawnFractions).length > 0,
+      hasDistinctValues(drawnFractions) &&
+      hasMisleadingNumerators(sortByValue(drawnFractions)) &&
+      applyFractionOrderRules(drawnFractions).length > 0,
   );
   const ascendingFractions = sortByValue(fractions);
   const renamedFractions = ascendingFractions.map((fraction) =>

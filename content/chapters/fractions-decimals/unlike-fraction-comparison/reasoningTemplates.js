@@ -19,7 +19,7 @@ export function createBoundaryNumeratorQuestion(random) {
   const { base, scaled } = drawNonUnitPair(random);
   const answer = createFraction(scaled.numerator + offset, scaled.denominator);
   return createNumericQuestion({
-    prompt: `What is the **${superlative}** whole number that makes this true?\n${formatFraction(BLANK, scaled.denominator)} ${symbol} ${base}`,
+    prompt: `What is the **${superlative}** numerator that makes this true?\n${formatFraction(BLANK, scaled.denominator)} ${symbol} ${base}`,
     answer: answer.numerator,
     distractors: [
       { response: base.numerator + offset, misconceptionId: 'numerator-only-comparison' },

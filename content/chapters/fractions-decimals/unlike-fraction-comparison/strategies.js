@@ -30,6 +30,13 @@ export function formatRenamings(fractions, denominator) {
   );
 }
 
+function formatRenamingReason(greater, lesser, denominator) {
+  const [greaterParts, lesserParts] = [greater, lesser].map(
+    (fraction) => renameFraction(fraction, denominator).unitForm,
+  );
+  return `${formatRenamings([greater, lesser], denominator)}, and ${greaterParts} is more than ${lesserParts}`;
+}
+
 /** Returns the simplest reason why `greater` exceeds `lesser`, or null when grade 4 has none. */
 function findComparisonReason(greater, lesser) {
   if (greater.denominator === lesser.denominator) return `it has more ${greater.partsName}`;
@@ -37,7 +44,7 @@ function findComparisonReason(greater, lesser) {
     return `the numerators match and ${greater.partsName} are bigger than ${lesser.partsName}`;
   }
   const denominator = findCommonDenominator([greater, lesser]);
-  if (denominator) return formatRenamings([greater, lesser], denominator);
+  if (denominator) return formatRenamingReason(greater, lesser, denominator);
   const factor = lesser.numerator / greater.numerator;
   if (Number.isInteger(factor) && DENOMINATORS.includes(greater.denominator * factor)) {
     const renamed = scaleFraction(greater, factor);
