@@ -1,7 +1,9 @@
 import {
   createNumericQuestion,
   createTapFigureQuestion,
+  formatOrdinalWords,
   formatPlaceCount,
+  formatSum,
   formatText,
   getPlaceName,
   pickChild,
@@ -50,9 +52,11 @@ export function createCarryValueQuestion(random) {
   const placeValue = random.pickInRotation([1, 10, 100, 1000]);
   const addends = drawAddendsWithOneCarry(random, 5, placeValue);
   const answer = placeValue * 10;
+  // The default alt text names the place value of the carry, which is the answer.
+  const altText = `${formatSum(addends)}, written in columns. A small 1 is above the ${formatOrdinalWords(String(answer).length)} column from the right.`;
   return createNumericQuestion({
     prompt: `${child.name} writes a small 1 when ${child.subject} regroups. What is the value of that small 1?`,
-    picture: drawAdditionWork(addends),
+    picture: { ...drawAdditionWork(addends), altText },
     answer,
     distractors: [
       applyDigitFaceValue(answer, answer),

@@ -33,7 +33,7 @@ export default {
         rows: [[3, 7, 12, 6]],
         regroupArrows: [{ from: 10, to: 100 }],
       }),
-      caption: 'The ringed tens become 1 new hundred. That makes 8 hundreds and leaves 2 tens.',
+      caption: 'The 10 circled tens become 1 new hundred. That makes 8 hundreds and leaves 2 tens.',
     }),
     createExampleBlock({
       problem: 'Now add 2,374 + 1,452 with digits. The small 1 is the new hundred.',
@@ -52,8 +52,8 @@ export default {
       picture: drawAdditionWork([45_680, 753]),
       steps: [
         'Line up the numbers on the right, so ones are under ones.',
-        'Ones: 0 + 3 = 3. Tens: 8 + 5 = 13, so regroup 1 hundred.',
-        'Hundreds: 1 + 6 + 7 = 14, so regroup 1 thousand.',
+        'Ones: 0 + 3 = 3. Tens: 8 + 5 = 13. Write 3 and regroup 1 hundred.',
+        'Hundreds: 1 + 6 + 7 = 14. Write 4 and regroup 1 thousand.',
         'Thousands: 1 + 5 = 6. The 4 ten thousands stay the same.',
         'The new total is **46,433** riders.',
       ],

@@ -10,13 +10,20 @@ import {
   getDigit,
   getPlaceName,
   pickChild,
+  splitIntoPlaces,
   sumBy,
 } from '../../../authoring/index.js';
 import { drawColumnArithmetic } from '../../../figures/columnArithmetic/index.js';
 import { applyOperandsLeftAligned } from '../../../misconceptions/rules/additionSubtraction.js';
 import { drawNearbyNumber } from '../shared/nearbyNumber.js';
 import { getRegionLabel } from '../shared/regionLabel.js';
-import { drawAddends, explainColumn, findColumn, formatColumnSum } from './additionWork.js';
+import {
+  drawAddends,
+  drawAdditionWork,
+  explainColumn,
+  findColumn,
+  formatColumnSum,
+} from './additionWork.js';
 
 /** Draws addends whose column at `placeValue` receives a carry. */
 function drawAddendsWithCarryInto(random, digitCount, placeValue) {
@@ -50,7 +57,21 @@ export function createWrongColumnQuestion(random) {
       explainColumn(findColumn(addends, placeValue)),
       `${child.name} forgot the regrouped 1 and wrote ${getDigit(result, placeValue)} in ${getRegionLabel(figure, placeValue)}.`,
     ],
+    explanationPicture: drawAdditionWork(addends),
   });
+}
+
+/** `hiddenDigit` must occur exactly once in `top`. */
+function drawHiddenDigitSum([top, bottom], hiddenDigit) {
+  const result = top + bottom;
+  const operands = [formatNumber(top).replace(hiddenDigit, BLANK), bottom];
+  const digitNames = splitIntoPlaces(top).map(({ digit }) =>
+    digit === hiddenDigit ? 'a box' : digit,
+  );
+  return {
+    ...drawColumnArithmetic({ operator: '+', operands, result }),
+    altText: formatText`An addition written in columns. From the left, the top row has ${formatList(digitNames)}. The next row is ${bottom}. Under the line is ${result}.`,
+  };
 }
 
 export function createHiddenDigitQuestion(random) {
@@ -60,13 +81,10 @@ export function createHiddenDigitQuestion(random) {
     () => drawAddendsWithCarryInto(random, 4, placeValue),
     ([candidate]) => getDigit(candidate, placeValue) === answer,
   );
-  const [top, bottom] = addends;
   const column = findColumn(addends, placeValue);
-  // The digits of `top` are distinct, so only the digit at `placeValue` is replaced.
-  const operands = [formatNumber(top).replace(answer, BLANK), bottom];
   return createNumericQuestion({
     prompt: 'This sum is correct. What digit is hidden by the box?',
-    picture: drawColumnArithmetic({ operator: '+', operands, result: top + bottom }),
+    picture: drawHiddenDigitSum(addends, answer),
     answer,
     distractors: [{ response: answer + column.carry, misconceptionId: 'addition-carry-omitted' }],
     clue: `Start from the right. Does the ${getPlaceName(placeValue / 10)} column regroup into the column with the box?`,

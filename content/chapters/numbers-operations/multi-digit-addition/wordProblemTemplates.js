@@ -4,7 +4,7 @@ import {
   applyOperandsLeftAligned,
 } from '../../../misconceptions/rules/additionSubtraction.js';
 import { applyKeywordOperationInverted } from '../../../misconceptions/rules/wordProblems.js';
-import { drawAddends, explainAddition } from './additionWork.js';
+import { drawAddends, drawAdditionWork, explainAddition } from './additionWork.js';
 
 const TOTAL_SITUATIONS = [
   {
@@ -41,7 +41,7 @@ const TOTAL_SITUATIONS = [
     unit: 'runners',
     digitCounts: [4, 3],
     formatStory: (first, second) =>
-      formatText`${first} adults and ${second} children run in a city race. How many runners are in the race?`,
+      formatText`A city holds a race, and ${first} adults and ${second} children run in it. How many runners are in the race?`,
   },
 ];
 
@@ -100,6 +100,7 @@ export function createCombinedCountsQuestion(random) {
       ...explainAddition(addends),
       formatText`${formatSum(addends)} = ${answer} ${unit}.`,
     ],
+    explanationPicture: drawAdditionWork(addends),
   });
 }
 
@@ -116,11 +117,12 @@ export function createStartingAmountQuestion(random) {
       applyAdditionCarryOmitted(addends),
       applyOperandsLeftAligned(addends),
     ],
-    clue: formatText`Think back to before any were ${verb}. Were there more than ${left} ${unit} then, or fewer?`,
+    clue: formatText`Think back to before any were ${verb}. Were there more than ${Math.max(used, left)} ${unit} then, or fewer?`,
     steps: [
       `Add the ${unit} that were ${verb} back to the ${unit} that are left.`,
       ...explainAddition(addends),
       formatText`${formatSum(addends)} = ${used + left} ${unit} at the start.`,
     ],
+    explanationPicture: drawAdditionWork(addends),
   });
 }

@@ -47,11 +47,12 @@ export function createFirstTradeQuestion(random) {
   const answer = zeroPlaceValues.at(-1) * 10;
   const figure = drawColumnArithmetic({ operator: '−', operands, tapTarget: 'column' });
   return createTapFigureQuestion({
-    prompt: 'You need more ones to subtract. Tap the closest column that has something to trade.',
+    prompt:
+      'The top number needs more ones. Move left from the ones. Tap the first column where the top number has something to trade.',
     figure,
     answer,
     distractors: [{ response: 10, misconceptionId: 'borrow-from-zero' }],
-    clue: formatText`Look only at the top number, ${minuend}. Move left from the ones. Can a 0 give anything?`,
+    clue: formatText`Look only at ${minuend}, and start with its tens. Can a 0 give anything?`,
     steps: [
       `You cannot take ${getDigit(subtrahend, 1)} ones from ${formatPlaceCount(getDigit(minuend, 1), 1)}, so look to the left.`,
       `The top number has no ${formatList(zeroPlaceValues.map(getPlaceName), 'or')} to trade.`,

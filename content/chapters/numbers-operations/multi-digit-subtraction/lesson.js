@@ -10,7 +10,7 @@ import { drawSubtractionWork } from './subtractionWork.js';
 export default {
   blocks: [
     createTextBlock(
-      'A plane is flying 2,435 miles from one city to another. It has gone 1,172 miles. To find how far is left, subtract. But how can you take 7 tens from only 3 tens?',
+      'A plane is flying 2,435 miles from one city to another. It has gone 1,172 miles. Subtract to find how many miles are left. But how can you take 7 tens from only 3 tens?',
     ),
     createFigureBlock({
       picture: drawPlaceValueDisks({
@@ -18,7 +18,7 @@ export default {
         rows: [[2, 4, 3, 5]],
         regroupArrows: [{ from: 100, to: 10 }],
       }),
-      caption: 'Break the ringed hundred into 10 tens. Now there are 3 hundreds and 13 tens.',
+      caption: 'Break the circled hundred into 10 tens. Now there are 3 hundreds and 13 tens.',
     }),
     createTextBlock(
       'This trade is called **regrouping**. It is like changing a dollar into ten dimes. You have more pieces, but the amount is the same. The number is still 2,435.',

@@ -17,8 +17,16 @@ import {
   getZeroDistractors,
 } from './subtractionWork.js';
 
+const DIGIT_COUNTS = [
+  [4, 4],
+  [5, 4],
+  [6, 6],
+  [4, 3],
+  [5, 5],
+];
+
 const ZERO_SHAPES = [
-  { digitCount: 4, zeroPlaceValues: [10] },
+  { digitCount: 4, zeroPlaceValues: [1, 10, 100] },
   { digitCount: 4, zeroPlaceValues: [10, 100] },
   { digitCount: 5, zeroPlaceValues: [1000] },
   { digitCount: 4, zeroPlaceValues: [100] },
@@ -39,7 +47,7 @@ function createDifferenceQuestion(operands, { distractors, clue }) {
 }
 
 export function createRegroupingQuestion(random) {
-  const operands = drawRegroupingOperands(random, random.pickInRotation([4, 5, 6]));
+  const operands = drawRegroupingOperands(random, random.pickInRotation(DIGIT_COUNTS));
   const [topOnes, bottomOnes] = operands.map((value) => formatPlaceCount(getDigit(value, 1), 1));
   return createDifferenceQuestion(operands, {
     distractors: getRegroupingDistractors(operands),
@@ -74,5 +82,6 @@ export function createMissingAddendQuestion(random) {
       ...explainSubtraction(operands),
       formatText`The missing number is ${answer}.`,
     ],
+    explanationPicture: drawSubtractionWork(operands),
   });
 }

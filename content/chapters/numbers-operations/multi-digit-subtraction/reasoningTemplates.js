@@ -1,5 +1,6 @@
 import { createChoiceQuestion, formatText, pickChild } from '../../../authoring/index.js';
 import {
+  applyAdditionCarryOmitted,
   applyBorrowAcrossZero,
   applyBorrowFromZero,
   applyBorrowNoDecrement,
@@ -14,7 +15,7 @@ import {
 } from './subtractionWork.js';
 
 export function createErrorDiagnosisQuestion(random) {
-  const operands = drawRegroupingOperands(random, 4);
+  const operands = drawRegroupingOperands(random, [4, 4]);
   const result = operands[0] - operands[1];
   return createColumnDiagnosisQuestion(random, {
     work: { operator: '−', operands, result },
@@ -41,22 +42,23 @@ export function createAdditionCheckQuestion(random) {
   const applyRule = random.pickInRotation([applyBorrowFromZero, null, applyBorrowAcrossZero, null]);
   const distractor = applyRule?.(minuend, subtrahend);
   const result = distractor?.response ?? minuend - subtrahend;
-  const confirmation = formatText`Yes, because ${result} + ${subtrahend} is ${minuend}.`;
-  const rejection = formatText`No, because ${result} + ${subtrahend} is not ${minuend}.`;
-  const answer = distractor ? rejection : confirmation;
+  const sum = result + subtrahend;
+  const formatChoice = (value) =>
+    formatText`${value === minuend ? 'Yes' : 'No'}, because ${result} + ${subtrahend} is ${value}.`;
+  const answer = formatChoice(sum);
+  const carryOmitted = applyAdditionCarryOmitted([result, subtrahend]);
   return createChoiceQuestion({
     prompt: formatText`${child.name} says, “${formatDifference(operands)} = ${result}.” Check by adding. Is ${child.subject} right?`,
     answer,
-    distractors: [distractor && { ...distractor, response: confirmation }],
-    wrongChoices: [
-      rejection,
-      formatText`No, because ${minuend} + ${subtrahend} is not ${result}.`,
-      formatText`Yes, because ${result} + ${minuend} is ${result + minuend}.`,
+    distractors: [
+      distractor && { ...distractor, response: formatChoice(minuend) },
+      { ...carryOmitted, response: formatChoice(carryOmitted.response) },
     ],
+    wrongChoices: random.shuffleItems([sum - 10, sum + 10, sum + 100]).map(formatChoice),
     clue: formatText`Put back the ${subtrahend} that was taken away. What number should you get?`,
     steps: [
       formatText`The answer plus the number taken away should make the starting number, ${minuend}.`,
-      formatText`${result} + ${subtrahend} = ${result + subtrahend}.`,
+      formatText`${result} + ${subtrahend} = ${sum}.`,
       `Is ${child.name} right? ${answer}`,
     ],
   });

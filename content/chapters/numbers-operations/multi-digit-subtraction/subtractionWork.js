@@ -21,15 +21,13 @@ const hasBorrow = ({ regroupedCount }) => regroupedCount >= 10;
 /**
  * Draws `[minuend, subtrahend]` with no zeros. At least two columns need a trade, and the two
  * regrouping misconceptions give different results.
+ * @param {[number, number]} digitCounts The lengths of the minuend and the subtrahend.
  */
-export function drawRegroupingOperands(random, digitCount) {
+export function drawRegroupingOperands(random, digitCounts) {
   return random.drawUntil(
-    () => [
-      drawDistinctDigitNumber(random, digitCount),
-      drawDistinctDigitNumber(random, digitCount),
-    ],
+    () => digitCounts.map((digitCount) => drawDistinctDigitNumber(random, digitCount)),
     ([minuend, subtrahend]) =>
-      minuend - subtrahend >= 10 ** (digitCount - 1) &&
+      minuend - subtrahend >= 10 ** (digitCounts[0] - 1) &&
       getSubtractionColumns([minuend, subtrahend]).filter(hasBorrow).length >= 2 &&
       applySmallerFromLarger(minuend, subtrahend).response !==
         applyBorrowNoDecrement(minuend, subtrahend).response,
@@ -42,7 +40,7 @@ export function drawRegroupingOperands(random, digitCount) {
  * @param {{ digitCount: number, zeroPlaceValues: number[] }} shape The places are adjacent and ascending.
  */
 export function drawOperandsWithZeros(random, { digitCount, zeroPlaceValues }) {
-  const borrowingPlaceValue = zeroPlaceValues[0] / 10;
+  const borrowingPlaceValue = Math.max(1, zeroPlaceValues[0] / 10);
   const drawNumber = () => drawDistinctDigitNumber(random, digitCount);
   const clearDigit = (value, placeValue) => replaceDigit(value, placeValue, 0);
   return random.drawUntil(
@@ -68,6 +66,12 @@ export function getZeroDistractors(operands) {
   ];
 }
 
+/** A column whose `topDigit` is 0 has received 10 from its left before it gives 1. */
+function explainTrade({ placeValue, topDigit }) {
+  const remainingCount = topDigit === 0 ? 9 : topDigit - 1;
+  return `trade ${formatPlaceCount(1, placeValue)} for ${formatPlaceCount(10, placeValue / 10)}, leaving ${formatPlaceCount(remainingCount, placeValue)}.`;
+}
+
 function explainColumn(column, index, columns) {
   const { placeValue, regroupedCount, bottomDigit } = column;
   const heading = capitalizeText(getPlaceName(placeValue));
@@ -75,12 +79,14 @@ function explainColumn(column, index, columns) {
   if (!hasBorrow(column)) return `${heading}: ${equation}.`;
 
   const higherColumns = columns.slice(index + 1);
-  const zeroCount = higherColumns.findIndex(({ topDigit }) => topDigit > 0);
-  const source = higherColumns[zeroCount];
-  const trade = `trade ${formatPlaceCount(1, source.placeValue)}, which leaves ${formatPlaceCount(source.topDigit - 1, source.placeValue)}.`;
-  if (zeroCount === 0) return `${heading}: ${trade} Now ${equation}.`;
-  const zeros = zeroCount === 1 ? 'The 0' : 'Each 0';
-  return `${heading}: ${trade} ${zeros} becomes 10, then passes 1 on and keeps 9. Now ${equation}.`;
+  const sourceIndex = higherColumns.findIndex(({ topDigit }) => topDigit > 0);
+  const trades = higherColumns
+    .slice(0, sourceIndex + 1)
+    .toReversed()
+    .map(explainTrade);
+  const reason =
+    sourceIndex > 0 ? `there are no ${getPlaceName(placeValue * 10)} to trade. First ` : '';
+  return `${heading}: ${reason}${trades.join(' Then ')} Now ${equation}.`;
 }
 
 export function explainSubtraction(operands) {

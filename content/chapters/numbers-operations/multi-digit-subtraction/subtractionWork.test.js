@@ -2,11 +2,35 @@ import { explainSubtraction } from './subtractionWork.js';
 
 describe('explainSubtraction', () => {
   it.each([
-    { operands: [58, 23], expectedStep: 'Ones: 8 − 3 = 5.' },
-    { operands: [53, 28], expectedStep: 'Ones: trade 1 ten, which leaves 4 tens. Now 13 − 8 = 5.' },
-    { operands: [503, 148], expectedStep: 'trade 1 hundred, which leaves 4 hundreds. The 0' },
-    { operands: [2003, 148], expectedStep: 'trade 1 thousand, which leaves 1 thousand. Each 0' },
-  ])('names the trade that the ones of $operands need', ({ operands, expectedStep }) => {
-    expect(explainSubtraction(operands)[0]).toContain(expectedStep);
+    { operands: [58, 23], expectedTrades: [] },
+    { operands: [53, 28], expectedTrades: ['1 ten for 10 ones, leaving 4 tens'] },
+    {
+      operands: [503, 148],
+      expectedTrades: [
+        '1 hundred for 10 tens, leaving 4 hundreds',
+        '1 ten for 10 ones, leaving 9 tens',
+      ],
+    },
+    {
+      operands: [2000, 148],
+      expectedTrades: [
+        '1 thousand for 10 hundreds, leaving 1 thousand',
+        '1 hundred for 10 tens, leaving 9 hundreds',
+        '1 ten for 10 ones, leaving 9 tens',
+      ],
+    },
+  ])(
+    'lists in order the trades that the ones of $operands need',
+    ({ operands, expectedTrades }) => {
+      const [onesStep] = explainSubtraction(operands);
+      expect(onesStep.match(/(?<=trade )[^.]+/g) ?? []).toEqual(expectedTrades);
+    },
+  );
+
+  it('ends each step with the regrouped subtraction', () => {
+    const equations = explainSubtraction([503, 148])
+      .join(' ')
+      .match(/\d+ − \d = \d/g);
+    expect(equations).toEqual(['13 − 8 = 5', '9 − 4 = 5', '4 − 1 = 3']);
   });
 });

@@ -3,6 +3,7 @@ import { drawTapeDiagram } from '../../../figures/tapeDiagram/index.js';
 import { applyKeywordOperationInverted } from '../../../misconceptions/rules/wordProblems.js';
 import {
   drawOperandsWithZeros,
+  drawSubtractionWork,
   explainSubtraction,
   formatDifference,
   getZeroDistractors,
@@ -11,12 +12,13 @@ import {
 const TRIP_SITUATIONS = [
   {
     names: ['Ship', 'Sailboat'],
-    story: 'A ship and a sailboat each cross an ocean. How many more miles does the ship travel?',
+    story:
+      'A ship and a sailboat each cross an ocean. How many more miles does the ship travel than the sailboat?',
   },
   {
     names: ['Whale', 'Turtle'],
     story:
-      'Scientists track a whale and a sea turtle for a year. How many more miles does the whale swim?',
+      'Scientists track a whale and a sea turtle for a year. How many more miles does the whale swim than the turtle?',
   },
   {
     names: ['May', 'June'],
@@ -97,6 +99,7 @@ export function createTripComparisonQuestion(random) {
       ...explainSubtraction(operands),
       formatText`${formatDifference(operands)} = ${answer} miles.`,
     ],
+    explanationPicture: drawSubtractionWork(operands),
   });
 }
 
@@ -109,11 +112,12 @@ export function createRemainingPartQuestion(random) {
     answer: whole - part,
     unit,
     distractors: getZeroDistractors(operands),
-    clue: formatText`You know the whole and one part. Write ${whole} on top, and take care when you trade through its 0.`,
+    clue: formatText`You know the whole and one part. Write ${whole} on top. Remember that its 0 has nothing to give.`,
     steps: [
       'Take the part you know away from the whole.',
       ...explainSubtraction(operands),
       formatText`${formatDifference(operands)} = ${whole - part} ${unit}.`,
     ],
+    explanationPicture: drawSubtractionWork(operands),
   });
 }
