@@ -80,6 +80,11 @@ function drawCell({ box, label, letter }, index) {
   ];
 }
 
+function describeSides(rowParts, columnParts) {
+  const formatSide = (parts) => parts.map((part) => formatLabelText(part)).join(' + ');
+  return `The left side is ${formatSide(rowParts)} and the top is ${formatSide(columnParts)}.`;
+}
+
 function describeCell({ sides, label, letter }) {
   const contents = label ? ` and shows ${label}` : '';
   return `${letter ? `Box ${letter}` : 'One box'} is ${sides}${contents}.`;
@@ -104,7 +109,7 @@ export function drawAreaModel({ rowParts, columnParts, cellLabels, tapTarget }) 
     type: 'areaModel',
     height: rows.at(-1).y + rows.at(-1).height + MARGIN,
     elements: [cells.map(drawCell), drawSideLabels(rows, columns)],
-    altText: `Area model. ${cells.map(describeCell).join(' ')}`,
+    altText: `Area model. ${describeSides(rowParts, columnParts)} ${cells.map(describeCell).join(' ')}`,
     regions: cells
       .filter((cell) => cell.letter)
       .map(({ letter, box }) => ({ id: letter, label: `Box ${letter}`, ...box })),

@@ -41,7 +41,8 @@ export function createUnitFormQuestion(random) {
 export function createDiskGroupsQuestion(random) {
   const placeValue = random.pickInRotation([10, 100, 1000]);
   const groupCount = random.pickInRotation([3, 4]);
-  const diskCount = random.pickInRotation([2, 5, 6, 2]);
+  // More than 5 disks wrap onto a second line, which would look like another group.
+  const diskCount = random.pickInRotation([4, 3, 5, 2]);
   const groupValue = diskCount * placeValue;
   const row = CHART_PLACE_VALUES.map((column) => (column === placeValue ? diskCount : 0));
   const formatChoice = (value) => formatProduct([groupCount, value]);
@@ -50,10 +51,13 @@ export function createDiskGroupsQuestion(random) {
     .filter(({ response }) => response >= 10 && response < 10_000);
   return createChoiceQuestion({
     prompt: 'Each row of disks is one group. Which product do the disks show?',
-    picture: drawPlaceValueDisks({
-      placeValues: CHART_PLACE_VALUES,
-      rows: createRange(groupCount).map(() => row),
-    }),
+    picture: {
+      ...drawPlaceValueDisks({
+        placeValues: CHART_PLACE_VALUES,
+        rows: createRange(groupCount).map(() => row),
+      }),
+      altText: `A place value chart with ${groupCount} rows. Each row has ${diskCount} disks in the ${getPlaceName(placeValue)} column.`,
+    },
     answer: formatChoice(groupValue),
     distractors: [...adjacentValues, applyDigitFaceValue(groupValue, placeValue)].map(
       (distractor) => ({ ...distractor, response: formatChoice(distractor.response) }),

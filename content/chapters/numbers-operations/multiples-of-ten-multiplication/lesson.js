@@ -21,7 +21,7 @@ export default {
       caption: 'Each row is one pack. 3 groups of 4 hundreds make 12 hundreds.',
     }),
     createTextBlock(
-      'The **basic fact** 3 × 4 = 12 works for anything you can count. It works for apples, for tens, and for hundreds. Since 12 hundreds is 1,200, you know that 3 × 400 = 1,200.',
+      'The **basic fact** 3 × 4 = 12 works for anything you can count. What you count is the **unit**. It can be apples, tens, or hundreds. Since 12 hundreds is 1,200, you know that 3 × 400 = 1,200.',
     ),
     createExampleBlock({
       problem: 'The truck also holds 7 boxes of 6,000 staples. How many staples is that?',
@@ -36,10 +36,10 @@ export default {
     ),
     createFigureBlock({
       picture: {
-        ...drawAreaModel({ rowParts: [10, 10], columnParts: [10, 10, 10] }),
-        altText: 'A rectangle split into 2 rows of 3 boxes. Each box is 10 by 10 and shows 100.',
+        ...drawAreaModel({ rowParts: [10, 10], columnParts: [10, 10, 10, 10] }),
+        altText: 'A rectangle split into 2 rows of 4 boxes. Each box is 10 by 10 and shows 100.',
       },
-      caption: '2 tens times 3 tens makes 6 hundreds, so 20 × 30 = 600.',
+      caption: '2 tens times 4 tens makes 8 hundreds, so 20 × 40 = 800.',
     }),
     createExampleBlock({
       problem: 'Find 50 × 80.',
@@ -49,6 +49,14 @@ export default {
         '40 hundreds is **4,000**.',
       ],
     }),
+    createExampleBlock({
+      problem: 'Now work backward. What is the missing factor in 9 × □ = 2,700?',
+      steps: [
+        'Name the unit: 2,700 is 27 hundreds.',
+        '9 × 3 = 27, so each of the 9 groups has 3 hundreds.',
+        'The missing factor is **300**.',
+      ],
+    }),
     createWatchOutBlock(
       'Some basic facts end in a zero of their own. For 5 × 400, the fact is 5 × 4 = 20. You have 20 hundreds, which is 2,000, not 200.',
     ),
@@ -56,7 +64,7 @@ export default {
   summary: [
     'Find the basic fact, then name its unit.',
     '3 groups of 4 hundreds make 12 hundreds, so 3 × 400 = 1,200.',
-    'Tens times tens make hundreds, so 20 × 30 = 600.',
+    'Tens times tens make hundreds, so 20 × 40 = 800.',
     'If the basic fact ends in 0, keep that zero too: 5 × 400 = 2,000.',
   ],
 };

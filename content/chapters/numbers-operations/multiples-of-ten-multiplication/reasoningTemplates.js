@@ -11,6 +11,7 @@ import {
 import { drawDataTable } from '../../../figures/dataTable/index.js';
 import { getLetter } from '../../../figures/parts/panels.js';
 import { applyTrailingZeroOmitted } from '../../../misconceptions/rules/multiplicationDivision.js';
+import { applyPlaceValueOffByOne } from '../../../misconceptions/rules/placeValue.js';
 import { formatProduct } from '../shared/products.js';
 import {
   drawOtherFact,
@@ -19,29 +20,37 @@ import {
   scaleFact,
 } from './unitProducts.js';
 
+const countZeros = (value) => [...String(value)].filter((digit) => digit === '0').length;
+
 export function createExtraZeroQuestion(random) {
   const children = pickChildren(random, 2);
   const [correctChild, mistakenChild] = random.pickInRotation([children, children.toReversed()]);
   const placeValue = random.pickInRotation([100, 1000, 100]);
   const unitProduct = scaleFact(random.pickInRotation(FACTS_ENDING_IN_ZERO), [1, placeValue]);
   const { factors, unitCount, product } = unitProduct;
-  const distractor = applyTrailingZeroOmitted(product);
+  // The wrong claim is sometimes the greater one, so that size does not identify the answer.
+  const distractor = random.pickInRotation([
+    applyPlaceValueOffByOne(product, 1),
+    applyTrailingZeroOmitted(product),
+    applyTrailingZeroOmitted(product),
+  ]);
   const claims = children.map(
     (child) =>
       formatText`${child.name} gets ${child === correctChild ? product : distractor.response}.`,
   );
-  const zeroCount = Math.log10(placeValue);
-  const formatUnitReason = ({ name }, count) =>
-    `${name}, because the product is ${formatPlaceCount(count, placeValue)}`;
-  const formatZeroReason = ({ name }, count) =>
-    `${name}, because ${getPlaceName(placeValue)} always give exactly ${count} zeros`;
+  const formatUnitReason = ({ name }, value) =>
+    `${name}, because the product is ${formatPlaceCount(value / placeValue, placeValue)}`;
+  const formatZeroReason = ({ name }, value) =>
+    `${name}, because ${getPlaceName(placeValue)} always give ${countZeros(value)} zeros`;
   return createChoiceQuestion({
-    prompt: `Two friends find ${formatProduct(factors)}. ${claims.join(' ')} Who is right, and why?`,
-    answer: formatUnitReason(correctChild, unitCount),
-    distractors: [{ ...distractor, response: formatZeroReason(mistakenChild, zeroCount) }],
+    prompt: `Two friends work out ${formatProduct(factors)}. ${claims.join(' ')} Who is right, and why?`,
+    answer: formatUnitReason(correctChild, product),
+    distractors: [
+      { ...distractor, response: formatZeroReason(mistakenChild, distractor.response) },
+    ],
     wrongChoices: [
-      formatZeroReason(correctChild, zeroCount + 1),
-      formatUnitReason(mistakenChild, unitCount / 10),
+      formatZeroReason(correctChild, product),
+      formatUnitReason(mistakenChild, distractor.response),
     ],
     clue: `Work out ${formatProduct(unitProduct.fact)} first. Which digit does that fact end in?`,
     steps: [

@@ -18,7 +18,7 @@ import {
 
 export function createPartialProductBoxQuestion(random) {
   const boxIndex = random.pickInRotation([1, 2, 0]);
-  const multiplier = random.drawInteger(3, 9);
+  const multiplier = random.pickInRotation([3, 5, 7, 8]);
   // Two neighboring digits are equal, so the basic fact alone does not identify the box.
   const twinIndex = boxIndex === 0 ? 1 : boxIndex - 1;
   const digits = random.pickItems(NONZERO_DIGITS.slice(1), 4);

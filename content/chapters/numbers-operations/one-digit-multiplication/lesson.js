@@ -26,7 +26,7 @@ export default {
         rows: getPartialFactors([6, 134]).map((factors) => ({ factors })),
         result: 804,
       }),
-      caption: 'Each box becomes one row. There are 804 apples.',
+      caption: 'Each box becomes one row. There are (6 × 100) + (6 × 30) + (6 × 4) = 804 apples.',
     }),
     createExampleBlock({
       problem: 'The orchard has 4 fields with 2,053 trees each. How many trees is that?',
@@ -39,12 +39,13 @@ export default {
       ],
     }),
     createExampleBlock({
-      problem: 'You can also regroup as you go. Find 47 × 6 this shorter way.',
-      picture: drawColumnWork([47, 6]),
+      problem: 'You can also regroup as you go. Find 58 × 3 this shorter way.',
+      picture: drawColumnWork([58, 3]),
       steps: [
-        'Ones: 6 × 7 = 42. Write the 2 ones and regroup the 4 tens.',
-        'Tens: 6 × 4 = 24. Add the 4 regrouped tens to get 28 tens.',
-        '28 tens and 2 ones make **282**.',
+        'Ones: 3 × 8 = 24. Write the 4 ones and regroup the 2 tens.',
+        'Tens: 3 × 5 = 15. Add the 2 regrouped tens to get 17 tens.',
+        '17 tens and 4 ones make **174**.',
+        'Check: 58 is between 50 and 60, so the product must be between 150 and 180. It is!',
       ],
     }),
     createWatchOutBlock(

@@ -45,7 +45,7 @@ export function explainMultiplication(factors) {
   });
 }
 
-export function drawColumnWork(factors) {
-  const result = multiplyFactors(factors);
+/** @param {number | string} [result] Text such as '□□4' shows unfinished work. */
+export function drawColumnWork(factors, result = multiplyFactors(factors)) {
   return drawColumnArithmetic({ operator: '×', operands: factors, result, showRegrouping: true });
 }

@@ -42,7 +42,7 @@ export function createMissingPartialProductQuestion(random) {
   const part = digit * placeValue;
   const answer = multiplier * part;
   return createNumericQuestion({
-    prompt: 'What partial product belongs where the question mark is?',
+    prompt: 'One row shows a question mark. What partial product is missing?',
     picture: drawPartialProducts({
       factors: [multiplicand, multiplier],
       rows: partialFactors.map((factors, index) =>

@@ -1,5 +1,6 @@
 import { getMultiplicationColumns } from '../../../authoring/columnWork.js';
 import {
+  BLANK,
   capitalizeText,
   createChoiceQuestion,
   createNumericQuestion,
@@ -14,19 +15,26 @@ import {
 } from '../../../misconceptions/rules/multiplicationDivision.js';
 import { createColumnDiagnosisQuestion } from '../shared/columnDiagnosis.js';
 import { formatProduct, formatProductEquation, multiplyFactors } from '../shared/products.js';
-import { drawFactors, explainColumn, explainMultiplication } from './multiplicationWork.js';
+import {
+  drawColumnWork,
+  drawFactors,
+  explainColumn,
+  explainMultiplication,
+} from './multiplicationWork.js';
 
 export function createNextStepQuestion(random) {
   const child = pickChild(random);
   const factors = drawFactors(random, () => random.drawInteger(23, 98));
   const [onesColumn, tensColumn] = getMultiplicationColumns(factors);
+  const onesDigit = onesColumn.total % 10;
   const regroupedTens = formatPlaceCount(tensColumn.carry, 10);
   const wrongProducts = [
     applyMultiplicationCarryOmitted(...factors),
     applyCarryAddedBeforeMultiplying(...factors),
   ];
   return createNumericQuestion({
-    prompt: `${child.name} starts ${formatProduct(factors)}. ${capitalizeText(child.subject)} writes ${onesColumn.total % 10} in the ones place and regroups ${regroupedTens}. How many tens in all will ${child.subject} have after the next step?`,
+    prompt: `${child.name} starts ${formatProduct(factors)}. ${capitalizeText(child.subject)} writes ${onesDigit} in the ones place and regroups ${regroupedTens}. How many tens should ${child.subject} write to finish?`,
+    picture: drawColumnWork(factors, BLANK.repeat(String(tensColumn.total).length) + onesDigit),
     answer: tensColumn.total,
     unit: 'tens',
     distractors: wrongProducts.map((distractor) => ({
@@ -36,7 +44,7 @@ export function createNextStepQuestion(random) {
     clue: `Multiply the ${tensColumn.digit} tens in ${factors[0]} first. What should happen to the regrouped ${regroupedTens}?`,
     steps: [
       explainColumn(tensColumn, factors[1]),
-      `${child.name} will have ${tensColumn.total} tens.`,
+      `${child.name} should write ${tensColumn.total} tens.`,
     ],
   });
 }
@@ -67,10 +75,10 @@ export function createProductRangeQuestion(random) {
   const upperHundred = lowerHundred + 100;
   const multiplicand = lowerHundred + random.drawInteger(21, 79);
   const formatRange = (start, step) =>
-    formatText`Between ${multiplier * start} and ${multiplier * (start + step)}`;
+    formatText`${multiplier * start} and ${multiplier * (start + step)}`;
   const answer = formatRange(lowerHundred, 100);
   return createChoiceQuestion({
-    prompt: `Estimate. Where is the product ${multiplier} × ${multiplicand}?`,
+    prompt: `Estimate ${multiplier} × ${multiplicand}. Which two numbers is the product between?`,
     answer,
     distractors: [
       { response: formatRange(lowerHundred / 10, 10), misconceptionId: 'trailing-zero-omitted' },
@@ -82,7 +90,7 @@ export function createProductRangeQuestion(random) {
     steps: [
       `${multiplicand} is more than ${lowerHundred}, and ${formatProductEquation([multiplier, lowerHundred])}.`,
       `${multiplicand} is less than ${upperHundred}, and ${formatProductEquation([multiplier, upperHundred])}.`,
-      `So the product is ${answer.toLowerCase()}.`,
+      `So the product is between ${answer}.`,
     ],
   });
 }

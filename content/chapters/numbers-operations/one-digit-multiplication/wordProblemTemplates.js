@@ -1,6 +1,11 @@
 import { createNumericQuestion, formatText } from '../../../authoring/index.js';
 import { formatProductEquation, multiplyFactors } from '../shared/products.js';
-import { drawFactors, explainMultiplication, getProductDistractors } from './multiplicationWork.js';
+import {
+  drawColumnWork,
+  drawFactors,
+  explainMultiplication,
+  getProductDistractors,
+} from './multiplicationWork.js';
 
 const SITUATIONS = [
   {
@@ -56,11 +61,12 @@ export function createEqualGroupsQuestion(random) {
     answer: multiplyFactors(factors),
     unit,
     distractors: getProductDistractors(factors),
-    clue: formatText`You need ${groupCount} groups of ${groupSize} ${unit}. Work on one place at a time.`,
+    clue: formatText`Think of ${groupCount} groups of ${groupSize} ${unit}. Work on one place at a time.`,
     steps: [
       formatText`There are ${groupCount} equal groups of ${groupSize}, so multiply.`,
       ...explainMultiplication(factors),
       `${formatProductEquation([groupCount, groupSize])} ${unit}.`,
     ],
+    explanationPicture: drawColumnWork(factors),
   });
 }

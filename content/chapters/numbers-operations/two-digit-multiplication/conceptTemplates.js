@@ -52,7 +52,7 @@ export function createHiddenCellQuestion(random) {
       applyPartialProductUnshifted(getLeadingDigit(parts[0]), parts[1]),
       cellIndex === 0 && applyTrailingZeroOmitted(answer),
     ],
-    clue: 'Find the number to the left of that row and the number above that column.',
+    clue: 'Find the box with the question mark. Multiply the number beside its row by the number above its column.',
     steps: [
       `The sides of that box are ${formatList(parts)}.`,
       ...explainCell(parts),

@@ -67,5 +67,6 @@ export function createMissingProductsQuestion(random) {
       'The tens of each factor must also multiply the ones of the other factor.',
       `${child.name} still needs to add ${formatPairs(crossFactors)}.`,
     ],
+    explanationPicture: drawProductModel(factors),
   });
 }

@@ -1,5 +1,6 @@
 import { createNumericQuestion, joinDigits } from '../../../authoring/index.js';
 import {
+  drawProductModel,
   explainPartialProducts,
   formatPartialProductTotal,
   formatProduct,
@@ -61,11 +62,12 @@ export function createEqualRowsQuestion(random) {
     answer: multiplyFactors(factors),
     unit,
     distractors: getProductDistractors(factors),
-    clue: `You need ${groupCount} groups of ${factors[1]} ${unit}. Split both numbers into tens and ones.`,
+    clue: `Think of ${groupCount} groups of ${factors[1]} ${unit}. Split both numbers into tens and ones.`,
     steps: [
       `Multiply ${formatProduct(factors)}. ${explainSplit(factors)}`,
       ...explainPartialProducts(factors),
-      `${formatPartialProductTotal(factors)} ${unit}.`,
+      `Add all four: ${formatPartialProductTotal(factors)} ${unit}.`,
     ],
+    explanationPicture: drawProductModel(factors),
   });
 }
