@@ -153,21 +153,28 @@ function drawRing(group, ringHeight) {
 }
 
 /**
- * Draws a division as rings of dots, with the remainder in a dashed ring after them.
+ * Draws a division as rings of dots, with the remainder in a dashed ring.
  * @param {object} parameters
  * @param {number} parameters.groupCount The number of full groups, from 1 to 11.
  * @param {number} parameters.groupSize From 2 to 9.
  * @param {number} [parameters.remainderCount] Less than `groupSize`.
+ * @param {number} [parameters.remainderIndex] The index of the remainder's ring. Defaults to the last.
  * @param {'group'} [parameters.tapTarget] Letters the rings in order and draws them all alike.
  *   The region ids are the letters.
  */
-export function drawDotGroups({ groupCount, groupSize, remainderCount = 0, tapTarget }) {
+export function drawDotGroups({
+  groupCount,
+  groupSize,
+  remainderCount = 0,
+  remainderIndex = groupCount,
+  tapTarget,
+}) {
   const columnCount = groupSize > 6 ? 3 : 2;
   const ringHeight = Math.ceil(groupSize / columnCount) * RING_PITCH + 2 * RING_PADDING;
   const groups = createRange(groupCount + Math.sign(remainderCount)).map((index) => ({
     columnCount,
-    dotCount: index < groupCount ? groupSize : remainderCount,
-    isRemainder: index === groupCount && !tapTarget,
+    dotCount: index === remainderIndex ? remainderCount : groupSize,
+    isRemainder: index === remainderIndex && !tapTarget,
     letter: tapTarget && getLetter(index),
     width: columnCount * RING_PITCH + 2 * RING_PADDING,
     height: ringHeight + (tapTarget ? CAPTION_HEIGHT : 0),

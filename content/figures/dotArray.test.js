@@ -33,7 +33,12 @@ describe('drawDotGroups', () => {
     expect(findDots(drawDotGroups(GROUPS))).toHaveLength(23);
   });
 
-  it('gives the remainder the last region', () => {
+  it('puts the remainder in the ring at remainderIndex', () => {
+    const { altText } = drawDotGroups({ ...GROUPS, remainderIndex: 1, tapTarget: 'group' });
+    expect(altText).toContain('Ring A: 5 dots. Ring B: 3 dots. Ring C: 5 dots.');
+  });
+
+  it('gives the remainder the last region by default', () => {
     const { regions } = drawDotGroups({ ...GROUPS, tapTarget: 'group' });
     expect(regions.at(-1)).toMatchObject({ id: 'E', label: 'Ring E' });
   });

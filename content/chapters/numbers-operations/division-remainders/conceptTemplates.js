@@ -9,23 +9,29 @@ import {
 } from '../shared/division.js';
 import { getDivisionDistractors } from './remainderWork.js';
 
-function drawDivisionDots({ divisor, quotient, remainder }, tapTarget) {
+/** `parameters` are passed on to `drawDotGroups`. */
+function drawDivisionDots({ divisor, quotient, remainder }, parameters) {
   return drawDotGroups({
     groupCount: quotient,
     groupSize: divisor,
     remainderCount: remainder,
-    tapTarget,
+    ...parameters,
   });
 }
 
 export function createRemainderRingQuestion(random) {
-  const divisor = random.pickInRotation([4, 5, 6]);
-  const division = drawRemainderDivision(random, { divisor, maxQuotient: 4, minRemainder: 2 });
+  const divisor = random.pickInRotation([3, 5, 6]);
+  const division = drawRemainderDivision(random, {
+    divisor,
+    maxQuotient: 4,
+    minRemainder: divisor - 1,
+  });
   const { quotient, remainder } = division;
-  const answer = getLetter(quotient);
+  const remainderIndex = random.pickInRotation([1, quotient, 2]);
+  const answer = getLetter(remainderIndex);
   return createTapFigureQuestion({
     prompt: `The dots show ${formatDivision(division)}. Tap the ring that holds the remainder.`,
-    figure: drawDivisionDots(division, 'group'),
+    figure: drawDivisionDots(division, { remainderIndex, tapTarget: 'group' }),
     answer,
     clue: `How many dots should be in a full group when you divide by ${divisor}?`,
     steps: [

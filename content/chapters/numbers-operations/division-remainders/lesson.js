@@ -30,6 +30,7 @@ export default {
     createExampleBlock({
       problem: 'Five friends share 38 grapes equally. How many does each friend get?',
       steps: [
+        'One grape for each friend uses 5 grapes, so count the groups of 5.',
         'Get as close to 38 as you can without going over: 5 × 7 = 35.',
         'Subtract to see what is left: 38 − 35 = 3.',
         '38 ÷ 5 = 7 R 3. Each friend gets **7 grapes**, and 3 are left over.',

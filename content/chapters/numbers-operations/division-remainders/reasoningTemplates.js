@@ -16,6 +16,14 @@ import {
 } from '../shared/division.js';
 import { drawFactDivision, formatOvershotResult, getDivisionDistractors } from './remainderWork.js';
 
+// Stopped one group early, each has a remainder below 9 and a quotient below its divisor.
+const SMALL_REMAINDER_DIVISIONS = [
+  { divisor: 4, quotient: 3, remainder: 1 },
+  { divisor: 7, quotient: 6, remainder: 1 },
+  { divisor: 5, quotient: 4, remainder: 2 },
+  { divisor: 6, quotient: 6, remainder: 1 },
+];
+
 /** Returns the same division, stopped one group early. */
 function removeOneGroup({ divisor, quotient, remainder }) {
   return createDivision({ divisor, quotient: quotient - 1, remainder: remainder + divisor });
@@ -77,10 +85,7 @@ export function createOversizedRemainderQuestion(random) {
   const otherDivisions = [8, 9].map((divisor) =>
     drawRemainderDivision(random, { divisor, maxQuotient: 7, minRemainder: 6 }),
   );
-  const fixedDivision = drawRemainderDivision(random, {
-    divisor: random.drawInteger(4, 5),
-    maxQuotient: 4,
-  });
+  const fixedDivision = createDivision(random.pickInRotation(SMALL_REMAINDER_DIVISIONS));
   const wrongDivision = removeOneGroup(fixedDivision);
   // Only this quotient exceeds its divisor, so a child who takes it for the remainder picks it.
   const largeQuotientDivision = drawRemainderDivision(random, {

@@ -40,7 +40,7 @@ export function createEqualShareQuestion(random) {
   const division = drawFactDivision(random);
   const { dividend, divisor, quotient, remainder } = division;
   return createNumericQuestion({
-    prompt: `${pickChild(random).name} ${formatStory(dividend, divisor)}. Each ${recipient} must get the same number of ${unit}. What is the most each can get?`,
+    prompt: `${pickChild(random).name} ${formatStory(dividend, divisor)}. Each ${recipient} must get the same number. What is the greatest number of ${unit} each ${recipient} can get?`,
     answer: quotient,
     unit,
     distractors: [

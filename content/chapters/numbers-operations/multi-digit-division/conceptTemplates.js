@@ -69,7 +69,7 @@ export function createDividendSplitQuestion(random) {
     clue: `Check two things. Do the parts add up to ${dividend}? Does ${divisor} divide each part with nothing left?`,
     steps: [
       ...parts.map((part) => `${part} ÷ ${divisor} = ${part / divisor}, with nothing left.`),
-      `These parts make the whole number: ${formatSum(parts)} = ${dividend}.`,
+      `These parts also add up correctly: ${formatSum(parts)} = ${dividend}.`,
     ],
   });
 }

@@ -11,25 +11,26 @@ import { drawDivisionWork } from './divisionWork.js';
 export default {
   blocks: [
     createTextBlock(
-      'Two pirates open a chest of 456 gold coins. Their captain gets a share too, so they need 3 equal shares. Handing out one coin at a time would take all night! They decide to share the biggest stacks first.',
+      'Two pirates open a chest of 728 gold coins, and each wants a fair share. Handing out one coin at a time would take all night! They decide to share the biggest stacks first.',
     ),
     createFigureBlock({
       picture: drawPlaceValueDisks({
         placeValues: [100, 10, 1],
-        rows: [[4, 5, 6]],
+        rows: [[7, 2, 8]],
         regroupArrows: [{ from: 100, to: 10 }],
       }),
-      caption: 'Each pirate can have 1 hundred. Trade the extra hundred to make 15 tens.',
+      caption:
+        'Each pirate can have 3 hundreds. Trade the extra hundred for 10 tens. That makes 12 tens.',
     }),
     createTextBlock(
-      'Now each pirate gets 5 tens, and then 2 ones. The pirates have split 456 into 300, 150, and 6. Each part is easy to divide by 3.',
+      'Now each pirate gets 6 tens, and then 4 ones. The pirates have split 728 into 600, 120, and 8. Each part is easy to divide by 2.',
     ),
     createFigureBlock({
-      picture: drawProductModel([3, 152]),
-      caption: 'The boxes hold all 456 coins. The top shows one share, so 456 ÷ 3 = 152.',
+      picture: drawProductModel([2, 364]),
+      caption: 'The boxes hold all 728 coins. The top shows one share, so 728 ÷ 2 = 364.',
     }),
     createTextBlock(
-      'The numbers 100, 50, and 2 are **partial quotients**. You can keep track of them by subtracting one chunk at a time.',
+      'The numbers 300, 60, and 4 are **partial quotients**. You can keep track of them by subtracting one chunk at a time.',
     ),
     createExampleBlock({
       problem: 'Find 947 ÷ 4.',
@@ -39,6 +40,7 @@ export default {
         'Tens: take out 4 × 30 = 120. That leaves 27.',
         'Ones: take out 4 × 6 = 24. That leaves 3, too few to share.',
         '200 + 30 + 6 = 236, so the answer is **236 R 3**.',
+        'Check: (4 × 236) + 3 = 947.',
       ],
     }),
     createExampleBlock({
@@ -56,7 +58,7 @@ export default {
   summary: [
     'Share the biggest place first.',
     'Trade what is left for the next smaller unit, and keep sharing.',
-    'Add the partial quotients: 456 ÷ 3 = 100 + 50 + 2.',
+    'Add the partial quotients: 728 ÷ 2 = 300 + 60 + 4.',
     'Write 0 for a place inside the quotient that gets nothing.',
     'Check by multiplying, then adding any remainder.',
   ],

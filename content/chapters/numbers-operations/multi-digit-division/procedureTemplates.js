@@ -72,5 +72,6 @@ export function createQuotientAndRemainderQuestion(random) {
       ...explainDivision(division),
       `With ${remainder} left over, ${formatDivisionEquation(division)}.`,
     ],
+    explanationPicture: drawDivisionWork(division),
   });
 }

@@ -1,6 +1,11 @@
 import { createNumericQuestion, formatText } from '../../../authoring/index.js';
 import { formatDivision } from '../shared/division.js';
-import { drawExactDivision, explainDivision, getQuotientDistractors } from './divisionWork.js';
+import {
+  drawDivisionWork,
+  drawExactDivision,
+  explainDivision,
+  getQuotientDistractors,
+} from './divisionWork.js';
 
 const SHARING_SITUATIONS = [
   {
@@ -38,24 +43,28 @@ const SHARING_SITUATIONS = [
 const GROUPING_SITUATIONS = [
   {
     unit: 'teams',
+    items: 'students',
     divisor: 4,
     formatStory: (total, size) =>
       formatText`A state math contest has ${total} students. They work in teams of ${size}. How many teams are there?`,
   },
   {
     unit: 'packs',
+    items: 'juice boxes',
     divisor: 6,
     formatStory: (total, size) =>
       formatText`A factory puts ${total} juice boxes into packs of ${size}. How many packs does it make?`,
   },
   {
     unit: 'cans',
+    items: 'balls',
     divisor: 3,
     formatStory: (total, size) =>
       formatText`A machine puts ${size} tennis balls in each can. How many cans can it fill with ${total} balls?`,
   },
   {
     unit: 'bags',
+    items: 'lemons',
     divisor: 8,
     formatStory: (total, size) =>
       formatText`A farm packs ${total} lemons in bags of ${size}. How many bags does it fill?`,
@@ -63,7 +72,8 @@ const GROUPING_SITUATIONS = [
 ];
 
 function createStoryQuestion(random, situations, formatClue) {
-  const { unit, divisor, formatStory } = random.pickInRotation(situations);
+  const situation = random.pickInRotation(situations);
+  const { unit, divisor, formatStory } = situation;
   const shape = random.pickInRotation([{ digitCount: 3 }, { digitCount: 3, zeroPlaceValue: 10 }]);
   const division = drawExactDivision(random, { ...shape, divisor });
   return createNumericQuestion({
@@ -71,12 +81,13 @@ function createStoryQuestion(random, situations, formatClue) {
     answer: division.quotient,
     unit,
     distractors: getQuotientDistractors(division),
-    clue: formatClue(division, unit),
+    clue: formatClue(division, situation),
     steps: [
       `The groups are equal, so find ${formatDivision(division)}.`,
       ...explainDivision(division),
       `The answer is ${division.quotient} ${unit}.`,
     ],
+    explanationPicture: drawDivisionWork(division),
   });
 }
 
@@ -84,7 +95,7 @@ export function createEqualShareQuestion(random) {
   return createStoryQuestion(
     random,
     SHARING_SITUATIONS,
-    ({ dividend, divisor }, unit) =>
+    ({ dividend, divisor }, { unit }) =>
       formatText`Split ${dividend} into ${divisor} equal parts. How many hundreds of ${unit} can go in each part?`,
   );
 }
@@ -93,7 +104,7 @@ export function createGroupCountQuestion(random) {
   return createStoryQuestion(
     random,
     GROUPING_SITUATIONS,
-    ({ dividend, divisor }, unit) =>
-      formatText`It takes ${divisor * 100} to make 100 ${unit}. How many hundreds of ${unit} can you make from ${dividend}?`,
+    ({ dividend, divisor }, { unit, items }) =>
+      formatText`It takes ${divisor * 100} ${items} to fill 100 ${unit}. How many times can you take ${divisor * 100} out of ${dividend}?`,
   );
 }
