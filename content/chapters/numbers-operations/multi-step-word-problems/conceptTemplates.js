@@ -15,7 +15,7 @@ export function createStoryEquationQuestion(random) {
   const productText = formatProduct([groupCount, groupSize]);
   const answer = `n = (${productText}) ${operator} ${change}`;
   return createChoiceQuestion({
-    prompt: `${story.text}\nChoose the equation in which n is the answer.`,
+    prompt: `${story.text}\nThe letter n stands for the answer. Which equation fits the story?`,
     answer,
     distractors: [
       applyIntermediateResultAsAnswer(`n = ${productText}`),
@@ -39,7 +39,7 @@ export function createHiddenStepQuestion(random) {
   const cost = count * price;
   const variants = [
     {
-      story: `${name} buys ${count} ${items} for $${price} each and pays with $50. How much change does ${subject} get?`,
+      story: `${name} buys ${count} ${items} for $${price} each and pays with a $50 bill. How much change does ${subject} get?`,
       hiddenQuestion: `What do ${count} ${items} cost together?`,
       reason:
         'To find the change, you must take the total cost from $50. The story does not give that total.',
@@ -47,7 +47,7 @@ export function createHiddenStepQuestion(random) {
     {
       story: `${name} pays $${cost} for ${count} ${items}, all at the same price. How much would ${laterCount} ${items} cost?`,
       hiddenQuestion: `What is the price of just one ${item}?`,
-      reason: `To find the cost of ${laterCount}, you must multiply the price of one. The story does not give that price.`,
+      reason: `To find the cost of ${laterCount} ${items}, you need the price of one. The story does not give that price.`,
     },
   ];
   const { story, hiddenQuestion, reason } = random.pickInRotation(variants);

@@ -17,9 +17,10 @@ export default {
         groupCount: 4,
         groupSize: 12,
         usedCount: 30,
-        names: ['Made', 'Sold'],
+        usedLabel: 'sold',
       }),
-      caption: 'The letter n stands for the number you want to find.',
+      caption:
+        'The top tape shows the 4 jugs. The letter n stands for the number you want to find.',
     }),
     createTextBlock(
       'You cannot subtract yet. The story has a **hidden question**: how many cups did you make? Answer that first, and the rest is one easy step.',
@@ -59,7 +60,7 @@ export default {
       ],
     }),
     createWatchOutBlock(
-      'Finishing one step feels like finishing the problem. Before you answer, read the question again. Does your number tell what it asks?',
+      'Finishing one step feels like finishing the problem. Before you stop, read the question again. Does your number answer that question?',
     ),
   ],
   summary: [

@@ -2,6 +2,7 @@ import {
   capitalizeText,
   createChoiceQuestion,
   createTapFigureQuestion,
+  formatCount,
   formatNumberWords,
   formatText,
   pickChild,
@@ -15,14 +16,14 @@ import {
 import { drawSupplyStory } from './supplyStories.js';
 
 const FUNDRAISER_SITUATIONS = [
-  { job: 'wash', items: 'cars', supplies: 'soap' },
-  { job: 'walk', items: 'dogs', supplies: 'treats' },
-  { job: 'sell', items: 'plants', supplies: 'pots' },
+  { job: 'wash', item: 'car', supplies: 'soap' },
+  { job: 'walk', item: 'dog', supplies: 'treats' },
+  { job: 'sell', item: 'plant', supplies: 'pots' },
 ];
 
-/** Tells whether the estimate is within 5% of the result, and far from the first step's product. */
+/** Tells whether the estimate is within 10% of the result, and far from the first step's product. */
 function hasDecisiveEstimate({ product, change, result, estimate }) {
-  return Math.abs(estimate.result - result) <= 0.05 * result && change > product / 2;
+  return Math.abs(estimate.result - result) <= 0.1 * result && change > 0.4 * product;
 }
 
 export function createReasonableAnswerQuestion(random) {
@@ -79,7 +80,7 @@ function formatFundraiserWork({ jobCount, price, cost, friendCount }, wrongIndex
 }
 
 export function createWrongStepQuestion(random) {
-  const { job, items, supplies } = random.pickInRotation(FUNDRAISER_SITUATIONS);
+  const { job, item, supplies } = random.pickInRotation(FUNDRAISER_SITUATIONS);
   const wrongIndex = random.pickInRotation([0, 1, 2]);
   const friendCount = random.pickItem([3, 4]);
   // Every amount is a multiple of `friendCount`, so the wrong work also divides exactly.
@@ -96,7 +97,7 @@ export function createWrongStepQuestion(random) {
   ];
   const correctWork = formatFundraiserWork(amounts);
   return createTapFigureQuestion({
-    prompt: `${capitalizeText(formatNumberWords(friendCount))} friends ${job} ${amounts.jobCount} ${items} for $${amounts.price} apiece. They spend $${amounts.cost} on ${supplies} and share the rest equally. This work should find one share. Tap the first step that does not fit the story.`,
+    prompt: `${capitalizeText(formatNumberWords(friendCount))} friends ${job} ${formatCount(amounts.jobCount, item)} and earn $${amounts.price} per ${item}. They spend $${amounts.cost} on ${supplies} and share the rest equally. The steps should find what each friend gets. Tap the first step that does not fit the story.`,
     figure: drawDataTable({
       headers: ['', 'Work'],
       rows: formatFundraiserWork(amounts, wrongIndex).map((work, index) => [
@@ -106,7 +107,7 @@ export function createWrongStepQuestion(random) {
       tapTarget: 'row',
     }),
     answer: getLetter(wrongIndex),
-    clue: `Plan your own three steps first. Start with the money from the ${amounts.jobCount} ${items}.`,
+    clue: `Plan your own three steps first. Start with the money from the ${formatCount(amounts.jobCount, item)}.`,
     steps: [
       ...purposes.map(
         (purpose, index) => `Step ${index + 1} should ${purpose}: ${correctWork[index]}.`,

@@ -23,7 +23,7 @@ const SITUATIONS = [
   {
     items: 'cards',
     groups: 'packs',
-    groupSizes: [18, 22, 31, 41],
+    groupSizes: [18, 32, 48, 52],
     formatOpening: (count, size) => `You start with ${count} packs of ${size} trading cards.`,
     formatDecrease: (amount) => `You give ${amount} cards to a cousin.`,
     formatIncrease: (amount) => `A cousin gives you ${amount} more cards.`,
@@ -32,7 +32,7 @@ const SITUATIONS = [
   {
     items: 'peaches',
     groups: 'crates',
-    groupSizes: [39, 52, 58, 61],
+    groupSizes: [42, 48, 52, 72],
     formatOpening: (count, size) => `A market has ${count} crates of ${size} peaches.`,
     formatDecrease: (amount) => `Shoppers buy ${amount} peaches.`,
     formatIncrease: (amount) => `A farmer brings ${amount} more peaches.`,
@@ -47,6 +47,33 @@ const SITUATIONS = [
     formatIncrease: (amount) => `She buys ${amount} more balloons there.`,
     question: 'How many balloons does she have now?',
   },
+  {
+    items: 'stickers',
+    groups: 'sheets',
+    groupSizes: [18, 28, 32, 42],
+    formatOpening: (count, size) => `A dentist has ${count} sheets of ${size} stickers.`,
+    formatDecrease: (amount) => `He gives ${amount} stickers to children.`,
+    formatIncrease: (amount) => `He gets ${amount} more stickers in the mail.`,
+    question: 'How many stickers does he have now?',
+  },
+  {
+    items: 'fish',
+    groups: 'buckets',
+    groupSizes: [28, 32, 38, 52],
+    formatOpening: (count, size) => `A zookeeper has ${count} buckets with ${size} fish in each.`,
+    formatDecrease: (amount) => `She feeds ${amount} fish to the penguins.`,
+    formatIncrease: (amount) => `A helper brings her ${amount} more fish.`,
+    question: 'How many fish does she have now?',
+  },
+  {
+    items: 'bottles',
+    groups: 'cases',
+    groupSizes: [18, 28, 32, 48],
+    formatOpening: (count, size) => `A coach has ${count} cases of ${size} water bottles.`,
+    formatDecrease: (amount) => `He hands out ${amount} bottles on field day.`,
+    formatIncrease: (amount) => `Parents bring him ${amount} more bottles.`,
+    question: 'How many bottles does he have now?',
+  },
 ];
 
 /**
@@ -56,7 +83,7 @@ const SITUATIONS = [
  */
 export function drawSupplyStory(random, operator) {
   const situation = random.pickInRotation(SITUATIONS);
-  const groupCount = random.drawInteger(4, 8);
+  const groupCount = random.pickInRotation([4, 7, 5, 8, 6]);
   const groupSize = random.pickItem(situation.groupSizes);
   const product = groupCount * groupSize;
   const roundedChange =

@@ -13,14 +13,16 @@ import { drawSupplyStory, explainSupplyStory } from './supplyStories.js';
 const GROUPING_SITUATIONS = [
   {
     unit: 'tables',
+    group: 'table',
     items: 'people',
     divisor: 8,
     isRoundedUp: true,
     formatStory: (first, second, size) =>
-      `${first} children and ${second} adults come to a school dinner. Each table seats ${size}. How many tables are needed to seat everyone?`,
+      `A school dinner has ${first} children and ${second} adults. Each table seats ${size}. How many tables are needed to seat everyone?`,
   },
   {
     unit: 'cartons',
+    group: 'carton',
     items: 'eggs',
     divisor: 6,
     isRoundedUp: false,
@@ -29,14 +31,16 @@ const GROUPING_SITUATIONS = [
   },
   {
     unit: 'boats',
+    group: 'boat',
     items: 'students',
     divisor: 5,
     isRoundedUp: true,
     formatStory: (first, second, size) =>
-      `${first} third graders and ${second} fourth graders share boats on a lake. Each boat holds ${size} students. How many boats do they need?`,
+      `On a lake trip, ${first} third graders and ${second} fourth graders share boats. Each boat holds ${size} students. How many boats do they need?`,
   },
   {
     unit: 'bracelets',
+    group: 'bracelet',
     items: 'beads',
     divisor: 9,
     isRoundedUp: false,
@@ -45,6 +49,7 @@ const GROUPING_SITUATIONS = [
   },
   {
     unit: 'boxes',
+    group: 'box',
     items: 'coats',
     divisor: 7,
     isRoundedUp: true,
@@ -53,6 +58,7 @@ const GROUPING_SITUATIONS = [
   },
   {
     unit: 'pies',
+    group: 'pie',
     items: 'apples',
     divisor: 7,
     isRoundedUp: false,
@@ -67,7 +73,7 @@ const TWO_PRODUCT_SITUATIONS = [
     sizes: [9, 6],
     headings: ['Adult tickets', 'Child tickets'],
     formatStory: ([firstCount, secondCount], [firstSize, secondSize]) =>
-      `A school play sells ${firstCount} adult tickets for $${firstSize} each. It sells ${secondCount} child tickets for $${secondSize} each. How many dollars does it take in?`,
+      `The drama club sells ${firstCount} adult tickets for $${firstSize} each. It sells ${secondCount} child tickets for $${secondSize} each. How many dollars does it collect?`,
   },
   {
     unit: 'wheels',
@@ -123,13 +129,13 @@ export function createMultiplyThenSubtractQuestion(random) {
       groupCount,
       groupSize,
       usedCount: change,
-      names: ['Start', 'Gone'],
+      usedLabel: 'gone',
     }),
   });
 }
 
 export function createAddThenDivideQuestion(random) {
-  const { unit, items, divisor, isRoundedUp, formatStory } =
+  const { unit, group, items, divisor, isRoundedUp, formatStory } =
     random.pickInRotation(GROUPING_SITUATIONS);
   const division = drawRemainderDivision(random, {
     divisor,
@@ -156,7 +162,7 @@ export function createAddThenDivideQuestion(random) {
     steps: [
       `Add to count all the ${items}: ${first} + ${second} = ${dividend}.`,
       `Make groups of ${divisor}: ${formatDivisionEquation(division)}.`,
-      `The ${remainder} extra ${items} ${decision}. The answer is ${answer} ${unit}.`,
+      `The ${remainder} extra ${items} ${decision} ${group}. The answer is ${answer} ${unit}.`,
     ],
   });
 }
@@ -190,7 +196,7 @@ export function createComparisonTotalQuestion(random) {
   const largerAmount = smallerAmount * multiplier;
   const additive = applyAdditiveComparisonSubstituted(smallerAmount, multiplier);
   return createNumericQuestion({
-    prompt: `${names[0]} ${verb}s ${smallerAmount} ${unit}. ${names[1]} ${verb}s ${multiplier} times as many. How many ${unit} do they ${verb} in all?`,
+    prompt: `${names[0]} ${verb}s ${smallerAmount} ${unit}. ${names[1]} ${verb}s ${multiplier} times as many as ${names[0]}. How many ${unit} do they ${verb} in all?`,
     answer: smallerAmount + largerAmount,
     unit,
     distractors: [

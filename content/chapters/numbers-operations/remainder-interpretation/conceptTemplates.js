@@ -13,7 +13,7 @@ export function createResultMeaningQuestion(random) {
   const story = drawStory(random, { minQuotient, maxQuotient: minQuotient + 2 });
   const { quotient, remainder, group, groups, items } = story;
   const meanings = [
-    { value: remainder, text: `The ${items} left after the full ${groups}` },
+    { value: remainder, text: `The ${items} that are left over` },
     { value: quotient, text: `The ${groups} that are completely full` },
   ];
   const [asked, other] = random.pickInRotation([meanings, meanings.toReversed()]);
@@ -28,15 +28,17 @@ export function createResultMeaningQuestion(random) {
         misconceptionId: 'remainder-rounding-reversed',
       },
     ],
-    wrongChoices: [roundedUpText, `The ${items} in each full ${group}`],
+    wrongChoices: [roundedUpText, `The ${items} it takes to fill one ${group}`],
     clue: `Is the ${asked.value} the quotient or the remainder? Picture the ${groups} filling up.`,
     steps: [explainStoryDivision(story), `The ${asked.value} counts ${asked.text.toLowerCase()}.`],
   });
 }
 
 export function createMatchingTapeQuestion(random) {
-  const story = drawStory(random, { maxQuotient: 4 });
-  const { dividend, divisor, quotient, remainder, group } = story;
+  const minQuotient = random.pickInRotation([2, 4]);
+  // A remainder below 3 makes a segment too narrow for its label.
+  const story = drawStory(random, { minQuotient, maxQuotient: minQuotient + 1, minRemainder: 3 });
+  const { dividend, divisor, quotient, remainder, group, items } = story;
   const createFullGroups = (count) => createRange(count).map(() => divisor);
   const droppedSizes = createFullGroups(quotient);
   const answerIndex = random.pickInRotation(createRange(4));
@@ -48,7 +50,7 @@ export function createMatchingTapeQuestion(random) {
     ])
     .toSpliced(answerIndex, 0, [...droppedSizes, remainder]);
   return createTapFigureQuestion({
-    prompt: `${story.text} Each part of a tape is one ${group}. Tap the tape that fits the story.`,
+    prompt: `${story.text} Each part of a tape is one ${group}. Tap the tape that shows exactly ${dividend} ${items}.`,
     figure: drawTapeDiagram({
       tapes: sizeLists.map((sizes) => ({
         segments: sizes.map((value) => ({ value, label: value })),

@@ -38,11 +38,11 @@ export default {
     }),
     createExampleBlock({
       problem:
-        'At lunch, 32 people need seats. Each picnic table seats 6. How many tables do they need?',
+        'At lunch, 44 people need seats. Each picnic table seats 6. How many tables do they need?',
       steps: [
-        '32 ÷ 6 = 5 R 2. Five tables are full, and 2 people are standing.',
+        '44 ÷ 6 = 7 R 2. Seven tables are full, and 2 people are standing.',
         'Those 2 people need a place to sit, so add one more table.',
-        'They need **6 tables**.',
+        'They need **8 tables**. The last one has room for 6 − 2 = 4 more people.',
       ],
     }),
     createExampleBlock({

@@ -28,10 +28,10 @@ export function createUninterpretedAnswerQuestion(random) {
   const [asked, reversed] = pickInterpretations(random, story);
   const formatChoice = ({ answer }) =>
     answer === quotient
-      ? `${answer}, because the extra ${items} do not count`
+      ? `${answer}, because only the full ${groups} count here`
       : `${answer}, because the extra ${items} need a ${group}`;
   return createChoiceQuestion({
-    prompt: `${story.text} ${asked.question}\n${child.name} says, “${formatDivisionResult(story)} ${groups}.” What should ${child.subject} say?`,
+    prompt: `${story.text} ${asked.question}\n${child.name} says, “${formatDivisionResult(story)} ${groups}.” What should ${child.name} say instead?`,
     answer: formatChoice(asked),
     distractors: [
       { response: formatChoice(reversed), misconceptionId: 'remainder-rounding-reversed' },

@@ -15,7 +15,7 @@ export const SITUATIONS = [
     groups: 'tents',
     groupSizes: [4, 5, 6],
     formatStory: (total, size) =>
-      `A camp has ${total} campers. They fill one tent at a time, with ${size} in a tent.`,
+      `A camp has ${total} campers. They fill one tent at a time, and each tent holds ${size} campers.`,
     questions: {
       roundUp: 'How many tents do they need for everyone?',
       roundDown: 'How many tents are completely full?',
@@ -43,7 +43,7 @@ export const SITUATIONS = [
     groups: 'vans',
     groupSizes: [6, 7, 8],
     formatStory: (total, size) =>
-      `A school takes ${total} students to the zoo. They fill one van at a time, with ${size} in a van.`,
+      `A school takes ${total} students to the zoo. They fill one van at a time, and each van seats ${size} students.`,
     questions: {
       roundUp: 'How many vans are needed so that all can go?',
       roundDown: 'How many vans have no empty seats?',
@@ -127,7 +127,7 @@ export const SITUATIONS = [
     groups: 'cable cars',
     groupSizes: [4, 6, 8],
     formatStory: (total, size) =>
-      `At a mountain, ${total} skiers fill cable cars one by one. Each cable car holds ${size} skiers.`,
+      `At a ski resort, ${total} skiers fill cable cars one by one. Each cable car holds ${size} skiers.`,
     questions: {
       roundUp: 'How many cable cars are needed to carry them all?',
       roundDown: 'How many cable cars go up with no room to spare?',

@@ -14,7 +14,7 @@ import { SITUATIONS } from './situations.js';
 /**
  * Draws a situation and a division for it. The quotient, the quotient plus 1, the remainder and the
  * shortfall all differ, so each way to use the remainder has its own answer.
- * @param {{ minQuotient?: number, maxQuotient?: number }} [limits]
+ * @param {{ minQuotient?: number, maxQuotient?: number, minRemainder?: number }} [limits]
  */
 export function drawStory(random, limits) {
   const situation = random.pickInRotation(SITUATIONS);
@@ -94,7 +94,7 @@ export function interpretByRoundingDown(story) {
 }
 
 export function interpretAsRemainder(story) {
-  const { dividend, divisor, remainder, group, groups, items, questions } = story;
+  const { dividend, divisor, remainder, groups, items, questions } = story;
   return {
     question: questions.remainder,
     answer: remainder,
@@ -106,7 +106,7 @@ export function interpretAsRemainder(story) {
     clue: `Think about ${formatDivision(story)}. Does the question ask you to count ${groups} or ${items}?`,
     steps: [
       explainStoryDivision(story),
-      `The question asks about the ${items} that do not fill a ${group}.`,
+      `The question asks about the leftover ${items}, not the full ${groups}.`,
       `The answer is the remainder, ${remainder} ${items}.`,
     ],
   };

@@ -26,7 +26,8 @@ function createStoryQuestion(random, interpretStory) {
 }
 
 export function createGivenDivisionQuestion(random) {
-  const story = drawStory(random, { minQuotient: 11, maxQuotient: 16 });
+  const quotient = random.pickInRotation([11, 14, 16, 13, 17, 12]);
+  const story = drawStory(random, { minQuotient: quotient, maxQuotient: quotient });
   const interpretStory = random.pickInRotation([
     interpretByRoundingUp,
     interpretByRoundingDown,
