@@ -4,11 +4,13 @@ import {
   applySubtractiveComparisonSubstituted,
 } from '../../../misconceptions/rules/wordProblems.js';
 
+// The word "times" suggests multiplying, so it explains the inverse operation in only one case.
 const UNKNOWN_CASES = [
   {
     unknownRole: 'smaller',
     operator: '÷',
     inverseOperator: '×',
+    inverseMisconceptionId: 'keyword-operation-inverted',
     additiveOperator: '−',
     reason: 'You know the larger amount, so divide to find one unit.',
   },
@@ -16,6 +18,7 @@ const UNKNOWN_CASES = [
     unknownRole: 'larger',
     operator: '×',
     inverseOperator: '÷',
+    inverseMisconceptionId: 'comparison-roles-reversed',
     additiveOperator: '+',
     reason: 'You know one unit, so multiply to find the larger amount.',
   },
@@ -37,7 +40,7 @@ export function drawTwoWayCase(random) {
 export function listComparisonDistractors({ smaller, larger, multiplier }, unknownRole) {
   return unknownRole === 'larger'
     ? [
-        applyKeywordOperationInverted(smaller, '×', multiplier),
+        { response: smaller / multiplier, misconceptionId: 'comparison-roles-reversed' },
         applyAdditiveComparisonSubstituted(smaller, multiplier),
       ]
     : [

@@ -85,15 +85,22 @@ export function createAskedPartQuestion(random) {
 
 export function createLetterEquationQuestion(random) {
   const collectors = pickCollectors(random);
-  const { fact, unknownRole, operator, inverseOperator, additiveOperator, reason } =
-    drawTwoWayCase(random);
+  const {
+    fact,
+    unknownRole,
+    operator,
+    inverseOperator,
+    inverseMisconceptionId,
+    additiveOperator,
+    reason,
+  } = drawTwoWayCase(random);
   const { text, known, unknown } = createComparisonStory(collectors, fact, unknownRole);
   const formatEquation = (symbol) => `n = ${known.amount} ${symbol} ${fact.multiplier}`;
   return createChoiceQuestion({
     prompt: `${text} Which equation finds n, the number that ${unknown.name} has?`,
     answer: formatEquation(operator),
     distractors: [
-      { response: formatEquation(inverseOperator), misconceptionId: 'keyword-operation-inverted' },
+      { response: formatEquation(inverseOperator), misconceptionId: inverseMisconceptionId },
       {
         response: formatEquation(additiveOperator),
         misconceptionId: 'additive-comparison-substituted',

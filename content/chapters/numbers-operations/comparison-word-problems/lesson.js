@@ -16,7 +16,8 @@ export default {
     ),
     createFigureBlock({
       picture: drawSolvedComparisonTapes(BEACH_NAMES, { multiplier: 4, smaller: 6 }),
-      caption: 'The smaller amount is one unit. The larger amount is 4 of those units.',
+      caption:
+        'The smaller amount is one unit. The larger amount is 4 of those units. The 3 units that stick out show how many more Mei has.',
     }),
     createTextBlock(
       'First find who has just one **unit**. Then ask what is missing. To build the larger amount from equal units, multiply. To take the larger amount apart, divide. A letter such as n can stand for the missing number.',

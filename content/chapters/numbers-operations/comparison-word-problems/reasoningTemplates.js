@@ -6,7 +6,7 @@ import {
   pickCollectors,
 } from '../shared/comparisonStories.js';
 import { drawComparisonTapes } from '../shared/comparisonTapes.js';
-import { drawTwoWayFact } from './comparisonCases.js';
+import { drawTwoWayCase } from './comparisonCases.js';
 
 export function createTimesStoryQuestion(random) {
   const { largerName, smallerName, items } = pickCollectors(random);
@@ -38,9 +38,8 @@ export function createTimesStoryQuestion(random) {
 
 export function createOperationReasonQuestion(random) {
   const collectors = pickCollectors(random);
-  const fact = drawTwoWayFact(random);
+  const { fact, unknownRole, inverseMisconceptionId } = drawTwoWayCase(random);
   const { multiplier } = fact;
-  const unknownRole = random.pickInRotation(['smaller', 'smaller', 'larger', 'smaller']);
   const { text, known, unknown } = createComparisonStory(collectors, fact, unknownRole);
   const plans = {
     multiply: `Multiply, because ${unknown.name} has ${multiplier} groups of ${known.amount}.`,
@@ -56,7 +55,7 @@ export function createOperationReasonQuestion(random) {
     prompt: `${text} How can you find the number that ${unknown.name} has?`,
     answer,
     distractors: [
-      { response: invertedPlan, misconceptionId: 'keyword-operation-inverted' },
+      { response: invertedPlan, misconceptionId: inverseMisconceptionId },
       { response: additivePlan, misconceptionId: 'additive-comparison-substituted' },
     ],
     wrongChoices: Object.values(plans),

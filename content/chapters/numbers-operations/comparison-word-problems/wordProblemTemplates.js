@@ -1,4 +1,4 @@
-import { capitalizeText, createNumericQuestion } from '../../../authoring/index.js';
+import { addArticle, capitalizeText, createNumericQuestion } from '../../../authoring/index.js';
 import {
   applyIntermediateResultAsAnswer,
   applyKeywordOperationInverted,
@@ -14,83 +14,97 @@ import { drawTwoWayCase, drawTwoWayFact, listComparisonDistractors } from './com
 
 const COST = {
   unit: 'dollars',
-  formatAmount: (subject, amount) => `${subject} costs $${amount}`,
+  formatAmount: (amount) => `costs $${amount}`,
   formatComparison: (times) => `costs ${times} times as much as`,
-  formatQuestion: (subject) => `How many dollars does ${subject} cost?`,
+  formatQuestion: (subject) => `How many dollars does the ${subject} cost?`,
 };
 const WEIGHT = {
   unit: 'pounds',
-  formatAmount: (subject, amount) => `${subject} weighs ${amount} pounds`,
+  formatAmount: (amount) => `weighs ${amount} pounds`,
   formatComparison: (times) => `is ${times} times as heavy as`,
-  formatQuestion: (subject) => `How many pounds does ${subject} weigh?`,
+  formatQuestion: (subject) => `How many pounds does the ${subject} weigh?`,
 };
 const HEIGHT = {
   unit: 'feet',
-  formatAmount: (subject, amount) => `${subject} is ${amount} feet tall`,
+  formatAmount: (amount) => `is ${amount} feet tall`,
   formatComparison: (times) => `is ${times} times as tall as`,
-  formatQuestion: (subject) => `How many feet tall is ${subject}?`,
+  formatQuestion: (subject) => `How many feet tall is the ${subject}?`,
 };
 const DURATION = {
   unit: 'minutes',
-  formatAmount: (subject, amount) => `${subject} takes ${amount} minutes`,
+  formatAmount: (amount) => `takes ${amount} minutes`,
   formatComparison: (times) => `takes ${times} times as long as`,
-  formatQuestion: (subject) => `How many minutes does ${subject} take?`,
+  formatQuestion: (subject) => `How many minutes does the ${subject} take?`,
 };
 
-const SITUATIONS = [
-  { small: 'the kite', large: 'the scooter', ...COST },
-  { small: 'the lamb', large: 'the sheep', ...WEIGHT },
-  { small: 'the apple tree', large: 'the pine tree', ...HEIGHT },
-  { small: 'the bus ride', large: 'the train ride', ...DURATION },
-  { small: 'the flashlight', large: 'the tent', ...COST },
-  { small: 'the melon', large: 'the prize pumpkin', ...WEIGHT },
-  { small: 'the statue', large: 'the flagpole', ...HEIGHT },
+const LARGER_UNKNOWN_SITUATIONS = [
+  { small: 'kite', large: 'scooter', ...COST },
+  { small: 'watermelon', large: 'prize pumpkin', ...WEIGHT },
+  { small: 'house', large: 'lighthouse', ...HEIGHT },
+  { small: 'car trip', large: 'train trip', ...DURATION },
+];
+const SMALLER_UNKNOWN_SITUATIONS = [
+  { small: 'yo-yo', large: 'board game', ...COST },
+  { small: 'puppy', large: 'dog', ...WEIGHT },
+  { small: 'apple tree', large: 'pine tree', ...HEIGHT },
+  { small: 'bus ride', large: 'boat ride', ...DURATION },
+  { small: 'puzzle', large: 'toy robot', ...COST },
+  { small: 'ladder', large: 'building', ...HEIGHT },
+];
+const MULTIPLIER_UNKNOWN_SITUATIONS = [
+  { small: 'statue', large: 'flagpole', ...HEIGHT },
+  { small: 'hat', large: 'jacket', ...COST },
+  { small: 'backpack', large: 'suitcase', ...WEIGHT },
+  { small: 'warm-up', large: 'soccer game', ...DURATION },
+  { small: 'book', large: 'skateboard', ...COST },
 ];
 
 export function createLargerUnknownQuestion(random) {
   const { small, large, unit, formatAmount, formatComparison, formatQuestion } =
-    random.pickInRotation(SITUATIONS);
+    random.pickInRotation(LARGER_UNKNOWN_SITUATIONS);
   const fact = drawTwoWayFact(random);
   const { smaller, larger, multiplier } = fact;
   return createNumericQuestion({
-    prompt: `${formatAmount(capitalizeText(small), smaller)}. ${capitalizeText(large)} ${formatComparison(multiplier)} ${small}. ${formatQuestion(large)}`,
+    prompt: `A ${small} ${formatAmount(smaller)}. A ${large} ${formatComparison(multiplier)} the ${small}. ${formatQuestion(large)}`,
     answer: larger,
     unit,
     distractors: listComparisonDistractors(fact, 'larger'),
-    clue: `Draw one unit of ${smaller} for ${small}. How many units does ${large} get?`,
+    clue: `Draw one unit of ${smaller} for the ${small}. How many units does the ${large} get?`,
     steps: [
-      `The tape for ${small} is one unit of ${smaller}. The tape for ${large} has ${multiplier} units, so multiply.`,
-      `${multiplier} × ${smaller} = ${larger}, so ${formatAmount(large, larger)}.`,
+      `The tape for the ${small} is one unit of ${smaller}. The tape for the ${large} has ${multiplier} units, so multiply.`,
+      `${multiplier} × ${smaller} = ${larger}, so the ${large} ${formatAmount(larger)}.`,
     ],
   });
 }
 
 export function createSmallerUnknownQuestion(random) {
   const { small, large, unit, formatAmount, formatComparison, formatQuestion } =
-    random.pickInRotation(SITUATIONS);
+    random.pickInRotation(SMALLER_UNKNOWN_SITUATIONS);
   const fact = drawComparisonFact(random, 8);
   const { smaller, larger, multiplier } = fact;
   const names = { smallerName: capitalizeText(small), largerName: capitalizeText(large) };
   return createNumericQuestion({
-    prompt: `${formatAmount(names.largerName, larger)}. It ${formatComparison(multiplier)} ${small}. ${formatQuestion(small)}`,
+    prompt: `A ${large} ${formatAmount(larger)}. It ${formatComparison(multiplier)} ${addArticle(small)}. ${formatQuestion(small)}`,
     answer: smaller,
     unit,
     distractors: listComparisonDistractors(fact, 'smaller'),
-    clue: `Which gets the long tape, ${small} or ${large}? Write ${larger} on the tape where it belongs.`,
+    clue: `Which gets the long tape, the ${small} or the ${large}? Write ${larger} on the tape where it belongs.`,
     steps: [
-      `The tape for ${large} has ${multiplier} equal units that make ${larger}.`,
-      `The tape for ${small} is just one unit, so divide.`,
-      `${larger} ÷ ${multiplier} = ${smaller}, so ${formatAmount(small, smaller)}.`,
+      `The tape for the ${large} has ${multiplier} equal units that make ${larger}.`,
+      `The tape for the ${small} is just one unit, so divide.`,
+      `${larger} ÷ ${multiplier} = ${smaller}, so the ${small} ${formatAmount(smaller)}.`,
     ],
     explanationPicture: drawSolvedComparisonTapes(names, fact),
   });
 }
 
 export function createMultiplierUnknownQuestion(random) {
-  const { small, large, formatAmount, formatComparison } = random.pickInRotation(SITUATIONS);
+  const { small, large, formatAmount, formatComparison } = random.pickInRotation(
+    MULTIPLIER_UNKNOWN_SITUATIONS,
+  );
   const { smaller, larger, multiplier } = drawComparisonFact(random, 8);
   return createNumericQuestion({
-    prompt: `${formatAmount(capitalizeText(small), smaller)}, and ${formatAmount(large, larger)}. ${capitalizeText(large)} ${formatComparison('how many')} ${small}?`,
+    prompt: `A ${small} ${formatAmount(smaller)}, and a ${large} ${formatAmount(larger)}. The ${large} ${formatComparison('how many')} the ${small}?`,
     answer: multiplier,
     unit: 'times',
     distractors: [
@@ -100,7 +114,7 @@ export function createMultiplierUnknownQuestion(random) {
     clue: `One unit is ${smaller}. How many of those units fit in ${larger}?`,
     steps: [
       `Find the number of units: n × ${smaller} = ${larger}.`,
-      `${larger} ÷ ${smaller} = ${multiplier}, so ${large} ${formatComparison(multiplier)} ${small}.`,
+      `${larger} ÷ ${smaller} = ${multiplier}, so the ${large} ${formatComparison(multiplier)} the ${small}.`,
     ],
   });
 }

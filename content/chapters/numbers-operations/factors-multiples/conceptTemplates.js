@@ -3,11 +3,11 @@ import { drawDotArrayPanels } from '../../../figures/dotArray.js';
 import { getLetter } from '../../../figures/parts/panels.js';
 import { applyMissingFactorBySubtraction } from '../../../misconceptions/rules/wordProblems.js';
 
-// The sum of the sides of the distractor array must equal the product, within 12 columns.
+// The sides of the distractor array add up to the product. At most 8 columns keep its dots countable.
 const ARRAY_SIZES = [
-  { rowCount: 3, columnCount: 5 },
-  { rowCount: 2, columnCount: 7 },
-  { rowCount: 4, columnCount: 4 },
+  { rowCount: 4, columnCount: 3 },
+  { rowCount: 2, columnCount: 5 },
+  { rowCount: 3, columnCount: 3 },
 ];
 
 export function createFactorArrayQuestion(random) {
@@ -38,7 +38,10 @@ export function createFactorArrayQuestion(random) {
 
 export function createFactorSentenceQuestion(random) {
   const factor = random.pickInRotation([6, 7, 8, 9]);
-  const cofactor = random.drawInteger(3, 9);
+  const cofactor = random.drawUntil(
+    () => random.drawInteger(3, 9),
+    (candidate) => candidate !== factor,
+  );
   const product = factor * cofactor;
   const nonMultiple = product + random.pickItem([-2, 2, 3]);
   const [term, otherTerm] = random.pickInRotation([
@@ -56,7 +59,7 @@ export function createFactorSentenceQuestion(random) {
       { response: formatSentence(otherTerm, product), misconceptionId: 'factor-multiple-swap' },
     ],
     wrongChoices: [formatSentence(term, nonMultiple), formatSentence(otherTerm, nonMultiple)],
-    clue: `Skip-count by ${factor}. Which word names the numbers that you say?`,
+    clue: `Find the number that is in the ${factor} times table, and write its fact. Which numbers in that fact are factors?`,
     steps: [
       `Counting by ${factor} skips ${nonMultiple}, but ${cofactor} × ${factor} = ${product}.`,
       'The numbers you multiply are factors. The result is a multiple.',

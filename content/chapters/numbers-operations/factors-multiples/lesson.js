@@ -10,17 +10,17 @@ import { drawFactorArrays, listMultiples } from '../shared/factors.js';
 export default {
   blocks: [
     createTextBlock(
-      'A baker has 12 warm muffins. He wants to set them out in equal rows, with none left over. Five rows will not work. What will?',
+      'A baker takes one warm muffin to taste. He wants to set the other 12 on a tray in equal rows, with none left over. Five rows will not work. What will?',
     ),
     createFigureBlock({
       picture: drawFactorArrays(12),
       caption: 'He can make 1, 2, or 3 rows. Turn the trays sideways to get 12, 6, or 4 rows.',
     }),
     createTextBlock(
-      'Each tray shows a **factor pair**: two whole numbers that multiply to make 12. So the **factors** of 12 are 1, 2, 3, 4, 6, and 12. Each one divides 12 with nothing left over.',
+      'Each array of muffins shows a **factor pair**: two whole numbers that multiply to make 12. So the **factors** of 12 are 1, 2, 3, 4, 6, and 12. Each one divides 12 with nothing left over.',
     ),
     createTextBlock(
-      'Next, the baker sells muffins in boxes of 4. She can sell 4, 8, 12, 16, and so on. These are **multiples** of 4.',
+      'Next, the baker sells muffins in boxes of 4. He can sell 4, 8, 12, 16, and so on. These are **multiples** of 4.',
     ),
     createFigureBlock({
       picture: drawNumberLine({
@@ -53,7 +53,7 @@ export default {
       ],
     }),
     createWatchOutBlock(
-      'These two words are easy to swap. Factors of 12 fit inside it, so none is greater than 12. Multiples of 12 keep growing forever: 12, 24, 36, and on.',
+      'The words “factor” and “multiple” are easy to swap. Factors of 12 fit inside it, so none is greater than 12. Multiples of 12 keep growing forever: 12, 24, 36, and so on.',
     ),
   ],
   summary: [

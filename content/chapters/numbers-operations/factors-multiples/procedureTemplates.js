@@ -1,4 +1,5 @@
 import {
+  BLANK,
   createChoiceQuestion,
   createNumericQuestion,
   createTapFigureQuestion,
@@ -15,12 +16,12 @@ import {
   listMultiples,
 } from '../shared/factors.js';
 
-// `nonFactor` looks plausible in the list of factors of `value`.
+// Each `wrongList` has one extra number or lacks a factor pair, so length does not reveal the answer.
 const FACTOR_LIST_CASES = [
-  { value: 18, nonFactor: 4 },
-  { value: 28, nonFactor: 8 },
-  { value: 32, nonFactor: 6 },
-  { value: 45, nonFactor: 7 },
+  { value: 18, wrongList: [1, 2, 3, 4, 6, 9, 18] },
+  { value: 28, wrongList: [1, 2, 14, 28] },
+  { value: 32, wrongList: [1, 2, 4, 6, 8, 16, 32] },
+  { value: 36, wrongList: [1, 2, 3, 4, 9, 12, 18, 36] },
 ];
 
 export function createFactorPairQuestion(random) {
@@ -28,7 +29,7 @@ export function createFactorPairQuestion(random) {
   const answer = random.drawInteger(12, 16);
   const product = factor * answer;
   return createNumericQuestion({
-    prompt: `One factor pair of ${product} is ${factor} and another number. What is the other number?`,
+    prompt: `What number completes this factor pair of ${product}?\n${factor} and ${BLANK}`,
     answer,
     distractors: [applyMissingFactorBySubtraction(product, factor)],
     clue: `${factor} times what number makes ${product}? Start with ${factor} × 10 and see what is left.`,
@@ -46,7 +47,7 @@ export function createFactorPairQuestion(random) {
 }
 
 export function createFactorListQuestion(random) {
-  const { value, nonFactor } = random.pickInRotation(FACTOR_LIST_CASES);
+  const { value, wrongList } = random.pickInRotation(FACTOR_LIST_CASES);
   const factors = listFactors(value);
   return createChoiceQuestion({
     prompt: `Which list shows **all** the factors of ${value}, and no other numbers?`,
@@ -55,7 +56,7 @@ export function createFactorListQuestion(random) {
       { response: factors.slice(1, -1).join(', '), misconceptionId: 'trivial-factors-omitted' },
       { response: listMultiples(value, 4).join(', '), misconceptionId: 'factor-multiple-swap' },
     ],
-    wrongChoices: [sortBy([...factors, nonFactor], Number).join(', ')],
+    wrongChoices: [wrongList.join(', ')],
     clue: `Write the pairs that multiply to make ${value}. Go in order, so that you miss none.`,
     steps: [
       `The factor pairs are ${formatFactorPairs(value)}.`,
@@ -70,8 +71,9 @@ export function createOnlyMultipleQuestion(random) {
   const [multiplier, ...otherMultipliers] = random.pickItems([3, 4, 5, 6, 7, 8, 9, 10], 7);
   const answer = base * multiplier;
   const factor = listFactors(base).at(-2);
+  // A remainder of 2 on half of the cards keeps the answer from being the only even number.
   const nonMultiples = otherMultipliers.map(
-    (other) => base * other + random.drawInteger(1, base - 1),
+    (other, index) => base * other + (index % 2 === 0 ? 2 : random.drawInteger(1, base - 1)),
   );
   return createTapFigureQuestion({
     prompt: `Tap the only **multiple** of ${base}.`,

@@ -71,7 +71,7 @@ export function createMultipleRiddleQuestion(random) {
   return createNumericQuestion({
     prompt: `I am between ${min} and ${max}.\nI am a multiple of ${largeBase}.\n${smallBase} is one of my factors.\nWhat number am I?`,
     answer,
-    clue: `List the multiples of ${largeBase} that fit the first clue. Then test each one.`,
+    clue: `List the multiples of ${largeBase} that fit the first line of the riddle. Then test each one.`,
     steps: [
       `The multiples of ${largeBase} between ${min} and ${max} are ${formatList(candidates)}.`,
       `Only one has ${smallBase} as a factor: ${smallBase} × ${answer / smallBase} = ${answer}.`,

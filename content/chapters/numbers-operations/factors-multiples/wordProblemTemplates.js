@@ -57,7 +57,7 @@ export function createEqualArrangementsQuestion(random) {
     clue: `List every factor pair of ${itemCount}. Then count the different numbers in your list.`,
     steps: [
       `The factor pairs are ${formatFactorPairs(itemCount)}.`,
-      `A ${group} can have ${formatList(factors, 'or')} ${items}.`,
+      `Either number in a pair works, so a ${group} can have ${formatList(factors, 'or')} ${items}.`,
       `That is ${factors.length} different sizes.`,
     ],
     explanationPicture: drawFactorArrays(itemCount),

@@ -19,7 +19,7 @@ export default {
       caption: 'Each bar is called a tape. The giraffe’s tape is 3 copies of Zoe’s tape.',
     }),
     createTextBlock(
-      'It takes three! We say the giraffe is **3 times as tall** as Zoe. Equal copies are just what multiplication counts, so we can write 12 = 3 × 4. Read it as “12 is 3 **times as many** as 4.”',
+      'It takes three! We say the giraffe is **3 times as tall** as Zoe. Multiplication counts equal copies, so we can write 12 = 3 × 4. Read it as “12 is 3 **times as many** as 4.”',
     ),
     createFigureBlock({
       picture: drawSolvedComparisonTapes(
@@ -52,6 +52,22 @@ export default {
         'Ask how many copies of 7 make 28.',
         'Count by sevens: 7, 14, 21, 28. That is 4 copies.',
         '28 = 4 × 7, so there are **4** times as many parrots.',
+      ],
+    }),
+    createExampleBlock({
+      problem:
+        'There are 4 times as many monkeys as lions. There are 20 monkeys. How many lions are there?',
+      picture: drawComparisonTapes({
+        smallerName: 'Lions',
+        largerName: 'Monkeys',
+        multiplier: 4,
+        smallerLabel: '?',
+        largerLabel: 20,
+      }),
+      steps: [
+        'There are more monkeys, so 20 goes with the long tape.',
+        'Four copies of what number make 20? Write 20 = 4 × □.',
+        '20 = 4 × 5, so there are **5** lions.',
       ],
     }),
     createWatchOutBlock(

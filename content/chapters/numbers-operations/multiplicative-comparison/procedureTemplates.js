@@ -41,7 +41,7 @@ export function createStoryEquationQuestion(random) {
     formatMore: (first, second) => `${first} = ${fact.multiplier} + ${second}`,
   });
   return createChoiceQuestion({
-    prompt: `${text}\nThe ${BLANK} stands for ${unknown.name}’s ${items}. Which equation fits?`,
+    prompt: `${text}\nThe ${BLANK} stands for how many ${unknown.name} has. Which equation fits?`,
     ...choices,
     clue: `Who has more ${items}, ${smallerName} or ${largerName}? That amount stands alone on one side of the equal sign.`,
     steps: [

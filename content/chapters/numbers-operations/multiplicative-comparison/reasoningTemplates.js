@@ -1,7 +1,9 @@
 import {
   createChoiceQuestion,
   createTapFigureQuestion,
+  formatList,
   pickChildren,
+  sortBy,
 } from '../../../authoring/index.js';
 import { getLetter } from '../../../figures/parts/panels.js';
 import { createEqualSegments, drawTapeDiagram } from '../../../figures/tapeDiagram/index.js';
@@ -22,19 +24,26 @@ export function createMoreOrTimesQuestion(random) {
   const { multiplier, smaller, larger } = drawComparisonFact(random, 6);
   const additive = applyAdditiveComparisonSubstituted(smaller, multiplier);
   const sum = smaller + multiplier;
+  const isTimesFirst = random.pickInRotation([true, false]);
+  const orderPair = (moreText, timesText) =>
+    isTimesFirst ? [timesText, moreText] : [moreText, timesText];
   const formatAmounts = (moreAmount, timesAmount) =>
-    `${moreName} ${verb} ${moreAmount}. ${timesName} ${verb} ${timesAmount}.`;
+    orderPair(`${moreName} ${verb} ${moreAmount}.`, `${timesName} ${verb} ${timesAmount}.`).join(
+      ' ',
+    );
   return createChoiceQuestion({
     prompt: [
       `${baseName} ${verb} ${smaller} ${items}.`,
-      `${moreName} ${verb} ${multiplier} more than ${baseName}.`,
-      `${timesName} ${verb} ${multiplier} times as many as ${baseName}.`,
-      `How many ${items} do ${moreName} and ${timesName} each ${baseVerb}?`,
+      ...orderPair(
+        `${moreName} ${verb} ${multiplier} more than ${baseName}.`,
+        `${timesName} ${verb} ${multiplier} times as many as ${baseName}.`,
+      ),
+      `How many ${items} do ${formatList(orderPair(moreName, timesName))} each ${baseVerb}?`,
     ].join('\n'),
     answer: formatAmounts(sum, larger),
     distractors: [{ ...additive, response: formatAmounts(sum, additive.response) }],
     wrongChoices: [formatAmounts(larger, sum), formatAmounts(larger, larger)],
-    clue: `One friend has ${smaller} and a few extra. The other has copies of ${smaller}. Which is which?`,
+    clue: `One amount is ${smaller} and a few extra. The other is copies of ${smaller}. Which is which?`,
     steps: [
       `${multiplier} more than ${smaller} is ${smaller} + ${multiplier} = ${sum}.`,
       `${multiplier} times as many as ${smaller} is ${multiplier} × ${smaller} = ${larger}.`,
@@ -52,10 +61,11 @@ export function createNamedTapeQuestion(random) {
     unitCount: unitCounts[index],
     letter: getLetter(tapeLengths.indexOf(unitCounts[index])),
   }));
+  const [middle, longest] = sortBy([first, second], (child) => child.unitCount);
   const [target, counterpart] = random.pickInRotation([
-    [base, first],
-    [first, base],
-    [second, base],
+    [base, longest],
+    [middle, base],
+    [longest, base],
   ]);
   const comparisons = [first, second].map(
     ({ name, unitCount }) => `${name} ${verb} ${unitCount} times as many ${items} as ${base.name}.`,

@@ -17,7 +17,7 @@ export default {
     createFigureBlock({
       picture: drawPlaceValueChart({ values: [25_040], header: 'periods' }),
       caption:
-        'Read one group at a time, and say “thousand” at the comma: twenty-five thousand, forty.',
+        'The comma splits the thousands group from the ones group. Read each group, and say “thousand” at the comma: twenty-five thousand, forty.',
     }),
     createTextBlock(
       'Digits give the **standard form**. Words give the **word form**. There is a third way, too. **Expanded form** stretches the number out to show what each digit is worth.',

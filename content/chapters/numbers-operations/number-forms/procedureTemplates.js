@@ -17,6 +17,7 @@ import {
   applyPlaceValueOffByOne,
   applyZeroPlaceholderOmitted,
 } from '../../../misconceptions/rules/placeValue.js';
+import { formatSpokenDigits } from '../shared/spokenDigits.js';
 import {
   drawNumberWithZeros,
   explainEmptyPlaces,
@@ -63,7 +64,7 @@ export function createDigitsToWordsQuestion(random) {
   const formatGroups = (thousands, ones) => formatNumberWords(thousands * 1000 + ones);
   return createChoiceQuestion({
     prompt: formatText`What is the word form of ${value}?`,
-    spokenPrompt: `What is the word form of the number with the digits ${[...String(value)].join(', ')}?`,
+    spokenPrompt: `What is the word form of ${formatSpokenDigits(value)}?`,
     answer: formatNumberWords(value),
     distractors: [
       {
@@ -118,6 +119,7 @@ export function createMissingAddendQuestion(random) {
   const addends = getExpandedAddends(value).map((addend) => (addend === answer ? BLANK : addend));
   return createNumericQuestion({
     prompt: formatText`What number is missing?\n${value} = ${formatSum(addends)}`,
+    spokenPrompt: `The expanded form of ${formatSpokenDigits(value)} is ${formatSum(addends)}. What number is missing?`,
     answer,
     distractors: [
       applyDigitFaceValue(value, placeValue),

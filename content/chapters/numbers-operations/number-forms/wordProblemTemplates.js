@@ -34,7 +34,7 @@ const WRITTEN_AMOUNTS = [
     emptyPlaceValues: [100, 10],
   },
   {
-    opening: 'The radio says that the big game drew',
+    opening: 'A reporter says that the big game had',
     noun: 'fans',
     unit: 'fans',
     digitCount: 5,

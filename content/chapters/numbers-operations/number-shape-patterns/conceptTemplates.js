@@ -48,7 +48,7 @@ export function createRepeatingShapeQuestion(random) {
     }),
     answer,
     distractors: [applySequenceIndexOffByOne(getShape, position)],
-    clue: `Each group has ${shapes.length} shapes. Skip-count by ${shapes.length} to get as close to ${position} as you can.`,
+    clue: `Each group has ${shapes.length} shapes. Skip-count by ${shapes.length} as far as you can without passing ${position}.`,
     steps: [
       `Each group of ${shapes.length} ends with a ${shapes.at(-1)}.`,
       `${groupEnd / shapes.length} × ${shapes.length} = ${groupEnd}, so a group ends at the ${formatOrdinal(groupEnd)} shape.`,

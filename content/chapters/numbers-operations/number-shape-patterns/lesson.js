@@ -26,7 +26,8 @@ export default {
     ),
     createFigureBlock({
       picture: drawPatternSequence({ terms: TERMS, hiddenIndexes: [5], ruleLabel: '+ 3' }),
-      caption: 'Can you find the 6th term? It is only 5 jumps from the start.',
+      caption:
+        'One more jump gives the 6th term: 17 + 3 = 20. Count the arrows. The 6th term is only 5 jumps from the start.',
     }),
     createExampleBlock({
       problem: 'This pattern hides a secret that its rule never mentions. What is it?',
@@ -40,7 +41,8 @@ export default {
       }),
       steps: [
         'The terms go odd, even, odd, even. Will that last?',
-        'Adding 3 adds a pair and one extra. The extra either finds a partner or is left alone.',
+        'An even number is all pairs. An odd number, like 3, has one extra.',
+        'Add 3 to an odd term, and the two extras pair up. Add 3 again, and there is a new extra.',
         'So the terms **switch between odd and even** forever.',
       ],
     }),

@@ -75,7 +75,7 @@ export function createTileCountQuestion(random) {
   const countTiles = (stepNumber) => sumBy(getColumnHeights(stepNumber));
   const start = countTiles(1);
   const growth = countTiles(2) - start;
-  const position = random.drawInteger(6, 10);
+  const position = random.pickInRotation([6, 7, 8, 9, 10]);
   const answer = countTiles(position);
   return createNumericQuestion({
     prompt: `This tile ${name} gets ${growth} more tiles at each step. How many tiles are in **Step ${position}**?`,
@@ -101,11 +101,7 @@ export function createTermPositionQuestion(random) {
   const lastTerm = getTerm(answer);
   return createNumericQuestion({
     prompt: `Here is the start of a pattern. It keeps adding ${step} until it ends at ${lastTerm}. How many terms does the whole pattern have?`,
-    picture: drawPatternSequence({
-      terms: listTerms(getTerm, 4),
-
-      ruleLabel: `+ ${step}`,
-    }),
+    picture: drawPatternSequence({ terms: listTerms(getTerm, 4), ruleLabel: `+ ${step}` }),
     answer,
     unit: 'terms',
     distractors: [{ response: answer - 1, misconceptionId: 'sequence-index-off-by-one' }],

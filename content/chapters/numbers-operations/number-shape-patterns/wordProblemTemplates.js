@@ -21,6 +21,24 @@ const GROWTH_SITUATIONS = [
     formatStory: ({ start, step, position }) =>
       `An outdoor theater has ${start} seats in Row 1. Each row has ${step} more seats than the row before it. How many seats are in Row ${position}?`,
   },
+  {
+    period: 'Week',
+    unit: 'inches',
+    formatStory: ({ start, step, position }) =>
+      `A sunflower is ${start} inches tall in Week 1. It grows ${step} inches each week after that. How many inches tall is it in Week ${position}?`,
+  },
+  {
+    period: 'Level',
+    unit: 'coins',
+    formatStory: ({ start, step, position }) =>
+      `Level 1 of a game has ${start} coins. Each level has ${step} more coins than the level before it. How many coins are in Level ${position}?`,
+  },
+  {
+    period: 'Day',
+    unit: 'sit-ups',
+    formatStory: ({ child, start, step, position }) =>
+      `${child.name} does ${start} sit-ups on Day 1. Each day, ${child.subject} does ${step} more than the day before. How many sit-ups does ${child.subject} do on Day ${position}?`,
+  },
 ];
 
 export function createGrowingTotalQuestion(random) {

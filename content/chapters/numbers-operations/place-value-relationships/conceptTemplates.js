@@ -28,7 +28,7 @@ export function createTenTimesDigitQuestion(random) {
   const figure = drawPlaceValueChart({ values: [chartValue], header: 'letters', isTappable: true });
   const answerRegion = figure.regions.find((region) => region.id === String(answer));
   return createTapFigureQuestion({
-    prompt: formatText`Tap the digit that is worth **10 times as much** as the ${digit} in ${sourceValue}.`,
+    prompt: formatText`Tap the digit in the chart that is worth **10 times as much** as the ${digit} in ${sourceValue}.`,
     figure,
     answer,
     distractors: [
@@ -55,7 +55,7 @@ export function createEqualDigitsQuestion(random) {
     digit,
   );
   return createNumericQuestion({
-    prompt: formatText`The digit ${digit} appears twice in ${value}. The left ${digit} is worth how many times as much as the right ${digit}?`,
+    prompt: formatText`The digit ${digit} appears twice in ${value}. The ${digit} on the left is worth how many times as much as the ${digit} on the right?`,
     answer: ratio,
     unit: 'times',
     distractors: [
@@ -63,11 +63,11 @@ export function createEqualDigitsQuestion(random) {
       applyPlaceValueOffByOne(ratio, 1),
       ratio > 10 && applyPlaceValueOffByOne(ratio, -1),
     ],
-    clue: `Put your finger on the right ${digit}. Count the moves to reach the left ${digit}.`,
+    clue: `Start at the ${digit} on the right. Count the moves to reach the other ${digit}.`,
     steps: [
-      formatText`The left ${digit} is worth ${digit * leftPlaceValue}. The right ${digit} is worth ${digit * placeValue}.`,
+      formatText`The ${digit} on the left is worth ${digit * leftPlaceValue}. The ${digit} on the right is worth ${digit * placeValue}.`,
       explainPlaceRatio(placeValue, ratio),
-      `The left ${digit} is worth ${ratio} times as much.`,
+      `The ${digit} on the left is worth ${ratio} times as much.`,
     ],
     explanationPicture: drawPlaceValueChart({
       values: [value],
@@ -83,15 +83,15 @@ export function createDigitReasonQuestion(random) {
     drawNumberWithDigit(random, { digitCount: 5, digit, placeValue: digitPlaceValue }),
   );
   const formatReason = (relation, lesserValue) =>
-    formatText`${lesserValue * 10} is 10 ${relation} ${lesserValue}.`;
+    formatText`It is worth ${lesserValue * 10}, which is 10 ${relation} ${lesserValue}.`;
   const digitValue = digit * placeValue;
   const shifted = applyPlaceValueOffByOne(digitValue, random.pickItem([-1, 1]));
-  const answer = formatReason('times as much as', digitValue);
+  const answer = formatReason('times', digitValue);
   return createChoiceQuestion({
-    prompt: formatText`The ${digit} in ${firstValue} is worth more than the ${digit} in ${secondValue}. Which sentence correctly compares the values of these two digits?`,
+    prompt: formatText`Look at the ${digit} in **${firstValue}**. How does it compare with the ${digit} in ${secondValue}?`,
     answer,
     distractors: [
-      { ...shifted, response: formatReason('times as much as', shifted.response) },
+      { ...shifted, response: formatReason('times', shifted.response) },
       {
         response: formatReason('more than', digitValue),
         misconceptionId: 'additive-comparison-substituted',
@@ -100,9 +100,9 @@ export function createDigitReasonQuestion(random) {
     wrongChoices: [formatReason('more than', shifted.response)],
     clue: `Write down what the ${digit} is worth in each number. Then compare those two values.`,
     steps: [
-      formatText`In ${firstValue}, the ${digit} is worth ${digitValue * 10}. In ${secondValue}, it is worth ${digitValue}.`,
-      explainPlaceRatio(placeValue, 10),
-      `So ${answer}`,
+      formatText`The ${digit} in ${secondValue} is in the ${getPlaceName(placeValue)} place, so it is worth ${digitValue}.`,
+      formatText`The ${digit} in ${firstValue} is one place farther left, in the ${getPlaceName(placeValue * 10)} place.`,
+      answer,
     ],
   });
 }

@@ -16,11 +16,11 @@ export default {
     ),
     createFigureBlock({
       picture: drawPlaceValueDisks({
-        placeValues: [1000, 100, 10],
-        rows: [[0, 10, 0]],
+        placeValues: [1000, 100],
+        rows: [[0, 10]],
         regroupArrows: [{ from: 100, to: 1000 }],
       }),
-      caption: 'Places pack up just like crayons. Ten hundreds make 1 thousand.',
+      caption: 'Places pack up just like crayons. Ten hundreds make 1 thousand, the white disk.',
     }),
     createTextBlock(
       'What if the factory makes 10 times as many crayons? Every single crayon becomes a full box. Every box becomes a crate. In a number, every one becomes a ten, and every ten becomes a hundred. So each digit moves **one place to the left**.',
@@ -28,18 +28,18 @@ export default {
     createFigureBlock({
       picture: drawPlaceValueChart({ values: [352, 3520], shiftDirection: 'left' }),
       caption:
-        '10 × 352 = 3,520. No ones are left, so a 0 holds that place. Dividing by 10 moves the digits back.',
+        '10 × 352 = 3,520. The ones place is now empty, so a 0 holds it. Dividing by 10 moves the digits back.',
     }),
     createExampleBlock({
-      problem: 'In 7,740, the left 7 is worth how many times as much as the right 7?',
+      problem: 'In 7,740, the 7 on the left is worth how many times as much as the 7 on the right?',
       picture: drawPlaceValueChart({
         values: [7740],
         highlights: [{ placeValue: 1000 }, { placeValue: 100 }],
       }),
       steps: [
-        'The left 7 is worth 7,000. The right 7 is worth 700.',
-        'They are one place apart, and 10 × 700 = 7,000.',
-        'The left 7 is worth **10** times as much.',
+        'The 7 on the left is worth 7,000. The 7 on the right is worth 700.',
+        'They are one place apart, and 10 × 700 = 7,000. Dividing shows it too: 7,000 ÷ 700 = 10.',
+        'The 7 on the left is worth **10** times as much.',
       ],
     }),
     createExampleBlock({

@@ -15,9 +15,12 @@ import {
 } from '../../../misconceptions/rules/wordProblems.js';
 
 const TEN_TIMES_SITUATIONS = [
-  { small: 'old machine', large: 'new machine', verb: 'makes', baseVerb: 'make', items: 'crayons' },
+  { small: 'van', large: 'truck', verb: 'carries', baseVerb: 'carry', items: 'oranges' },
   { small: 'school library', large: 'city library', verb: 'has', baseVerb: 'have', items: 'books' },
   { small: 'gym', large: 'arena', verb: 'holds', baseVerb: 'hold', items: 'people' },
+  { small: 'park', large: 'forest', verb: 'has', baseVerb: 'have', items: 'trees' },
+  { small: 'jar', large: 'bucket', verb: 'holds', baseVerb: 'hold', items: 'pennies' },
+  { small: 'garden wall', large: 'house', verb: 'needs', baseVerb: 'need', items: 'bricks' },
 ];
 
 const MONEY_SITUATIONS = [

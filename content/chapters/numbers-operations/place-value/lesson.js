@@ -12,7 +12,7 @@ import {
 export default {
   blocks: [
     createTextBlock(
-      'Your class may have 25 children. A stadium can hold 40,000 fans. The city around it may have 1,000,000 people. That is one million! How can just ten digits write all of these numbers?',
+      'Your class may have 25 children. A stadium can hold 40,000 fans. The city around it may have 1,000,000 people. That is one million! How can we write all of these numbers with just the digits 0 to 9?',
     ),
     createTextBlock(
       'The secret is groups of ten. Ten ones make 1 ten. Ten tens make 1 hundred. Each time you collect ten, you trade them for one in the next **place** to the left.',
@@ -23,7 +23,8 @@ export default {
         rows: [[0, 10]],
         regroupArrows: [{ from: 1000, to: 10_000 }],
       }),
-      caption: 'Big numbers work the same way. Trade 10 thousands for 1 ten thousand.',
+      caption:
+        'Big numbers work the same way. Trade 10 thousands for 1 ten thousand, the white disk.',
     }),
     createTextBlock(
       'Commas split a big number into groups of three places. Each group has its own ones, tens, and hundreds. The place of a digit tells its **value**, or how much it is worth.',
@@ -31,7 +32,7 @@ export default {
     createFigureBlock({
       picture: drawPlaceValueChart({ values: [25, 40_000, 1_000_000] }),
       caption:
-        'The class, the stadium, and the city. It takes 10 hundred thousands to make 1 million.',
+        'The rows show the class, the stadium, and the city. It takes 10 hundred thousands to make 1 million.',
     }),
     createExampleBlock({
       problem: 'A city has 372,415 people. What is the value of the 7?',
@@ -52,6 +53,14 @@ export default {
         'Count the disks: 4 ten thousands, 3 hundreds, 6 tens, and 2 ones.',
         'There are no thousands. Write 0 there to keep the 4 in its place.',
         '40,000 + 300 + 60 + 2 = **40,362** fans.',
+      ],
+    }),
+    createExampleBlock({
+      problem: 'What number is 10,000 more than 372,415?',
+      steps: [
+        'You are adding 1 ten thousand, so find the ten thousands place.',
+        'The 7 there goes up to 8. The other digits stay the same.',
+        '372,415 + 10,000 = **382,415**.',
       ],
     }),
     createWatchOutBlock(

@@ -11,6 +11,7 @@ import {
   applyDigitFaceValue,
   applyPlaceValueOffByOne,
 } from '../../../misconceptions/rules/placeValue.js';
+import { formatSpokenDigits } from '../shared/spokenDigits.js';
 
 // A 9 could regroup and a leading 1 could become 0, and the explanation covers neither.
 const ADJUSTABLE_DIGITS = [2, 3, 4, 5, 6, 7, 8];
@@ -26,8 +27,7 @@ export function createDigitValueQuestion(random) {
   const answer = digit * placeValue;
   return createNumericQuestion({
     prompt: formatText`What is the value of the ${digit} in ${value}?`,
-    // The number's spoken name contains the value of each digit.
-    spokenPrompt: `What is the value of the ${digit} in the number with the digits ${[...String(value)].join(', ')}?`,
+    spokenPrompt: `What is the value of the ${digit} in ${formatSpokenDigits(value)}?`,
     answer,
     distractors: [
       applyDigitFaceValue(value, placeValue),

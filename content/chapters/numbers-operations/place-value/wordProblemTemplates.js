@@ -1,5 +1,4 @@
 import {
-  addArticle,
   createChoiceQuestion,
   createNumericQuestion,
   drawNumberWithDigit,
@@ -59,7 +58,7 @@ export function createCrowdSizeQuestion(random) {
     .map((columnShift) => applyPlaceValueOffByOne(placeValue, columnShift))
     .filter(({ response }) => response < answer);
   return createChoiceQuestion({
-    prompt: formatText`${opening} The number of ${people} has ${addArticle(digit)} that is worth ${digitValue}. Which number could it be?`,
+    prompt: formatText`${opening} In the number of ${people}, the digit ${digit} is worth **${digitValue}**. Which number could it be?`,
     answer,
     distractors: adjacentPlaces.map((place) => ({ ...place, response: moveDigit(place.response) })),
     wrongChoices: splitIntoPlaces(answer).map((place) => moveDigit(place.placeValue)),

@@ -32,7 +32,7 @@ export function createClassifyArraysQuestion(random) {
 }
 
 export function createFactorCountQuestion(random) {
-  const value = random.pickInRotation([25, 19, 27, 44]);
+  const value = random.pickInRotation([25, 19, 27, 20]);
   const factors = listFactors(value);
   return createNumericQuestion({
     prompt: `To decide whether ${value} is prime, count its factors. How many different factors does ${value} have?`,

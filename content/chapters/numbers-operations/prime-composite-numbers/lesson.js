@@ -55,8 +55,9 @@ export default {
     createExampleBlock({
       problem: 'Is 43 prime or composite?',
       steps: [
-        'Divide by 2, 3, 4, 5, and 6. Each leaves some over.',
-        '7 × 7 = 49 is already too big. A greater factor would need a small partner, and you tried those.',
+        'Divide by 2, 3, and 5. Each leaves some over.',
+        'Skip 4 and 6. They are made of twos, and 2 did not work.',
+        'Stop there, because 7 × 7 = 49 is past 43. Any bigger factor would need a partner less than 7.',
         'The only factors are 1 and 43, so 43 is **prime**.',
       ],
     }),

@@ -91,7 +91,7 @@ export function createSpecialNumberQuestion(random) {
     }),
   );
   return createChoiceQuestion({
-    prompt: `Is ${value} prime, composite, or neither? ${child.name} says, “It is ${claimedClass}.” Is ${child.subject} right?`,
+    prompt: `${child.name} says, “The number ${value} is ${claimedClass}.” Is ${child.subject} right?`,
     answer: correctChoice.response,
     distractors: otherChoices.filter((choice) => choice.misconceptionId),
     wrongChoices: otherChoices.map((choice) => choice.response),
@@ -128,7 +128,7 @@ export function createLeastPrimesQuestion(random) {
   const countWord = formatNumberWords(primeCount);
   const answer = combine(primes);
   return createNumericQuestion({
-    prompt: `Crack the secret code! ${verb} the ${countWord} smallest prime numbers. What do you get?`,
+    prompt: `A secret number opens a lock. ${verb} the ${countWord} smallest prime numbers to find it. What is the secret number?`,
     answer,
     distractors: [
       {

@@ -4,17 +4,17 @@ import { classifyRange, formatCompositeProducts } from './primality.js';
 
 const GROUPING_SITUATIONS = [
   {
-    opening: 'A teacher tries to split a class into equal teams.',
+    opening: 'A teacher tries to split a class into 2 or more equal teams',
     group: 'team',
     items: 'students',
   },
   {
-    opening: 'A florist tries to tie some roses into equal bunches.',
+    opening: 'A florist tries to tie some roses into 2 or more equal bunches',
     group: 'bunch',
     items: 'roses',
   },
   {
-    opening: 'A coach tries to line up some dancers in equal rows.',
+    opening: 'A coach tries to line up some dancers in 2 or more equal rows',
     group: 'row',
     items: 'dancers',
   },
@@ -27,7 +27,7 @@ export function createEqualTeamsQuestion(random) {
   const oddComposite = random.pickItem(oddComposites);
   const evenChoices = random.pickItems(evenComposites, 2);
   return createChoiceQuestion({
-    prompt: `${opening} Nothing works except one big ${group}, or just one in each ${group}. How many ${items} could there be?`,
+    prompt: `${opening}, with at least 2 ${items} in each. It cannot be done! How many ${items} could there be?`,
     answer,
     distractors: [{ response: oddComposite, misconceptionId: 'parity-as-primality' }],
     wrongChoices: evenChoices,

@@ -1,6 +1,8 @@
 import { createRange, pickChildren } from '../../../authoring/index.js';
 
 const COLLECTIBLES = ['stickers', 'marbles', 'shells', 'stamps', 'beads', 'cards', 'acorns'];
+const SMALLER_AMOUNTS = [7, 12, 6, 9, 5, 11, 8, 10];
+const FALLBACK_AMOUNT = 4;
 
 /** Returns the names of the children with the larger and the smaller amount, and a plural noun. */
 export function pickCollectors(random) {
@@ -11,10 +13,8 @@ export function pickCollectors(random) {
 /** Draws `larger = multiplier × smaller` with two different factors of at most 12. */
 export function drawComparisonFact(random, maxMultiplier = 9) {
   const multiplier = random.pickInRotation(createRange(maxMultiplier + 1).slice(3));
-  const smaller = random.drawUntil(
-    () => random.drawInteger(4, 12),
-    (value) => value !== multiplier,
-  );
+  const amount = random.pickInRotation(SMALLER_AMOUNTS);
+  const smaller = amount === multiplier ? FALLBACK_AMOUNT : amount;
   return { multiplier, smaller, larger: multiplier * smaller };
 }
 

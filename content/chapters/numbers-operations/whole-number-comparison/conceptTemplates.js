@@ -1,16 +1,25 @@
 import {
-  createRange,
   createTapFigureQuestion,
-  formatCount,
   formatList,
+  formatOrdinalWords,
   formatText,
   getPlaceName,
+  sortBy,
   splitIntoPlaces,
 } from '../../../authoring/index.js';
 import { drawNumberLine } from '../../../figures/numberLine/index.js';
 import { getLetter } from '../../../figures/parts/panels.js';
 import { drawPlaceValueChart } from '../../../figures/placeValueChart/index.js';
+import { applyPlaceValueOffByOne } from '../../../misconceptions/rules/placeValue.js';
 import { drawClosePair, explainComparison, formatTrueInequality } from './numberPairs.js';
+
+// Offsets count from the start of the line. Points are at least 2,000 apart, so regions do not overlap.
+const LINE_POSITIONS = [
+  { offset: 600, columnShift: 1, otherOffsets: [3600, 8600] },
+  { offset: 6800, columnShift: -1, otherOffsets: [3800, 8800] },
+  { offset: 3500, columnShift: -1, otherOffsets: [5500, 8500] },
+  { offset: 8300, columnShift: -1, otherOffsets: [3300, 6300] },
+];
 
 export function createDecidingColumnQuestion(random) {
   const placeValue = random.pickInRotation([10, 100, 1000, 10_000]);
@@ -31,19 +40,13 @@ export function createDecidingColumnQuestion(random) {
 }
 
 export function createLinePositionQuestion(random) {
-  const min = random.drawInteger(1, 8) * 10_000;
-  const thousandsDigits = random.pickItem([
-    [1, 3, 5, 7],
-    [2, 4, 6, 8],
-  ]);
-  const answerIndex = random.pickInRotation(createRange(thousandsDigits.length));
-  const thousandsDigit = thousandsDigits[answerIndex];
-  const hundredsDigit = random.pickItem(
-    thousandsDigits.filter((digit) => digit !== thousandsDigit),
-  );
-  const candidateValues = thousandsDigits.map((digit) => min + digit * 1000 + hundredsDigit * 100);
-  const value = candidateValues[answerIndex];
-  const lowerTick = min + thousandsDigit * 1000;
+  const min = random.pickInRotation([10_000, 60_000, 30_000, 80_000, 40_000]);
+  const { offset, columnShift, otherOffsets } = random.pickInRotation(LINE_POSITIONS);
+  const shifted = applyPlaceValueOffByOne(offset, columnShift);
+  const offsets = sortBy([offset, shifted.response, ...otherOffsets], Number);
+  const answer = getLetter(offsets.indexOf(offset));
+  const value = min + offset;
+  const lowerTick = value - (value % 1000);
   return createTapFigureQuestion({
     prompt: formatText`Tap the point that shows **${value}**.`,
     figure: drawNumberLine({
@@ -51,21 +54,15 @@ export function createLinePositionQuestion(random) {
       max: min + 10_000,
       intervalCount: 10,
       labeledTicks: [min, min + 5000, min + 10_000],
-      candidateValues,
+      candidateValues: offsets.map((candidateOffset) => min + candidateOffset),
     }),
-    answer: getLetter(answerIndex),
-    // Reading the hundreds digit as the number of thousands leads to this point.
-    distractors: [
-      {
-        response: getLetter(thousandsDigits.indexOf(hundredsDigit)),
-        misconceptionId: 'place-value-off-by-one',
-      },
-    ],
+    answer,
+    distractors: [{ ...shifted, response: getLetter(offsets.indexOf(shifted.response)) }],
     clue: formatText`Each space is 1,000. Between which two thousands is ${value}?`,
     steps: [
       formatText`The marks count by 1,000, and ${lowerTick} < ${value} < ${lowerTick + 1000}.`,
-      formatText`Move ${formatCount(thousandsDigit, 'space')} from ${min} to reach ${lowerTick}.`,
-      `Point ${getLetter(answerIndex)} is between that mark and the next one.`,
+      formatText`That is the ${formatOrdinalWords(Math.ceil(offset / 1000))} space after ${min}.`,
+      `Point ${answer} is in that space.`,
     ],
   });
 }

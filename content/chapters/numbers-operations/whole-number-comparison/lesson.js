@@ -34,7 +34,7 @@ export default {
       caption: 'A number line agrees. The greater number is farther to the right.',
     }),
     createTextBlock(
-      'The symbol > means **is greater than**, and the symbol < means **is less than**. The open side always faces the greater number: 12,480 < 12,730.',
+      'The symbol > means **is greater than**, and the symbol < means **is less than**. The open side always faces the greater number: 12,480 < 12,730. If every place ties, the numbers are **equal**, and you write = between them.',
     ),
     createExampleBlock({
       problem: 'Compare 305,900 and 350,100.',

@@ -27,6 +27,13 @@ import {
   SYMBOL_WORDS,
 } from './numberPairs.js';
 
+// `placeValues` locate one digit in P and in Q. A wrong choice has it at `misreadPlaceValue` in Q.
+const MIXED_FORM_CASES = [
+  { symbol: '<', placeValues: [10, 100], misreadSymbol: '=', misreadPlaceValue: 10 },
+  { symbol: '>', placeValues: [100, 10], misreadSymbol: '=', misreadPlaceValue: 100 },
+  { symbol: '=', placeValues: [100, 100], misreadSymbol: '>', misreadPlaceValue: 10 },
+];
+
 export function createTrueStatementQuestion(random) {
   const symbol = random.pickInRotation(['<', '>']);
   const drawEqualLengthPair = () =>
@@ -108,7 +115,7 @@ export function createOrderedChainQuestion(random) {
       .map(formatNumber)
       .join(` ${symbol} `);
   return createChoiceQuestion({
-    prompt: 'Which order makes every comparison true?',
+    prompt: 'Which list is in order, with every symbol correct?',
     answer: formatChain(values),
     distractors: [
       { response: formatChain(values.toReversed()), misconceptionId: 'comparison-symbol-reversed' },
@@ -120,7 +127,7 @@ export function createOrderedChainQuestion(random) {
     wrongChoices: [formatChain([least, closePair.greater, closePair.lesser, greatest])],
     clue: formatText`Should the list start with the least number or the greatest? Then decide where ${least} goes.`,
     steps: [
-      formatText`${least} has no ten thousands, so it is least. ${greatest} has the most, so it is greatest.`,
+      formatText`${least} has no ten thousands, so it is least. ${greatest} has the most ten thousands, so it is greatest.`,
       explainComparison(closePair),
       `Each number must be ${SYMBOL_WORDS[symbol]} than the next: ${formatChain(values)}.`,
     ],
@@ -128,41 +135,43 @@ export function createOrderedChainQuestion(random) {
 }
 
 export function createMixedFormsQuestion(random) {
-  const symbol = random.pickInRotation(['<', '>']);
+  const { symbol, placeValues, misreadSymbol, misreadPlaceValue } =
+    random.pickInRotation(MIXED_FORM_CASES);
   const [firstDigit, movedDigit, onesDigit] = random.pickItems(NONZERO_DIGITS.slice(1), 3);
-  const lesser = joinDigits([firstDigit, 0, 0, movedDigit, onesDigit]);
-  const greater = joinDigits([firstDigit, 0, movedDigit, 0, onesDigit]);
-  const [first, second] = symbol === '<' ? [lesser, greater] : [greater, lesser];
-  const zerosOmitted = applyZeroPlaceholderOmitted(first);
-  const formatChoice = (relation, firstValue, secondValue) =>
-    formatText`P is ${firstValue} and Q is ${secondValue}, so P ${relation} Q.`;
+  const getValue = (placeValue) => firstDigit * 10_000 + movedDigit * placeValue + onesDigit;
+  const [first, second] = placeValues.map(getValue);
+  const [lesser, greater] = sortBy([first, second], Number);
+  const isEqual = first === second;
+  const zerosOmitted = applyZeroPlaceholderOmitted(second);
+  const formatChoice = (relation, secondValue) =>
+    formatText`P is ${first} and Q is ${secondValue}, so P ${relation} Q.`;
   return createChoiceQuestion({
     prompt: [
       `**P** is ${formatSum(getExpandedAddends(first))}.`,
       `**Q** is ${formatNumberWords(second)}.`,
-      'How do P and Q compare?',
+      'Which sentence writes and compares them correctly?',
     ].join('\n'),
-    answer: formatChoice(symbol, first, second),
+    answer: formatChoice(symbol, second),
     distractors: [
-      {
-        response: formatChoice(REVERSED_SYMBOLS[symbol], first, second),
+      !isEqual && {
+        response: formatChoice(REVERSED_SYMBOLS[symbol], second),
         misconceptionId: 'comparison-symbol-reversed',
       },
-      {
-        ...zerosOmitted,
-        response: formatChoice('=', zerosOmitted.response, zerosOmitted.response),
-      },
+      { ...zerosOmitted, response: formatChoice('>', zerosOmitted.response) },
     ],
-    wrongChoices: [formatChoice(REVERSED_SYMBOLS[symbol], second, first)],
+    wrongChoices: [
+      formatChoice(misreadSymbol, getValue(misreadPlaceValue)),
+      formatChoice('<', getValue(1000)),
+    ],
     clue: `Write both numbers with digits. What is the ${movedDigit} worth in each one?`,
     steps: [
       'Write both numbers with digits, using 0 for each empty place.',
-      explainComparison({ lesser, greater }),
-      formatChoice(symbol, first, second),
+      isEqual ? 'The digits match in every place.' : explainComparison({ lesser, greater }),
+      formatChoice(symbol, second),
     ],
     explanationPicture: drawPlaceValueChart({
       values: [first, second],
-      highlights: [{ placeValue: 100 }],
+      highlights: isEqual ? [] : [{ placeValue: 100 }],
     }),
   });
 }

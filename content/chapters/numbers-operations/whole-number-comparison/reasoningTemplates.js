@@ -66,21 +66,20 @@ export function createFirstDigitClaimQuestion(random) {
   const [verdict, wrongVerdict] = isClaimTrue ? ['Yes', 'No'] : ['No', 'Yes'];
   const formatClaim = isClaimTrue ? formatTrueInequality : formatFalseInequality;
   const symbol = random.pickItem(['<', '>']);
-  const answer = `${verdict}, because ${greaterAmount} is more than ${lesserAmount}.`;
+  const valueReason = `because ${greaterAmount} is more than ${lesserAmount}.`;
+  const digitReason = `because ${lesserPlace.digit} is more than ${greaterPlace.digit}.`;
+  const answer = `${verdict}, ${valueReason}`;
   return createChoiceQuestion({
     prompt: `${child.name} writes “${formatClaim({ lesser, greater }, symbol)}.” Is ${child.subject} right?`,
     answer,
     distractors: [
+      { response: `${wrongVerdict}, ${digitReason}`, misconceptionId: 'leading-digit-comparison' },
       {
-        response: `${wrongVerdict}, because a first digit of ${lesserPlace.digit} always beats ${greaterPlace.digit}.`,
-        misconceptionId: 'leading-digit-comparison',
-      },
-      {
-        response: `${wrongVerdict}, because the open side should face the lesser number.`,
+        response: `${wrongVerdict}, ${valueReason}`,
         misconceptionId: 'comparison-symbol-reversed',
       },
     ],
-    wrongChoices: [`${verdict}, because the ones digits always decide.`],
+    wrongChoices: [`${verdict}, ${digitReason}`],
     clue: `What is the first digit of each number worth? Check the places of the ${lesserPlace.digit} and the ${greaterPlace.digit}.`,
     steps: [
       explainComparison({ lesser, greater }),

@@ -31,13 +31,13 @@ const TABLE_SITUATIONS = [
     conclusion: 'is the smallest city, with',
   },
   {
-    headers: ['Team', 'Points'],
-    names: ['Team Comet', 'Team Dragon', 'Team Robot', 'Team Tiger'],
+    headers: ['Player', 'Points'],
+    names: ['Amir', 'Hana', 'Mateo', 'Zoe'],
     boundary: 100_000,
     unit: 'points',
     rankIndex: 1,
     question:
-      'In a video game contest, the **second-highest** score wins silver. How many points win silver?',
+      'In a video game contest, the **second-highest** score wins silver. How many points does the silver winner have?',
     conclusion: 'wins silver, with',
   },
   {

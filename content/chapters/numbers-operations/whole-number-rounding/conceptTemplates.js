@@ -14,13 +14,13 @@ import {
 import { applyIntermediateResultAsAnswer } from '../../../misconceptions/rules/wordProblems.js';
 import { explainRounding, formatNearestPlace, getRounding } from './rounding.js';
 
-// `tenthCount` is the digit after the rounding place. These keep the dot clear of the letters.
+// `tenthCount` is the digit after the rounding place. These keep the dot outside every region.
 const DOT_POSITIONS = [
-  { intervalIndex: 0, tenthCount: 7 },
+  { intervalIndex: 0, tenthCount: 6 },
   { intervalIndex: 2, tenthCount: 6 },
   { intervalIndex: 0, tenthCount: 3 },
   { intervalIndex: 1, tenthCount: 6 },
-  { intervalIndex: 2, tenthCount: 2 },
+  { intervalIndex: 2, tenthCount: 3 },
 ];
 
 export function createNearestMultipleQuestion(random) {
@@ -44,7 +44,7 @@ export function createNearestMultipleQuestion(random) {
     (multiple) => formatText`Point ${getPointLetter(multiple)} is at ${multiple}.`,
   );
   return createTapFigureQuestion({
-    prompt: formatText`Tap the point that shows ${value} rounded to the **${formatNearestPlace(placeValue)}**.`,
+    prompt: formatText`Round ${value} to the **${formatNearestPlace(placeValue)}**. Tap the letter above your answer.`,
     // The default alt text says which tick is closer to the dot.
     figure: {
       ...figure,

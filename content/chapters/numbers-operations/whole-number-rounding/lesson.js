@@ -32,6 +32,9 @@ export default {
         '243,900 has not reached halfway. It rounds down to **240,000**.',
       ],
     }),
+    createTextBlock(
+      'Halfway always has a 5 just after the rounding place. So here is a quick check: look at that next digit. If it is 5 or more, you have reached halfway.',
+    ),
     createExampleBlock({
       problem: 'Round 39,720 to the nearest thousand.',
       picture: drawRoundingLine(39_720, 1000),
@@ -42,7 +45,7 @@ export default {
       ],
     }),
     createWatchOutBlock(
-      'Rounding is more than changing the last digits to zeros. That would send you back to 6,000, when 7,000 is much closer. Always check the halfway point.',
+      'Rounding is more than changing the last digits to zeros. That would turn 6,780 into 6,000, when 7,000 is much closer. Always check the halfway point.',
     ),
   ],
   summary: [

@@ -60,9 +60,7 @@ export function listRoundingDistractors(value, placeValue) {
 
 function describeMidpointRelation(value, midpoint) {
   if (value === midpoint) return 'exactly halfway, so it rounds up';
-  return value > midpoint
-    ? 'past halfway, so it rounds up'
-    : 'less than halfway, so it rounds down';
+  return value > midpoint ? 'past halfway, so it rounds up' : 'before halfway, so it rounds down';
 }
 
 export function explainRounding(value, placeValue) {

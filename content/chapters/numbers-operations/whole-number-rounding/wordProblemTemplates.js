@@ -46,9 +46,9 @@ const REPORT_SITUATIONS = [
     maxValue: 39_000,
   },
   {
-    opening: 'A beekeeper has',
-    ending: 'in one hive',
-    unit: 'bees',
+    opening: 'A museum has',
+    ending: 'in one month',
+    unit: 'visitors',
     digitCount: 5,
     placeValue: 1000,
     minValue: 20_000,
