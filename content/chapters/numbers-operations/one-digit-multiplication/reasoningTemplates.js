@@ -24,7 +24,8 @@ import {
 
 export function createNextStepQuestion(random) {
   const child = pickChild(random);
-  const factors = drawFactors(random, () => random.drawInteger(23, 98));
+  // From 34 × 3 upward the product has three digits, so the tens fill both boxes.
+  const factors = drawFactors(random, () => random.drawInteger(34, 98));
   const [onesColumn, tensColumn] = getMultiplicationColumns(factors);
   const onesDigit = onesColumn.total % 10;
   const regroupedTens = formatPlaceCount(tensColumn.carry, 10);
@@ -33,8 +34,8 @@ export function createNextStepQuestion(random) {
     applyCarryAddedBeforeMultiplying(...factors),
   ];
   return createNumericQuestion({
-    prompt: `${child.name} starts ${formatProduct(factors)}. ${capitalizeText(child.subject)} writes ${onesDigit} in the ones place and regroups ${regroupedTens}. How many tens should ${child.subject} write to finish?`,
-    picture: drawColumnWork(factors, BLANK.repeat(String(tensColumn.total).length) + onesDigit),
+    prompt: `${child.name} starts ${formatProduct(factors)}. ${capitalizeText(child.subject)} writes ${onesDigit} in the ones place and regroups ${regroupedTens}. What two-digit number goes in the boxes?`,
+    picture: drawColumnWork(factors, `${BLANK}${BLANK}${onesDigit}`),
     answer: tensColumn.total,
     unit: 'tens',
     distractors: wrongProducts.map((distractor) => ({
@@ -44,7 +45,7 @@ export function createNextStepQuestion(random) {
     clue: `Multiply the ${tensColumn.digit} tens in ${factors[0]} first. What should happen to the regrouped ${regroupedTens}?`,
     steps: [
       explainColumn(tensColumn, factors[1]),
-      `${child.name} should write ${tensColumn.total} tens.`,
+      `That makes ${tensColumn.total} tens, so ${child.name} should write ${tensColumn.total}.`,
     ],
   });
 }
