@@ -12,8 +12,11 @@ const CSV_DELIMITER_PATTERN = /[,;](?! )/;
 // U+F0A7 and U+F0B7 are the bullets that Word copies.
 const BULLET_PATTERN = /^[-–—*•◦▪▫■□●○‣⁃·☐☑✓✔➢\uf0a7\uf0b7] ?/;
 const LIST_NUMBER_PATTERN = /^[(#]?\d+(?:[.):]+| ?[-–—]| )(?!\d) ?/;
-const LETTERLESS_CELL_PATTERN = /^[\d\s.,:/%#()-]*$/;
-const HEADER_PATTERN = /^(?:(?:names?|students?|first|last|full|id|no\.|number)(?:[ _]|$))+$/i;
+// A row number, an id, a date, a score or an email address.
+const DETAIL_CELL_PATTERN = /^[\d\s.,:/%#()-]*$|\w@\w/;
+// Matches "Name", "Last name, First name", "No. Name Grade" and "Students", but not "Student 1".
+const HEADER_PATTERN =
+  /(?:^|[ _]|first|last)names?(?:[ ,:]|$)|^(?:students?:?|first last|last first)$/i;
 const SEVERAL_NAMES_PATTERN = /;|,.*,/;
 
 function splitNonBlankLines(text) {
@@ -36,8 +39,7 @@ function splitCells(line) {
 /** Returns an empty string for a line without a name, such as a bullet alone. */
 function extractName(line) {
   const cells = splitCells(line);
-  // Beside a name, a cell without letters is a row number, an id, a date or a score.
-  const nameCells = cells.filter((cell) => !LETTERLESS_CELL_PATTERN.test(cell));
+  const nameCells = cells.filter((cell) => !DETAIL_CELL_PATTERN.test(cell));
   const text = normalizeName((cells.length > 1 ? nameCells : cells).join(' '));
   return text.replace(BULLET_PATTERN, '').replace(LIST_NUMBER_PATTERN, '');
 }

@@ -6,10 +6,10 @@ export function buildNamedPlayer(name, overrides) {
 }
 
 /** Returns a need that was last seen in `chapterId`. */
-export function buildNeedInChapter(misconceptionId, chapterId, status) {
+export function buildNeedInChapter(misconceptionId, chapterId) {
   const questionId = getChapterQuestions(chapterId)[0].id;
   return {
-    ...buildNeed(misconceptionId, status),
+    ...buildNeed(misconceptionId),
     examples: [{ attemptId: 'attempt', questionId, response: '1' }],
   };
 }
