@@ -97,7 +97,7 @@ export function drawBeaker({ unit, level = 0, candidates = [], ...scale }) {
       markers.map((marker) => marker.elements),
     ],
     altText: [
-      `A beaker marked in ${unit}, ${describeScale(scale)}.`,
+      `A measuring jar marked in ${unit}, ${describeScale(scale)}.`,
       level > 0 ? `The top of the liquid is ${describePosition(scale, level)}.` : 'It is empty.',
       ...markers.map((marker) => marker.description),
     ].join(' '),

@@ -16,6 +16,7 @@ const CENTER = { x: FIGURE_WIDTH / 2, y: 116 };
 const FACE_RADIUS = 60;
 const START_DEGREES = 225;
 const SWEEP_DEGREES = 270;
+const LABEL_RADIUS = FACE_RADIUS + 12;
 
 function getTickPoint(tick, radius) {
   return getPolarPoint(CENTER, radius, START_DEGREES - tick.ratio * SWEEP_DEGREES);
@@ -30,12 +31,22 @@ function drawBody() {
   ];
 }
 
+/** A numbered tick is thicker and crosses the rim toward its label. */
+function drawTicks(ticks) {
+  const getTickLine = (tick) =>
+    (tick.label ? [5, -13] : [0, -7]).map((offset) => getTickPoint(tick, FACE_RADIUS + offset));
+  return [
+    createLines(ticks.filter((tick) => !tick.label).map(getTickLine), { strokeWidth: 1.25 }),
+    createLines(ticks.filter((tick) => tick.label).map(getTickLine), { strokeWidth: 2.5 }),
+  ];
+}
+
 /** Labels sit outside the face, where the needle cannot cover them. */
 function drawTickLabel(tick) {
   const { width, height } = measureLabel(tick.label);
   return createLabel(tick.label, {
-    x: getTickPoint(tick, FACE_RADIUS + 8 + width / 2).x,
-    y: getTickPoint(tick, FACE_RADIUS + 8 + height / 2).y,
+    x: getTickPoint(tick, LABEL_RADIUS + width / 2).x,
+    y: getTickPoint(tick, LABEL_RADIUS + height / 2).y,
   });
 }
 
@@ -59,16 +70,12 @@ function drawNeedle(tick) {
  */
 export function drawDial({ unit, value, ...scale }) {
   const ticks = createTicks(scale);
-  const tickLines = ticks.map((tick) => [
-    getTickPoint(tick, FACE_RADIUS),
-    getTickPoint(tick, FACE_RADIUS - (tick.label ? 12 : 7)),
-  ]);
   return createFigure({
     type: 'measurementScale',
     height: 190,
     elements: [
       drawBody(),
-      createLines(tickLines, { strokeWidth: 1.5 }),
+      drawTicks(ticks),
       ticks.filter((tick) => tick.label).map(drawTickLabel),
       createLabel(unit, { x: CENTER.x, y: CENTER.y + 40 }),
       drawNeedle(findTick(scale, value)),

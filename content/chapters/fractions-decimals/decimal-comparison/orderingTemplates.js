@@ -47,7 +47,7 @@ const MEASUREMENT_SETS = [
     least: 'How tall is the **shortest** sunflower?',
   },
   {
-    opening: 'Four tops spin for',
+    opening: 'Four toy tops spin for',
     unit: 'seconds',
     whole: 9,
     greatest: 'What is the **longest** time?',

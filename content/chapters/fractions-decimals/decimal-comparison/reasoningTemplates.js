@@ -12,7 +12,7 @@ import {
 const SQUARE_WHOLES = [
   { verb: 'eats', noun: 'pan of cornbread', pluralNoun: 'pans' },
   { verb: 'paints', noun: 'poster', pluralNoun: 'posters' },
-  { verb: 'weeds', noun: 'garden', pluralNoun: 'gardens' },
+  { verb: 'rakes', noun: 'lawn', pluralNoun: 'lawns' },
 ];
 
 export function createBetweenDecimalQuestion(random) {

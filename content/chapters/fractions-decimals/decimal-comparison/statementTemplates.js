@@ -32,11 +32,12 @@ export function createGridStatementQuestion(random) {
     ...solution,
     wrongChoices: [
       `${left} = ${right}`,
-      `${misreadLeft} ${misreadLeft < misreadRight ? '<' : '>'} ${misreadRight}`,
+      // The symbol is reversed so that no wrong choice is a true statement.
+      `${misreadLeft} ${misreadLeft < misreadRight ? '>' : '<'} ${misreadRight}`,
     ],
     clue: 'Name each shaded amount as a decimal. Then see which one covers more of its square.',
     steps: [
-      `The grids show ${left} and ${right}.`,
+      `A column is one tenth and a small square is one hundredth, so the grids show ${left} and ${right}.`,
       `The grid for ${greater} has more full columns, so ${greater} is greater.`,
       `The open side of the symbol faces the greater number: ${solution.answer}.`,
     ],
@@ -104,12 +105,13 @@ export function createFractionComparisonQuestion(random) {
         response: formatDecimal(hundredths - random.drawInteger(1, 9)),
         misconceptionId: 'decimal-longer-is-larger',
       },
+      { response: formatDecimal(tenthCount + 2), misconceptionId: 'decimal-placeholder-omitted' },
     ],
-    wrongChoices: [formatHundredths(hundredths), formatDecimal(tenthCount + 2)],
+    wrongChoices: [formatHundredths(hundredths)],
     clue: `Write ${fraction} as a decimal first. Then compare it with each choice, place by place.`,
     steps: [
       `${fraction} = ${formatDecimal(hundredths)} = ${formatHundredths(hundredths)}.`,
-      `Look for more than ${hundredths} hundredths. Only ${answer} has that many, so ${answer} > ${fraction}.`,
+      `Only ${answer} is more than ${hundredths} hundredths, so ${answer} > ${fraction}.`,
     ],
   });
 }

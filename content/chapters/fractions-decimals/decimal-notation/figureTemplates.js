@@ -52,14 +52,16 @@ export function createGridDecimalQuestion(random) {
 
 export function createLinePointQuestion(random) {
   const denominator = random.pickInRotation([10, 100]);
-  // These digits leave room for a candidate two tenths away on each side.
+  // As hundredths, these digits keep the point clear of the ticks on both sides.
   const decimal = drawDecimal(
     random,
-    { denominator, numerators: [5, 6, 7, 8] },
+    { denominator, numerators: [3, 4, 7, 5] },
     random.pickInRotation([0, 1, 3]),
   );
   const { whole, numerator: digit, hundredths, decimalText } = decimal;
-  const offsets = [digit, digit * 10 - 20, digit * 10, digit * 10 + 20];
+  // Tap regions need two tenths between candidates.
+  const tenthsOffsets = digit % 2 === 0 ? [40, 60, 80] : [30, 50, 70];
+  const offsets = [digit, ...tenthsOffsets];
   const candidateValues = offsets.map((offset) => (whole * 100 + offset) / 100);
   const getRegionId = (value) => getLetter(candidateValues.indexOf(Number(value)));
   const error = createPlacementError(decimal);
@@ -116,9 +118,10 @@ export function createTapeReadingQuestion(random) {
     { event: `${name}’s beanbag landed`, wholes: [3, 4, 5] },
     { event: `${name}’s toy car stopped`, wholes: [1, 2, 3] },
   ]);
+  // With a numerator of 9, counting ticks and copying the end label would give the same response.
   const decimal = drawDecimal(
     random,
-    random.pickInRotation([TENTHS, FEW_HUNDREDTHS]),
+    { denominator: random.pickInRotation([10, 100]), numerators: [4, 7, 6, 8, 3] },
     random.pickItem(wholes),
   );
   const { whole, numerator, denominator, hundredths, decimalText } = decimal;

@@ -22,25 +22,25 @@ import {
 } from './productWork.js';
 
 const DAILY_SITUATIONS = [
-  { action: 'walks', unit: 'mile', ending: 'a day', denominators: [8, 10], maxMultiplier: 7 },
+  { action: 'walks', unit: 'mile', ending: 'each day', denominators: [8, 10], maxMultiplier: 7 },
   {
     action: 'feeds a cat',
     unit: 'cup',
-    ending: 'of food a day',
+    ending: 'of food each day',
     denominators: [3],
     maxMultiplier: 8,
   },
   {
-    action: 'practices the violin for',
+    action: 'plays the violin',
     unit: 'hour',
-    ending: 'a day',
+    ending: 'each day',
     denominators: [4],
     maxMultiplier: 9,
   },
   {
     action: 'gives a plant',
     unit: 'liter',
-    ending: 'of water a day',
+    ending: 'of water each day',
     denominators: [5],
     maxMultiplier: 7,
   },
@@ -178,9 +178,9 @@ export function createDiagramTotalQuestion(random) {
   const fields = getProductFields(product, unit);
   return createFractionQuestion({
     ...fields,
-    prompt: `The tape shows ${subject}. Each part is ${formatGroupAmount(product, unit)}. ${question}`,
+    prompt: `The diagram shows ${subject}. Each part is ${formatGroupAmount(product, unit)}. ${question}`,
     picture: drawGroupTape(product, `? ${fields.unit}`),
     clue: `Count the equal parts. How many ${product.pieceName} are in each part?`,
-    steps: [`The tape has ${product.multiplier} equal parts.`, ...explainProduct(product, unit)],
+    steps: [`The diagram has ${product.multiplier} equal parts.`, ...explainProduct(product, unit)],
   });
 }

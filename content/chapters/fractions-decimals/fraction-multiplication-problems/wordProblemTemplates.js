@@ -18,7 +18,7 @@ import {
 } from './productWork.js';
 
 const RECIPES = [
-  { dish: 'muffins', ingredient: 'milk', unit: 'cup', denominators: [3], maxMultiplier: 5 },
+  { dish: 'muffins', ingredient: 'milk', unit: 'cup', denominators: [3], maxMultiplier: 8 },
   { dish: 'granola', ingredient: 'oats', unit: 'pound', denominators: [8], maxMultiplier: 6 },
   { dish: 'pancakes', ingredient: 'salt', unit: 'teaspoon', denominators: [4], maxMultiplier: 7 },
   { dish: 'fruit punch', ingredient: 'juice', unit: 'liter', denominators: [10], maxMultiplier: 8 },
@@ -26,6 +26,7 @@ const RECIPES = [
   { dish: 'bubble mix', ingredient: 'water', unit: 'liter', denominators: [5], maxMultiplier: 8 },
 ];
 
+// Each `shorter` noun takes "s" in the plural.
 const LENGTH_COMPARISONS = [
   {
     shorter: 'ribbon',
@@ -53,12 +54,12 @@ const LENGTH_COMPARISONS = [
   },
   {
     shorter: 'skateboard',
-    longer: 'surfboard',
+    longer: 'canoe',
     unit: 'yard',
-    product: createProduct(4, { numerator: 2, denominator: 3 }),
+    product: createProduct(8, { numerator: 2, denominator: 3 }),
   },
   {
-    shorter: 'salmon',
+    shorter: 'stingray',
     longer: 'shark',
     unit: 'meter',
     product: createProduct(7, { numerator: 3, denominator: 4 }),

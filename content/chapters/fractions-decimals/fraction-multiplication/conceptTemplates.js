@@ -21,12 +21,13 @@ import {
 } from './fractionProducts.js';
 
 // `otherTicks` are wrong candidates, as counts of unit fractions, spaced to fit their tap regions.
+// No case is 2 groups of 2 pieces, where adding the two numbers also gives the answer.
 const JUMP_CASES = [
-  { animal: 'frog', multiplier: 2, numerator: 2, denominator: 3, otherTicks: [2, 6] },
+  { animal: 'frog', multiplier: 2, numerator: 5, denominator: 6, otherTicks: [1, 5] },
   { animal: 'rabbit', multiplier: 3, numerator: 3, denominator: 4, otherTicks: [3, 6] },
-  { animal: 'cricket', multiplier: 2, numerator: 2, denominator: 5, otherTicks: [8, 15] },
+  { animal: 'cricket', multiplier: 2, numerator: 3, denominator: 8, otherTicks: [12, 24] },
   { animal: 'squirrel', multiplier: 4, numerator: 2, denominator: 3, otherTicks: [2, 11] },
-  { animal: 'grasshopper', multiplier: 2, numerator: 4, denominator: 5, otherTicks: [1, 4] },
+  { animal: 'grasshopper', multiplier: 2, numerator: 3, denominator: 5, otherTicks: [3, 9] },
 ];
 
 export function createMatchingProductQuestion(random) {
@@ -59,6 +60,8 @@ export function createJumpLandingQuestion(random) {
   const sumTick = multiplier + numerator;
   const ticks = sortBy([pieceCount, mixedNumberTick, ...otherTicks], Number);
   const getPointLetter = (tick) => getLetter(ticks.indexOf(tick));
+  const mixedForm =
+    pieceCount > denominator ? `, or ${formatMixedNumber(pieceCount, denominator)}` : '';
   return createTapFigureQuestion({
     prompt: `A ${animal} starts at 0 and makes ${multiplier} jumps. Each jump is ${fractionText} of a meter. Tap the point where it lands.`,
     figure: drawNumberLine({
@@ -77,7 +80,7 @@ export function createJumpLandingQuestion(random) {
     clue: `Each small space is 1/${denominator} of a meter. How many spaces does one jump cover?`,
     steps: [
       explainPieceCount(product),
-      `Count ${pieceCount} spaces from 0 to reach ${resultText}, or ${formatMixedNumber(pieceCount, denominator)}.`,
+      `Count ${pieceCount} spaces from 0 to reach ${resultText}${mixedForm}.`,
       `The ${animal} lands on Point ${getPointLetter(pieceCount)}.`,
     ],
   });

@@ -40,11 +40,14 @@ export function createProduct(multiplier, { numerator, denominator }) {
   };
 }
 
-export function drawProduct(random, { maxMultiplier, denominators = [3, 4, 5, 6, 8, 10, 12] }) {
+export function drawProduct(
+  random,
+  { minMultiplier = 2, maxMultiplier, denominators = [3, 4, 5, 6, 8, 10, 12] },
+) {
   const denominator = random.pickInRotation(denominators);
   const numerator = random.pickItem(NUMERATORS_BY_DENOMINATOR[denominator]);
   const multiplier = random.drawUntil(
-    () => random.drawInteger(2, maxMultiplier),
+    () => random.drawInteger(minMultiplier, maxMultiplier),
     (candidate) => candidate !== numerator && candidate % denominator > 0,
   );
   return createProduct(multiplier, { numerator, denominator });

@@ -34,7 +34,7 @@ export function createUnitFractionCountQuestion(random) {
 }
 
 export function createProductQuestion(random) {
-  const product = drawProduct(random, { maxMultiplier: 9 });
+  const product = drawProduct(random, { minMultiplier: 3, maxMultiplier: 9 });
   const { multiplier, denominator, pieceCount, pieceName, fractionText, expression, resultText } =
     product;
   return createFractionQuestion({

@@ -7,19 +7,19 @@ import {
 import { createProduct, drawProduct, explainPieceCount } from './fractionProducts.js';
 
 export function createEqualProductQuestion(random) {
-  const product = random.drawUntil(
-    () => drawProduct(random, { maxMultiplier: 7, denominators: [8, 10, 12] }),
-    ({ multiplier }) => multiplier > 2,
-  );
-  const { multiplier, numerator, denominator, pieceCount, pieceName, fractionText, expression } =
-    product;
+  const product = drawProduct(random, {
+    minMultiplier: 3,
+    maxMultiplier: 6,
+    denominators: [8, 10, 12],
+  });
+  const { multiplier, numerator, denominator, pieceName, fractionText, expression } = product;
   const swappedProduct = createProduct(numerator, { numerator: multiplier, denominator });
   return createChoiceQuestion({
     prompt: `Which has the same value as ${expression}?`,
     answer: swappedProduct.expression,
     distractors: [
       {
-        response: `${pieceCount} × 1/${multiplier * denominator}`,
+        response: `${numerator} × ${multiplier}/${multiplier * denominator}`,
         misconceptionId: 'both-terms-multiplied',
       },
       {

@@ -25,6 +25,16 @@ const STORIES = [
     formatPrompt: ({ name }, first, second) =>
       `${name} makes a snack mix from ${first} kilogram of nuts and ${second} kilogram of raisins. What fraction of a kilogram is the mix?`,
   },
+  {
+    unit: 'kilometer',
+    formatPrompt: ({ name, subject }, first, second) =>
+      `${name} paddles ${first} kilometer to an island and then ${second} kilometer to a dock. What fraction of a kilometer does ${subject} paddle in all?`,
+  },
+  {
+    unit: 'pound',
+    formatPrompt: ({ name }, first, second) =>
+      `${name} buys ${first} pound of grapes and ${second} pound of cherries. What fraction of a pound does the fruit weigh in all?`,
+  },
 ];
 
 function listSumErrors({ tenthCount, hundredthCount }) {
@@ -95,7 +105,7 @@ export function createStorySumQuestion(random) {
 
 export function createCoinSumQuestion(random) {
   const { name, possessive } = pickChild(random);
-  const addends = drawAddends(random, random.drawInteger(2, 16));
+  const addends = drawAddends(random, random.pickInRotation([8, 3, 12, 6]));
   const coins = `${addends.tenthCount} dimes and ${addends.hundredthCount} pennies`;
   const opening = random.pickInRotation([
     `${name} shakes ${coins} out of ${possessive} piggy bank.`,

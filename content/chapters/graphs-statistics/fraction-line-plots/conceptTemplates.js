@@ -20,7 +20,10 @@ import {
 } from '../shared/linePlots.js';
 import { SITUATIONS } from './situations.js';
 
-/** Draws a plot and one of its stacks, which has several X marks and is not on a whole number. */
+/**
+ * Draws a plot and one of its stacks, which has several X marks and is not on a whole number. No
+ * measurement equals that stack's frequency, so a choice that swaps the two is always false.
+ */
 function drawPlotWithStack(random) {
   const situation = random.pickInRotation(SITUATIONS);
   const frequency = random.pickInRotation([3, 2, 5, 4]);
@@ -30,7 +33,9 @@ function drawPlotWithStack(random) {
       const plot = drawPlotData(random, situation, frequencies);
       return { plot, ...plot.stacks[frequencies.indexOf(frequency)] };
     },
-    ({ numerator }) => numerator % situation.denominator !== 0,
+    ({ plot, numerator }) =>
+      numerator % plot.denominator !== 0 &&
+      plot.stacks.every((stack) => stack.numerator !== frequency * plot.denominator),
   );
 }
 
@@ -54,7 +59,9 @@ export function createStackMeaningQuestion(random) {
       },
       { response: `Only one ${noun} is ${size}.`, misconceptionId: 'frequency-ignored' },
     ],
-    wrongChoices: [`${frequency} ${noun}s add up to ${formatMeasurement(plot, numerator)}.`],
+    wrongChoices: [
+      `${frequency} ${noun}s have a total ${plot.measure} of ${formatMeasurement(plot, numerator)}.`,
+    ],
     clue: 'Think about what one X stands for. Then read the number under the stack.',
     steps: [
       `Each X stands for one ${noun}, and the stack has ${frequency} X marks.`,
@@ -104,8 +111,10 @@ export function createStackCountQuestion(random) {
 
 export function createLastMarkQuestion(random) {
   const child = pickChild(random);
-  // Six ticks in eighths would not reach from one whole number to the next.
-  const situation = random.pickInRotation(SITUATIONS.filter(({ denominator }) => denominator < 8));
+  // Six ticks in eighths would not span a whole. In halves, the distractor's tick has a label.
+  const situation = random.pickInRotation(
+    SITUATIONS.filter(({ denominator }) => denominator === 4),
+  );
   const frequencies = random.shuffleItems([1, 2, 2, 3]);
   const plot = drawPlotData(random, { ...situation, tickCount: TAPPABLE_TICK_COUNT }, frequencies);
   const unnamedStacks = plot.stacks.filter((stack) => stack.numerator % plot.denominator !== 0);

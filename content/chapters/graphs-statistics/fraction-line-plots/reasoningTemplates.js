@@ -45,7 +45,7 @@ export function createExtremeValueQuestion(random) {
     distractors: [formatTick(plot, confusedStack.numerator), confusedStack.frequency].map(
       (response) => ({ response, misconceptionId: 'value-frequency-swap' }),
     ),
-    clue: `The ${plot.measure}s are on the number line. Toward which end is the ${superlative} ${plot.noun}?`,
+    clue: `The ${plot.measure}s are on the number line. Is the ${superlative} ${plot.noun} on the left or on the right?`,
     steps: [
       `The ${plot.measure}s grow from left to right, so find the stack farthest to the ${side}.`,
       `It is above ${answer}. The ${superlative} ${plot.noun} is ${formatMeasurement(plot, stack.numerator)} ${plot.adjective}.`,
@@ -73,11 +73,11 @@ export function createGreatestClaimQuestion(random) {
     prompt: `${child.name} says, “The ${subject} is ${formatMeasurement(plot, claim)} ${plot.adjective}.”`,
     picture: drawPlotFigure(plot),
     formatStatement: (numerator) =>
-      `It is ${formatMeasurement(plot, numerator)}, ${locations[numerator]}.`,
+      `It is ${formatMeasurement(plot, numerator)}, the number ${locations[numerator]}.`,
     answer: greatest,
     distractors: [{ response: tallestStack.numerator, misconceptionId: 'value-frequency-swap' }],
     wrongChoices: [lastTick, least],
-    clue: `What tells you the ${plot.measure} of a ${plot.noun}: the size of its stack, or the number under it?`,
+    clue: `What tells you the ${plot.measure} of each ${plot.noun}: the size of its stack, or the number under it?`,
     steps: [
       `The tallest stack only shows which ${plot.measure} came up most often.`,
       `The ${subject} is in the stack farthest to the right, at ${formatMeasurement(plot, greatest)}.`,

@@ -22,4 +22,10 @@ export const SITUATIONS = [
   { ...LENGTH, title: 'Pencils in the Cup', noun: 'pencil', denominator: 2, startNumerator: 6 },
   { ...LENGTH, title: 'Pond Tadpoles', noun: 'tadpole', denominator: 8, startNumerator: 8 },
   { ...LENGTH, title: 'Garden Worms', noun: 'worm', denominator: 4, startNumerator: 8 },
+  { ...HEIGHT, title: 'Toy Dinosaurs', noun: 'toy', denominator: 2, startNumerator: 4 },
+  { ...LENGTH, title: 'Seeds We Sorted', noun: 'seed', denominator: 8, startNumerator: 0 },
+  { ...LENGTH, title: 'Feathers We Found', noun: 'feather', denominator: 4, startNumerator: 12 },
+  { ...HEIGHT, title: 'Forest Mushrooms', noun: 'mushroom', denominator: 8, startNumerator: 16 },
+  { ...LENGTH, title: 'Carrots We Grew', noun: 'carrot', denominator: 2, startNumerator: 8 },
+  { ...LENGTH, title: 'Icicles on the Fence', noun: 'icicle', denominator: 4, startNumerator: 16 },
 ];

@@ -15,7 +15,7 @@ import {
   listMeasurements,
   TAPPABLE_TICK_COUNT,
 } from '../shared/linePlots.js';
-import { pickSituation } from './situations.js';
+import { formatTotalPhrase, pickSituation } from './situations.js';
 import { explainTotal, formatAddends } from './totals.js';
 
 const LARGER_PART_FRACTIONS = [
@@ -27,9 +27,13 @@ const LARGER_PART_FRACTIONS = [
 
 function drawPlotWithTallStack(random) {
   const frequency = random.pickInRotation([3, 2, 4]);
-  const frequencies = random.shuffleItems([1, 2, 3, 4]);
-  const plot = drawPlotData(random, pickSituation(random), frequencies);
-  const stack = plot.stacks[frequencies.indexOf(frequency)];
+  const numerator = random.pickInRotation([3, 7, 1, 5, 6, 2, 4]);
+  const plot = random.drawUntil(
+    () => drawPlotData(random, pickSituation(random), random.shuffleItems([1, 2, 3, 4])),
+    ({ stacks }) =>
+      stacks.some((stack) => stack.numerator === numerator && stack.frequency === frequency),
+  );
+  const stack = { numerator, frequency };
   return { plot, stack, measurements: listMeasurements([stack]) };
 }
 
@@ -42,7 +46,7 @@ export function createStackExpressionQuestion(random) {
   const tick = formatTick(plot, stack.numerator);
   const answer = formatAddends(plot, measurements);
   return createChoiceQuestion({
-    prompt: `Which shows the total ${plot.measure}, in ${plot.unit.plural}, for the ${plot.noun}s in the circled stack?`,
+    prompt: `Which shows the ${formatTotalPhrase(plot)} the circled ${plot.noun}s, in ${plot.unit.plural}?`,
     picture: drawPlotFigure(plot, { highlightedNumerators: [stack.numerator] }),
     answer,
     distractors: [
@@ -50,7 +54,7 @@ export function createStackExpressionQuestion(random) {
       { response: formatSum(measurements.map(() => 1)), misconceptionId: 'value-frequency-swap' },
     ],
     wrongChoices: [formatAddends(plot, [...measurements, stack.numerator])],
-    clue: `How many ${plot.noun}s are in the stack? What is the ${plot.measure} for each one?`,
+    clue: `How many ${plot.noun}s are in the stack? What number is under the stack?`,
     steps: [explainStack(plot, stack), `Add ${tick} once for every X: ${answer}.`],
   });
 }
@@ -59,7 +63,7 @@ export function createStackTotalQuestion(random) {
   const { plot, stack, measurements } = drawPlotWithTallStack(random);
   const tick = formatTick(plot, stack.numerator);
   return createFractionQuestion({
-    prompt: `Each X is one ${plot.noun}. What is the total ${plot.measure} for all the ${plot.noun}s in the stack at ${tick}?`,
+    prompt: `Each X is one ${plot.noun}. What is the ${formatTotalPhrase(plot)} all the ${plot.noun}s in the stack at ${tick}?`,
     picture: drawPlotFigure(plot),
     answer: formatTick(plot, stack.frequency * stack.numerator),
     unit: plot.unit.plural,

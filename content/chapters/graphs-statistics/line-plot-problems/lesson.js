@@ -64,6 +64,14 @@ export default {
         '1 5/4 − 1 2/4 = **3/4** inch more.',
       ],
     }),
+    createExampleBlock({
+      problem:
+        'Three days had 1 inch of rain in all. A plot shows 1/8 and 4/8. Where does the missing X go?',
+      steps: [
+        'Add what the plot shows: 1/8 + 4/8 = 5/8.',
+        'The total is 8/8 inch. The missing X goes above 8/8 − 5/8 = **3/8**.',
+      ],
+    }),
     createWatchOutBlock(
       'A number is printed only once under its stack, but you may need it many times. Two X marks above 5/8 mean 5/8 + 5/8. Check that your sum has one fraction for every X.',
     ),

@@ -1,5 +1,6 @@
 import { createClaimQuestion } from '../../../authoring/claimQuestion.js';
 import {
+  capitalizeText,
   createFractionQuestion,
   formatFraction,
   pickChild,
@@ -13,7 +14,7 @@ import {
   formatTick,
   listMeasurements,
 } from '../shared/linePlots.js';
-import { pickSituation } from './situations.js';
+import { formatTotalPhrase, pickSituation } from './situations.js';
 import { formatAddends, listTotalErrors } from './totals.js';
 
 function drawSmallPlot(random) {
@@ -32,7 +33,7 @@ export function createMissingMeasurementQuestion(random) {
   const totalFraction = formatFraction(total, plot.denominator);
   const distinctTotal = sumBy(plot.stacks, (stack) => stack.numerator);
   return createFractionQuestion({
-    prompt: `The total ${measure} for ${measurements.length + 1} ${noun}s is ${formatMeasurement(plot, total)}. One ${noun} is missing from the plot. What is its ${measure}?`,
+    prompt: `The ${formatTotalPhrase(plot)} ${measurements.length + 1} ${noun}s is ${formatMeasurement(plot, total)}. One ${noun} is missing from the plot. What is its ${measure}?`,
     picture: drawPlotFigure(plot),
     answer: formatTick(plot, missingNumerator),
     unit: plot.unit.plural,
@@ -40,7 +41,7 @@ export function createMissingMeasurementQuestion(random) {
       { response: formatTick(plot, total - distinctTotal), misconceptionId: 'frequency-ignored' },
       applyIntermediateResultAsAnswer(plottedTotal),
     ],
-    clue: `First find the total ${measure} for the ${measurements.length} ${noun}s that are on the plot.`,
+    clue: `First find the ${formatTotalPhrase(plot)} the ${measurements.length} ${noun}s that are on the plot.`,
     steps: [
       `Add what is on the plot: ${formatAddends(plot, measurements)} = ${plottedTotal}.`,
       `Write the total in eighths: ${formatTick(plot, total)} = ${totalFraction}.`,
@@ -63,7 +64,7 @@ export function createTotalClaimQuestion(random) {
   return createClaimQuestion({
     child,
     claim,
-    prompt: `${child.name} adds up the ${plot.unit.plural} for all the ${plot.noun}s on the plot and writes “${claim}.”`,
+    prompt: `${child.name} wants the ${formatTotalPhrase(plot)} all the ${plot.noun}s, in ${plot.unit.plural}. ${capitalizeText(child.subject)} adds and gets ${claim}.`,
     picture: drawPlotFigure(plot),
     formatStatement: (total) => `The total is ${total}.`,
     answer: plottedTotal,

@@ -1,13 +1,19 @@
 import { INCH } from '../shared/linePlots.js';
 
+const FOOT = { singular: 'foot', plural: 'feet' };
+const YARD = { singular: 'yard', plural: 'yards' };
+const MILE = { singular: 'mile', plural: 'miles' };
+const POUND = { singular: 'pound', plural: 'pounds' };
+
 // Each noun takes "s" in the plural. `abovePhrase` fits "the bags {abovePhrase} 1/2 pound".
 const SITUATIONS = [
   {
     title: 'Rain in Our Gauge',
     noun: 'day',
     measure: 'rainfall',
+    preposition: 'for',
     unit: INCH,
-    abovePhrase: 'that had more than',
+    abovePhrase: 'when it rained more than',
     greatestAdjective: 'wettest',
     leastAdjective: 'driest',
   },
@@ -15,7 +21,7 @@ const SITUATIONS = [
     title: 'Craft Ribbons',
     noun: 'ribbon',
     measure: 'length',
-    unit: { singular: 'yard', plural: 'yards' },
+    unit: YARD,
     abovePhrase: 'that are longer than',
     greatestAdjective: 'longest',
     leastAdjective: 'shortest',
@@ -24,7 +30,7 @@ const SITUATIONS = [
     title: 'Bags of Cherries',
     noun: 'bag',
     measure: 'weight',
-    unit: { singular: 'pound', plural: 'pounds' },
+    unit: POUND,
     abovePhrase: 'that weigh more than',
     greatestAdjective: 'heaviest',
     leastAdjective: 'lightest',
@@ -33,7 +39,7 @@ const SITUATIONS = [
     title: 'Walks with the Dog',
     noun: 'walk',
     measure: 'distance',
-    unit: { singular: 'mile', plural: 'miles' },
+    unit: MILE,
     abovePhrase: 'that were longer than',
     greatestAdjective: 'longest',
     leastAdjective: 'shortest',
@@ -42,12 +48,80 @@ const SITUATIONS = [
     title: 'Our Rock Collection',
     noun: 'rock',
     measure: 'weight',
-    unit: { singular: 'pound', plural: 'pounds' },
+    unit: POUND,
     abovePhrase: 'that are heavier than',
     greatestAdjective: 'heaviest',
     leastAdjective: 'lightest',
   },
+  {
+    title: 'Snail Trails',
+    noun: 'snail trail',
+    measure: 'length',
+    unit: FOOT,
+    abovePhrase: 'that are longer than',
+    greatestAdjective: 'longest',
+    leastAdjective: 'shortest',
+  },
+  {
+    title: 'Books on the Shelf',
+    noun: 'book',
+    measure: 'thickness',
+    unit: INCH,
+    abovePhrase: 'that are thicker than',
+    greatestAdjective: 'thickest',
+    leastAdjective: 'thinnest',
+  },
+  {
+    title: 'Packages to Mail',
+    noun: 'package',
+    measure: 'weight',
+    unit: POUND,
+    abovePhrase: 'that weigh more than',
+    greatestAdjective: 'heaviest',
+    leastAdjective: 'lightest',
+  },
+  {
+    title: 'Scooter Rides',
+    noun: 'ride',
+    measure: 'distance',
+    unit: MILE,
+    abovePhrase: 'that were longer than',
+    greatestAdjective: 'longest',
+    leastAdjective: 'shortest',
+  },
+  {
+    title: 'Paper Chains',
+    noun: 'chain',
+    measure: 'length',
+    unit: YARD,
+    abovePhrase: 'that are longer than',
+    greatestAdjective: 'longest',
+    leastAdjective: 'shortest',
+  },
+  {
+    title: 'Eggplants We Grew',
+    noun: 'eggplant',
+    measure: 'weight',
+    unit: POUND,
+    abovePhrase: 'that weigh more than',
+    greatestAdjective: 'heaviest',
+    leastAdjective: 'lightest',
+  },
+  {
+    title: 'Frog Jumps',
+    noun: 'jump',
+    measure: 'length',
+    unit: FOOT,
+    abovePhrase: 'that were longer than',
+    greatestAdjective: 'longest',
+    leastAdjective: 'shortest',
+  },
 ];
+
+/** Gives "total length of" or "total rainfall for". */
+export function formatTotalPhrase({ measure, preposition = 'of' }) {
+  return `total ${measure} ${preposition}`;
+}
 
 /** Returns the question's situation on an axis of eighths from 0 to 1, unless `axis` differs. */
 export function pickSituation(random, axis) {

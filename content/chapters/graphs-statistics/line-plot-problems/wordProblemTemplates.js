@@ -19,7 +19,7 @@ import {
   listMeasurements,
   splitMeasurement,
 } from '../shared/linePlots.js';
-import { pickSituation } from './situations.js';
+import { formatTotalPhrase, pickSituation } from './situations.js';
 import { explainTotal, listTotalErrors } from './totals.js';
 
 // Each axis crosses a whole number, so that a subtraction can need renaming.
@@ -28,6 +28,8 @@ const MIXED_NUMBER_AXES = [
   { denominator: 8, startNumerator: 12 },
   { denominator: 4, startNumerator: 6 },
   { denominator: 8, startNumerator: 13 },
+  { denominator: 4, startNumerator: 8 },
+  { denominator: 8, startNumerator: 20 },
 ];
 
 function splitExtremes(plot) {
@@ -108,7 +110,7 @@ export function createThresholdTotalQuestion(random) {
 }
 
 export function createTopTwoQuestion(random) {
-  const topFrequency = random.pickInRotation([2, 1, 2]);
+  const topFrequency = random.pickInRotation([2, 2, 1]);
   const situation = pickSituation(random, { startNumerator: 8 });
   const topNumerator = random.pickInRotation([12, 13, 14, 15]);
   const plot = random.drawUntil(
@@ -124,7 +126,7 @@ export function createTopTwoQuestion(random) {
   );
   const description = `two ${plot.greatestAdjective} ${plot.noun}s`;
   return createFractionQuestion({
-    prompt: `What is the total ${plot.measure} for the **${description}**?`,
+    prompt: `What is the ${formatTotalPhrase(plot)} the **${description}**?`,
     picture: drawPlotFigure(plot),
     answer: formatTick(plot, first + second),
     unit: plot.unit.plural,

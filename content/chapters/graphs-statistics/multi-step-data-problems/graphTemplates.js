@@ -6,7 +6,6 @@ import {
   sumBy,
 } from '../../../authoring/index.js';
 import { applySmallerFromLarger } from '../../../misconceptions/rules/additionSubtraction.js';
-import { applyScaleIntervalAsOne } from '../../../misconceptions/rules/graphs.js';
 import { applyRemainderRoundingReversed } from '../../../misconceptions/rules/multiplicationDivision.js';
 import { applyIntermediateResultAsAnswer } from '../../../misconceptions/rules/wordProblems.js';
 import { drawDataBarGraph } from '../shared/barGraphs.js';
@@ -18,7 +17,10 @@ const DRIVES = [
   { title: 'Town Food Drive', unit: 'cans', labels: ['Soup', 'Beans', 'Corn', 'Tuna'] },
   { title: 'Penny Drive', unit: 'pennies', labels: ['March', 'April', 'May', 'June'] },
   { title: 'Trees Planted', unit: 'trees', labels: ['Oak', 'Pine', 'Maple', 'Birch'] },
-  { title: 'Paper Cranes Folded', unit: 'cranes', labels: ['Red', 'Blue', 'Green', 'Gold'] },
+  { title: 'Beads for Art Class', unit: 'beads', labels: ['Red', 'Blue', 'Green', 'Gold'] },
+  { title: 'Read-a-Thon', unit: 'pages', labels: ['Bears', 'Foxes', 'Owls', 'Seals'] },
+  { title: 'Bottles Recycled', unit: 'bottles', labels: ['April', 'May', 'June', 'July'] },
+  { title: 'Seeds Saved', unit: 'seeds', labels: ['Bean', 'Corn', 'Pea', 'Melon'] },
 ];
 
 const BAR_RATIOS = [
@@ -37,7 +39,7 @@ const GROUPINGS = [
     groupUnit: 'tables',
     roundQuotient: Math.ceil,
     formatPrompt: (size) =>
-      `Any guests can sit together, and each table seats ${size}. What is the least number of tables that will seat everyone?`,
+      `Children, teens, and adults can share tables. Each table seats ${size} guests. What is the least number of tables that will seat everyone?`,
     reason: 'Everyone needs a seat, so the remainder needs one more table',
   },
   {
@@ -51,14 +53,14 @@ const GROUPINGS = [
     reason: 'The remainder is not enough to fill another box, so leave it out',
   },
   {
-    title: 'Mountain Tram',
-    unit: 'riders',
-    labels: ['Hikers', 'Bikers', 'Campers'],
-    groupUnit: 'trips',
+    title: 'Apples Picked',
+    unit: 'apples',
+    labels: ['Red', 'Green', 'Yellow'],
+    groupUnit: 'bags',
     roundQuotient: Math.ceil,
     formatPrompt: (size) =>
-      `Any riders can go together, and the tram holds ${size}. What is the least number of trips that will take everyone up the mountain?`,
-    reason: 'No one is left behind, so the remainder needs one more trip',
+      `An orchard mixes all these apples. Each bag holds ${size} apples. What is the least number of bags that will hold them all?`,
+    reason: 'Every apple must be packed, so the remainder needs one more bag',
   },
   {
     title: 'Flowers Picked',
@@ -111,17 +113,12 @@ export function createGoalGapQuestion(random) {
   const [halfwayBar] = data.entries;
   const total = sumBars(data);
   const goal = (Math.ceil(total / 1000) + 1) * 1000;
-  const stepTotal = applyScaleIntervalAsOne(total, scaleStep);
   return createNumericQuestion({
     prompt: formatText`The goal is ${goal} ${data.unit} in all. The graph shows the ${data.unit} so far. How many more are needed?`,
     picture: drawDataBarGraph(data),
     answer: goal - total,
     unit: data.unit,
-    distractors: [
-      applyIntermediateResultAsAnswer(total),
-      applySmallerFromLarger(goal, total),
-      { ...stepTotal, response: goal - stepTotal.response },
-    ],
+    distractors: [applyIntermediateResultAsAnswer(total), applySmallerFromLarger(goal, total)],
     clue: `Find the total so far first. The ${halfwayBar.label} bar ends halfway between two lines.`,
     steps: [
       formatText`Each step is ${scaleStep}, so half a step is ${scaleStep / 2}. The ${halfwayBar.label} bar shows ${halfwayBar.value}.`,
@@ -144,6 +141,8 @@ export function createGroupCountQuestion(random) {
     (candidate) => sumBars(candidate) % groupSize !== 0,
   );
   const total = sumBars(data);
+  const quotient = Math.floor(total / groupSize);
+  const remainder = total % groupSize;
   const groupCount = grouping.roundQuotient(total / groupSize);
   return createNumericQuestion({
     prompt: grouping.formatPrompt(groupSize),
@@ -161,7 +160,7 @@ export function createGroupCountQuestion(random) {
     clue: `How many ${data.unit} are there in all? Find that before you make groups of ${groupSize}.`,
     steps: [
       explainBarTotal(data),
-      formatText`${total} ÷ ${groupSize} = ${Math.floor(total / groupSize)} R ${total % groupSize}.`,
+      formatText`${total} ÷ ${groupSize} = ${quotient} R ${remainder}, because ${quotient} × ${groupSize} = ${total - remainder}, with ${remainder} left over.`,
       `${grouping.reason}: ${groupCount} ${grouping.groupUnit}.`,
     ],
   });

@@ -5,6 +5,7 @@ import {
   createWatchOutBlock,
 } from '../../../authoring/index.js';
 import { drawBarGraph } from '../../../figures/barGraph.js';
+import { drawColumnArithmetic } from '../../../figures/columnArithmetic/index.js';
 import { drawDataTable } from '../../../figures/dataTable/index.js';
 
 const GRADES = [
@@ -47,6 +48,15 @@ export default {
         'Find the exact total with the table: 1,185 + 1,620 + 790 = 3,595.',
         '5,000 − 3,595 = **1,405** more books. That is close to the estimate.',
       ],
+    }),
+    createFigureBlock({
+      picture: drawColumnArithmetic({
+        operator: '−',
+        operands: [5000, 3595],
+        result: 1405,
+        showRegrouping: true,
+      }),
+      caption: 'Big numbers are easier in columns. Regroup when a top digit is too small.',
     }),
     createExampleBlock({
       problem:

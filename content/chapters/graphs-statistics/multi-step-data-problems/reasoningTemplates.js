@@ -7,9 +7,10 @@ import { drawEntryTable, drawTableData, drawTableValues } from './tables.js';
 
 export function createHeadlineQuestion(random) {
   const child = pickChild(random);
-  const [firstEstimate, secondEstimate, unneededEstimate] = random.pickItems(
-    [2000, 3000, 4000, 5000, 6000],
-    3,
+  const estimate = random.pickInRotation([7000, 9000, 8000, 11000]);
+  const [firstEstimate, secondEstimate, unneededEstimate] = random.drawUntil(
+    () => random.pickItems([2000, 3000, 4000, 5000, 6000], 3),
+    ([firstAddend, secondAddend]) => firstAddend + secondAddend === estimate,
   );
   // Opposite offsets keep the exact sum nearest to the sum of the estimates.
   const data = drawTableData(random, [
@@ -18,7 +19,6 @@ export function createHeadlineQuestion(random) {
     unneededEstimate + random.drawInteger(20, 240),
   ]);
   const [first, second] = data.entries;
-  const estimate = firstEstimate + secondEstimate;
   const truncation = applyRoundingTruncation(first.value, 1000);
   const truncatedSum = truncation.response + secondEstimate;
   const claim = random.pickInRotation([truncatedSum, estimate]);

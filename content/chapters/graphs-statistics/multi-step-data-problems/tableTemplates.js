@@ -8,7 +8,7 @@ import {
 import { drawDataTable } from '../../../figures/dataTable/index.js';
 import { applySmallerFromLarger } from '../../../misconceptions/rules/additionSubtraction.js';
 import { applyIntermediateResultAsAnswer } from '../../../misconceptions/rules/wordProblems.js';
-import { formatAmount, formatComparison } from '../shared/categoryData.js';
+import { formatAmount, formatComparison, sortEntries } from '../shared/categoryData.js';
 import { drawEntryTable, drawTableData, drawTableValues } from './tables.js';
 
 const COLUMN_SITUATIONS = [
@@ -36,15 +36,32 @@ const COLUMN_SITUATIONS = [
     labels: ['Fall', 'Spring'],
     names: ['Oak School', 'Elm School'],
   },
+  {
+    title: 'Pages Read',
+    unit: 'pages',
+    verb: 'read',
+    labelHeader: 'Month',
+    labels: ['March', 'April'],
+    names: ['Room 4', 'Room 7'],
+  },
+  {
+    title: 'Pumpkins Grown',
+    unit: 'pumpkins',
+    verb: 'grow',
+    labelHeader: 'Size',
+    labels: ['Small', 'Large'],
+    names: ['Hill Farm', 'Lake Farm'],
+  },
 ];
 
 export function createTableEquationQuestion(random) {
   const data = drawTableData(random, drawTableValues(random, 4));
-  const [first, second, third, unneeded] = data.entries;
+  const [third, unneeded, ...addends] = data.entries;
+  const [first, second] = sortEntries(data, addends);
   const sumEquation = formatText`n = ${first.value} + ${second.value}`;
   const answer = formatText`${sumEquation} − ${third.value}`;
   return createChoiceQuestion({
-    prompt: `${formatComparison(data, 'How many more', [first, second], [third])}?\nChoose the equation that finds this number, n.`,
+    prompt: `${formatComparison(data, 'How many more', [first, second], [third])}?\nWhich equation gives the answer, n?`,
     picture: drawEntryTable(data),
     answer,
     distractors: [
@@ -66,7 +83,8 @@ export function createTableEquationQuestion(random) {
 
 export function createHiddenCellQuestion(random) {
   const data = drawTableData(random, drawTableValues(random, 3));
-  const [hidden, first, second] = data.entries;
+  const [hidden, ...knownEntries] = data.entries;
+  const [first, second] = sortEntries(data, knownEntries);
   const knownTotal = first.value + second.value;
   const total = knownTotal + hidden.value;
   return createNumericQuestion({

@@ -17,7 +17,7 @@ export default {
       'You come home from the beach and spread your shells on the table. The first one is longer than 1 inch but shorter than 2. The small marks on your ruler can tell you more.',
     ),
     createTextBlock(
-      'A ruler is a number line you can hold. When an inch has 2 equal spaces, each is a **half inch**. When it has 4, each is a **quarter inch**, or 1/4 inch.',
+      'A ruler is a number line you can hold. When an inch has 2 equal spaces, each is a **half inch**. When it has 4, each is a **quarter inch**, or 1/4 inch. Always count the spaces, not the marks.',
     ),
     createFigureBlock({
       picture: drawRuler({

@@ -65,9 +65,10 @@ export function listReadingErrors(object) {
 export function explainReading(object, name = `The ${object.noun}`) {
   const { start } = object;
   const { whole, numerator, denominator } = splitMeasurement(object, object.numerator);
+  const halfInchNote = numerator === 2 ? ' That is 2/4 inch, the same as 1/2 inch.' : '';
   return [
     `${name} starts at ${start}. From ${start} to ${start + whole} is ${formatCount(whole, 'whole inch', 'whole inches')}.`,
-    `It goes on for ${formatCount(numerator, 'more space')}, and each space is 1/${denominator} inch.`,
+    `It goes on for ${formatCount(numerator, 'more space')}, and each space is 1/${denominator} inch.${halfInchNote}`,
     `${name} is ${formatMeasurement(object, object.numerator)} long.`,
   ];
 }

@@ -23,6 +23,11 @@ import {
   OBJECT_TYPES,
 } from './measuredObjects.js';
 
+const PLOT_SCALES = [
+  { parts: 'fourths', coarserParts: 'halves', fractions: ['1/4', '1/2', '3/4'] },
+  { parts: 'halves', coarserParts: 'whole inches', fractions: ['1/2'] },
+];
+
 /** Starting at 1 keeps the end reading close enough to the length for one plot to show both. */
 function drawObjectFromOne(random, denominator) {
   return { ...drawMeasuredObject(random, { startsAtZero: false, denominator }), start: 1 };
@@ -49,8 +54,9 @@ export function createPlotColumnQuestion(random) {
     figure: drawPlotFigure(plot, { isTappable: true }),
     answer: numerator,
     distractors: [
-      { response: numerator + 1, misconceptionId: 'tick-count-as-interval-count' },
-      !startsAtZero && applyScaleOffsetIgnored(getEndNumerator(object)),
+      startsAtZero
+        ? { response: numerator + 1, misconceptionId: 'tick-count-as-interval-count' }
+        : applyScaleOffsetIgnored(getEndNumerator(object)),
     ],
     clue: `Use both ends of the ${noun} to find its length. Then look for that number under the plot.`,
     steps: [
@@ -96,32 +102,33 @@ export function createUpdatedCountQuestion(random) {
 export function createPlotScaleQuestion(random) {
   const child = pickChild(random);
   const { noun } = random.pickInRotation(OBJECT_TYPES);
+  const { parts, coarserParts, fractions } = random.pickInRotation(PLOT_SCALES);
   const low = random.pickInRotation([1, 2, 3]);
   const high = low + 2;
-  const least = `${low} ${random.pickItem(['1/4', '1/2'])}`;
-  const greatest = `${low + 1} ${random.pickItem(['1/2', '3/4'])}`;
-  const fourthsLength = random.pickItem([`${low} 3/4`, `${low + 1} 1/4`]);
-  const lengths = random.shuffleItems([least, fourthsLength, fourthsLength, low + 1, greatest]);
-  const shift = random.pickInRotation([-1, 1]);
-  const formatScale = (offset, parts) =>
-    `From ${low + offset} to ${high + offset}, marked in ${parts}`;
+  const least = `${low} ${fractions[0]}`;
+  const greatest = `${low + 1} ${fractions.at(-1)}`;
+  const otherLengths = [low, low + 1].map((whole) => `${whole} ${random.pickItem(fractions)}`);
+  const lengths = random.shuffleItems([least, ...otherLengths, low + 1, greatest]);
+  const shift = random.pickItem([-1, 1]);
+  const formatScale = (offset, partName) =>
+    `From ${low + offset} to ${high + offset}, marked in ${partName}`;
   return createChoiceQuestion({
     prompt: [
       `${child.name} wrote these ${noun} lengths in inches:`,
       lengths.join(', '),
       'Which number line has a mark for every length?',
     ].join('\n'),
-    answer: formatScale(0, 'fourths'),
+    answer: formatScale(0, parts),
     wrongChoices: [
-      formatScale(0, 'halves'),
-      formatScale(shift, 'fourths'),
-      formatScale(shift, 'halves'),
+      formatScale(0, coarserParts),
+      formatScale(shift, parts),
+      formatScale(shift, coarserParts),
     ],
     clue: `Find the shortest ${noun} and the longest one. Then look at the denominators.`,
     steps: [
       `The lengths go from ${least} to ${greatest}, so they all fit between ${low} and ${high}.`,
-      `A line in halves has no mark for ${fourthsLength}. A line in fourths has marks for halves too, since 1/2 = 2/4.`,
-      `Use the line from ${low} to ${high}, marked in fourths.`,
+      `A line in ${coarserParts} has no mark for ${least}. A line in ${parts} has a mark for every length.`,
+      `Use the line from ${low} to ${high}, marked in ${parts}.`,
     ],
   });
 }

@@ -17,7 +17,7 @@ export function createStepValueQuestion(random) {
   const survey = drawSurvey(random, { scaleStep, stepCounts: drawDescendingStepCounts(random) });
   const firstLabel = 2 * scaleStep;
   return createNumericQuestion({
-    prompt: `One step goes from one grid line to the very next line. How many ${survey.unit} is **one step** worth?`,
+    prompt: `One step goes from one grid line to the very next line. How many ${survey.unit} does **one step** stand for?`,
     picture: drawDataBarGraph(survey, { labelInterval: 2 }),
     answer: scaleStep,
     unit: survey.unit,
@@ -25,7 +25,7 @@ export function createStepValueQuestion(random) {
     clue: `Not every line has a number. Count the steps from 0 to ${firstLabel}.`,
     steps: [
       `It takes 2 equal steps to go from 0 to ${firstLabel}.`,
-      `${firstLabel} ÷ 2 = ${scaleStep}, so one step is worth ${scaleStep} ${survey.unit}.`,
+      `${firstLabel} ÷ 2 = ${scaleStep}, so one step stands for ${scaleStep} ${survey.unit}.`,
     ],
   });
 }

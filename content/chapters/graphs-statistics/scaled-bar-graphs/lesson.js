@@ -37,10 +37,15 @@ export default {
     }),
     createExampleBlock({
       problem: 'Bars can go sideways, too. How many votes did the rabbit get?',
-      picture: drawBarGraph({ ...PET_VOTE, scaleStep: 10, orientation: 'horizontal' }),
+      picture: drawBarGraph({
+        ...PET_VOTE,
+        scaleStep: 10,
+        labelInterval: 2,
+        orientation: 'horizontal',
+      }),
       steps: [
-        'The Rabbit bar ends halfway between 20 and 30.',
-        'One step is 10 votes, so half a step is 5 votes.',
+        'Some lines have no number. Two steps reach 20, so one step is 20 ÷ 2 = 10 votes.',
+        'The Rabbit bar ends half a step past 20. Half of 10 is 5.',
         '20 + 5 = **25** votes.',
       ],
     }),
@@ -51,6 +56,10 @@ export default {
         'Put the cat and rabbit together: 30 + 25 = 55.',
         '“How many more” asks for the gap, so subtract: 55 − 40 = **15** more votes.',
       ],
+    }),
+    createExampleBlock({
+      problem: 'A hamster joins in and gets 35 votes. With steps of 5, how tall is its bar?',
+      steps: ['Each step holds 5 votes, so count the fives in 35.', '35 ÷ 5 = **7** steps.'],
     }),
     createWatchOutBlock(
       'Do not just count the steps. A bar of 4 steps shows 4 votes only when each step is worth 1. With steps of 10, it shows 40 votes.',

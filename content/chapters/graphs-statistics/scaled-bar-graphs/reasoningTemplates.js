@@ -10,17 +10,28 @@ import { drawDataBarGraph, explainBarValue } from '../shared/barGraphs.js';
 import { formatAmount, formatComparison, listDisplayEntries } from '../shared/categoryData.js';
 import { drawDescendingStepCounts, drawSurvey } from './surveys.js';
 
-export function createWrongBarQuestion(random) {
-  const child = pickChild(random);
+/** Draws a survey and its `notes`, which are one step off for `wrongBar`. */
+function drawMismatchedNotes(random) {
   const scaleStep = random.pickInRotation([5, 2, 10]);
   const survey = drawSurvey(random, { scaleStep, stepCounts: drawDescendingStepCounts(random) });
-  const wrongBar = random.pickItem(survey.entries.slice(0, 3));
-  const recordedValue = wrongBar.value - scaleStep;
-  const notes = listDisplayEntries(survey).map(
-    ({ label, value }) => `${label}: ${label === wrongBar.label ? recordedValue : value}`,
+  const bars = listDisplayEntries(survey);
+  const wrongBar = random.pickInRotation(bars);
+  const stepError = wrongBar.value === scaleStep ? 1 : random.pickItem([-1, 1]);
+  const recordedValue = wrongBar.value + stepError * scaleStep;
+  const notes = bars.map((bar) => (bar === wrongBar ? { ...bar, value: recordedValue } : bar));
+  return { survey, notes, wrongBar, recordedValue };
+}
+
+export function createWrongBarQuestion(random) {
+  const child = pickChild(random);
+  // The bars all differ, so a repeated value in the notes would reveal the mismatch.
+  const { survey, notes, wrongBar, recordedValue } = random.drawUntil(
+    () => drawMismatchedNotes(random),
+    (candidate) => candidate.survey.entries.every(({ value }) => value !== candidate.recordedValue),
   );
+  const noteLines = notes.map(({ label, value }) => `${label}: ${value}`);
   return createTapFigureQuestion({
-    prompt: [`Tap the bar that does **not** match ${child.name}’s notes.`, ...notes].join('\n'),
+    prompt: [`Tap the bar that does **not** match ${child.name}’s notes.`, ...noteLines].join('\n'),
     figure: drawDataBarGraph(survey, { labelInterval: 2, isTappable: true }),
     answer: wrongBar.label,
     clue: 'Work out what one step is worth. Then check the bars one at a time.',

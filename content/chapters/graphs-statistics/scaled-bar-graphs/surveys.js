@@ -1,47 +1,6 @@
 import { sortBy } from '../../../authoring/index.js';
 import { drawScaledData } from '../shared/categoryData.js';
-
-const SITUATIONS = [
-  {
-    title: 'Favorite Fruits',
-    unit: 'people',
-    verb: 'voted',
-    preposition: 'for',
-    labels: ['Apples', 'Grapes', 'Pears', 'Plums'],
-    hasCommonNouns: true,
-  },
-  {
-    title: 'Puppet Show Tickets',
-    unit: 'tickets',
-    verb: 'were sold',
-    preposition: 'on',
-    labels: ['Thursday', 'Friday', 'Saturday', 'Sunday'],
-    orientation: 'horizontal',
-  },
-  {
-    title: 'Birds at the Lake',
-    unit: 'birds',
-    verb: 'were seen',
-    preposition: 'in',
-    labels: ['March', 'April', 'May', 'June'],
-  },
-  {
-    title: 'Field Day Scores',
-    unit: 'points',
-    verb: 'were scored',
-    preposition: 'by the',
-    labels: ['Bears', 'Foxes', 'Hawks', 'Otters'],
-  },
-  {
-    title: 'Summer Sports',
-    unit: 'children',
-    verb: 'signed up',
-    preposition: 'for',
-    labels: ['Soccer', 'Tennis', 'Karate', 'Baseball'],
-    hasCommonNouns: true,
-    orientation: 'horizontal',
-  },
-];
+import { SITUATIONS } from './situations.js';
 
 export const BAR_STEP_COUNTS = [1, 2, 3, 4, 5, 6, 7, 8];
 

@@ -2,55 +2,9 @@ import { formatCount } from '../../../authoring/index.js';
 import { drawPictureGraph } from '../../../figures/pictureGraph.js';
 import { applyPartialSymbolMiscounted } from '../../../misconceptions/rules/graphs.js';
 import { drawScaledData, listDisplayEntries } from '../shared/categoryData.js';
+import { SITUATIONS } from './situations.js';
 
-export const SITUATIONS = [
-  {
-    title: 'Recycling Drive',
-    unit: 'cans',
-    verb: 'were collected',
-    preposition: 'by the',
-    labels: ['Owls', 'Pandas', 'Tigers', 'Whales'],
-    labelHeader: 'Team',
-    symbol: 'circle',
-  },
-  {
-    title: 'Kite Shop Sales',
-    unit: 'kites',
-    verb: 'were sold',
-    preposition: 'in',
-    labels: ['March', 'April', 'May', 'June'],
-    labelHeader: 'Month',
-    symbol: 'diamond',
-  },
-  {
-    title: 'Animal Shelter',
-    unit: 'pets',
-    verb: 'were adopted',
-    preposition: 'in',
-    labels: ['May', 'June', 'July', 'August'],
-    labelHeader: 'Month',
-    symbol: 'heart',
-  },
-  {
-    title: 'Forest Trail Visits',
-    unit: 'hikers',
-    verb: 'came',
-    preposition: 'on',
-    labels: ['Friday', 'Saturday', 'Sunday', 'Monday'],
-    labelHeader: 'Day',
-    symbol: 'tree',
-  },
-  {
-    title: 'Best Talent Show Act',
-    unit: 'students',
-    verb: 'voted',
-    preposition: 'for',
-    labels: ['Magic', 'Singing', 'Juggling', 'Dancing'],
-    hasCommonNouns: true,
-    labelHeader: 'Act',
-    symbol: 'star',
-  },
-];
+const WHOLE_SYMBOL_COUNTS = [2, 5, 3, 7, 4, 6];
 
 /** Returns scaled data with one entry per symbol count. Its `scaleStep` is `symbolValue`. */
 export function drawGraphData(random, symbolValue, symbolCounts) {
@@ -58,11 +12,15 @@ export function drawGraphData(random, symbolValue, symbolCounts) {
   return drawScaledData(random, random.pickInRotation(SITUATIONS), scale);
 }
 
-/** Draws three entries. Only the first ends in a half symbol, and the second is not close to it. */
+/**
+ * Draws three entries. Only the first ends in a half symbol. The second is neither close to it nor
+ * twice it, so their difference is distinct from both rows and from each misreading.
+ */
 export function drawHalfSymbolData(random) {
-  const [wholeCount, ...otherCounts] = random.drawUntil(
-    () => random.pickItems([2, 3, 4, 5, 6, 7], 3),
-    ([first, second]) => second !== first + 1,
+  const wholeCount = random.pickInRotation(WHOLE_SYMBOL_COUNTS);
+  const otherCounts = random.drawUntil(
+    () => random.pickItems(WHOLE_SYMBOL_COUNTS, 2),
+    ([secondCount]) => ![wholeCount, wholeCount + 1, 2 * wholeCount + 1].includes(secondCount),
   );
   const symbolValue = random.pickInRotation([4, 10, 6, 2]);
   return drawGraphData(random, symbolValue, [wholeCount + 0.5, ...otherCounts]);
@@ -89,6 +47,6 @@ export function explainRowValue({ scaleStep, symbol }, { label, value }) {
   const wholeCount = Math.floor(value / scaleStep);
   const wholeValue = wholeCount * scaleStep;
   const wholeSentence = `The ${label} row has ${formatCount(wholeCount, `whole ${symbol}`)}: ${wholeCount} × ${scaleStep} = ${wholeValue}.`;
-  const halfSentence = `Its half ${symbol} is worth half of ${scaleStep}: ${wholeValue} + ${scaleStep / 2} = ${value}.`;
+  const halfSentence = `Half a ${symbol} is worth half of ${scaleStep}, so add ${scaleStep / 2}: ${wholeValue} + ${scaleStep / 2} = ${value}.`;
   return value === wholeValue ? [wholeSentence] : [wholeSentence, halfSentence];
 }

@@ -6,8 +6,8 @@ import {
   drawHalfSymbolData,
   explainRowValue,
   listHalfSymbolErrors,
-  SITUATIONS,
 } from './pictureGraphs.js';
+import { SITUATIONS } from './situations.js';
 
 const KEY_VALUES = [2, 3, 4, 5, 6, 8, 9, 10];
 
@@ -17,7 +17,7 @@ export function createFittingKeyQuestion(random) {
   const symbolCounts = random.pickItems([2, 3, 4, 5, 7], 3);
   const values = symbolCounts.map((symbolCount) => symbolCount * symbolValue);
   const unfitValues = KEY_VALUES.filter((keyValue) => values.some((value) => value % keyValue > 0));
-  const formatKey = (keyValue) => `Each ${symbol} is ${keyValue} ${unit}.`;
+  const formatKey = (keyValue) => `Each ${symbol} stands for ${keyValue} ${unit}.`;
   return createChoiceQuestion({
     prompt: `A picture graph needs rows for ${formatList(values)} ${unit}. Which key lets you draw every row with only **whole** ${symbol}s?`,
     answer: formatKey(symbolValue),
@@ -26,7 +26,7 @@ export function createFittingKeyQuestion(random) {
     ),
     clue: 'Skip-count by the number in each key. Do you land on all three numbers?',
     steps: [
-      'The number in the key must divide every row with nothing left over.',
+      'Divide each amount by the number in the key. Nothing can be left over.',
       `${formatList(values.map((value) => `${value} ÷ ${symbolValue} = ${value / symbolValue}`))}.`,
       `So let each ${symbol} stand for ${symbolValue} ${unit}.`,
     ],

@@ -28,9 +28,14 @@ export function drawScaledData(random, situation, { scaleStep, stepCounts }) {
   return { ...drawCategoryData(random, situation, values), scaleStep };
 }
 
-/** Returns the entries in display order, with `isHidden` set on `hiddenEntry`. */
-export function listDisplayEntries({ entries, labels }, hiddenEntry) {
-  return sortBy(entries, (entry) => labels.indexOf(entry.label)).map((entry) => ({
+/** Returns `entries` in display order. */
+export function sortEntries({ labels }, entries) {
+  return sortBy(entries, (entry) => labels.indexOf(entry.label));
+}
+
+/** Returns all entries in display order, with `isHidden` set on `hiddenEntry`. */
+export function listDisplayEntries(data, hiddenEntry) {
+  return sortEntries(data, data.entries).map((entry) => ({
     ...entry,
     isHidden: entry === hiddenEntry,
   }));
@@ -38,7 +43,7 @@ export function listDisplayEntries({ entries, labels }, hiddenEntry) {
 
 /** Gives "for apples" or "in March and May together". */
 export function formatCategories({ preposition, hasCommonNouns, labels }, entries) {
-  const names = listDisplayEntries({ entries, labels }).map(({ label }) =>
+  const names = sortEntries({ labels }, entries).map(({ label }) =>
     hasCommonNouns ? label.toLowerCase() : label,
   );
   return `${preposition} ${formatList(names)}${entries.length > 1 ? ' together' : ''}`;
