@@ -4,13 +4,20 @@ import { palette } from '../drawing/palette.js';
 import { createCircle, createLine, createLines, createPath, createRect } from '../drawing/svg.js';
 import { STRAIGHT_ANGLE_DEGREES } from '../geometry/angles.js';
 import { createFigure, FIGURE_WIDTH } from './parts/figure.js';
-import { createArrow, createDot, createHandle, getArcPathData } from './parts/geometryMarks.js';
+import {
+  createArrow,
+  createDot,
+  createHandle,
+  createSector,
+  getArcPathData,
+} from './parts/geometryMarks.js';
 import { createLabel } from './parts/label.js';
 import { getLetter } from './parts/panels.js';
 
 const RADIUS = 128;
 const RAY_LENGTH = 142;
 const BASE_HEIGHT = 14;
+const ANGLE_MARK_RADIUS = 28;
 // At the minimum font size, labels 10° or 20° apart would overlap on the inner scale.
 export const LABEL_STEP_DEGREES = 30;
 const TICK_STYLES = [
@@ -51,7 +58,6 @@ function createBody(center) {
     createHalfDisk(INNER_SCALE.radius - INNER_BAND_HALF_WIDTH, palette.white),
     createTicks(center),
     createLine(baseline, { strokeWidth: 1 }),
-    createCircle({ cx: center.x, cy: center.y, r: 7, fill: palette.white, strokeWidth: 1.2 }),
   ];
 }
 
@@ -83,6 +89,12 @@ function createScaleLabels(center, rayDegrees) {
       }),
     ];
   });
+}
+
+function createAngleMark(vertex, rayDegrees) {
+  const startDegrees = Math.min(...rayDegrees);
+  const angle = { vertex, startDegrees, degrees: Math.max(...rayDegrees) - startDegrees };
+  return createSector(angle, ANGLE_MARK_RADIUS, { fill: palette.grass, strokeWidth: 1.2 });
 }
 
 function describeReadings(degrees) {
@@ -131,6 +143,8 @@ export function drawProtractor({ rayDegrees, candidateDegrees = [], vertexOffset
     height: center.y + BASE_HEIGHT + 3,
     elements: [
       createBody(center),
+      rayDegrees.length === 2 && createAngleMark(vertex, rayDegrees),
+      createCircle({ cx: center.x, cy: center.y, r: 7, fill: palette.white, strokeWidth: 1.2 }),
       createLines(guides, { stroke: palette.darkBlue, strokeWidth: 3.5 }),
       rays,
       createDot(vertex),

@@ -1,9 +1,17 @@
 import { measureRayDirections } from '../../test/support/svgDirections.js';
+import { palette } from '../drawing/palette.js';
 import { drawProtractor } from './protractor.js';
 
 describe('drawProtractor', () => {
   it('draws each ray in its direction', () => {
     expect(measureRayDirections(drawProtractor({ rayDegrees: [25, 140] }).svg)).toEqual([25, 140]);
+  });
+
+  it.each([
+    { rayDegrees: [0, 50], isShaded: true },
+    { rayDegrees: [0], isShaded: false },
+  ])('shades an angle only between two rays: $rayDegrees', ({ rayDegrees, isShaded }) => {
+    expect(drawProtractor({ rayDegrees }).svg.includes(palette.grass)).toBe(isShaded);
   });
 
   it('starts the outer scale at the left and the inner scale at the right', () => {

@@ -39,6 +39,17 @@ describe('drawAngleDiagram', () => {
     });
     expect(altText.match(/\d+/g)).toEqual(['35']);
   });
+
+  it.each([
+    { options: { rayAdjective: 'long' }, expectedText: 'drawn with long rays' },
+    {
+      options: { pointNames: { vertex: 'S', rays: ['T', 'R'] } },
+      expectedText: 'rays from S through T and R',
+    },
+  ])('includes "$expectedText" in the alt text', ({ options, expectedText }) => {
+    const { altText } = drawAngleDiagram({ parts: [{ degrees: 30 }], ...options });
+    expect(altText).toContain(expectedText);
+  });
 });
 
 describe('drawAngleDiagramPanels', () => {

@@ -26,6 +26,8 @@ import { describeAngle } from './description.js';
  *   A part or a sum of 90 gets a square corner mark.
  * @property {number} [rotationDegrees] The direction of the first ray. Defaults to 0.
  * @property {number} [rayLength] In points. The default depends on the layout.
+ * @property {'short' | 'long'} [rayAdjective] Describes `rayLength` in the alt text of a single
+ *   part that has no `label` or `pointNames`.
  * @property {{ vertex: string, rays: string[] }} [pointNames] Names the vertex and a point per ray.
  * @property {number} [wedgeDegrees] Fills the angle with equal wedges of this size.
  */

@@ -1,12 +1,18 @@
 import { formatNumberWords, formatOrdinalWords } from '../../../src/domain/numberFormat.js';
+import { formatList } from '../../authoring/wording.js';
 import { getCorners, getParallelSidePairs, hasEqualSides } from '../../geometry/polygons.js';
 
 const CORNER_WORDS = { acute: 'narrow', right: 'square', obtuse: 'wide', reflex: 'dented' };
 
+function describeOutline(vertices) {
+  if (vertices.length === 3) return 'a triangle';
+  const sideNoun = hasEqualSides(vertices) ? 'equal sides' : 'sides, not all equal';
+  return `a shape with ${formatNumberWords(vertices.length)} ${sideNoun},`;
+}
+
 function describeCorners(vertices) {
   const words = getCorners(vertices).map(({ type }) => CORNER_WORDS[type]);
-  if (new Set(words).size === 1) return `only ${words[0]} corners`;
-  return `corners that are ${words.join(', ')}`;
+  return new Set(words).size === 1 ? `all ${words[0]}` : formatList(words);
 }
 
 function describeSideDirections(vertices) {
@@ -18,9 +24,8 @@ function describeSideDirections(vertices) {
   });
 }
 
-/** Returns a noun phrase for alt text that lists visible features and does not name the shape. */
+/** Returns a noun phrase for alt text that lists visible features and does not classify them. */
 export function describePolygon(vertices) {
-  const sideNoun = hasEqualSides(vertices) ? 'equal sides' : 'sides';
-  const outline = `a shape with ${formatNumberWords(vertices.length)} ${sideNoun} and ${describeCorners(vertices)}`;
+  const outline = `${describeOutline(vertices)} whose corners are ${describeCorners(vertices)}`;
   return [outline, ...describeSideDirections(vertices)].join('; ');
 }

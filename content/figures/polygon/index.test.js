@@ -30,7 +30,16 @@ describe('drawPolygon', () => {
   });
 
   it('lists the corners in the alt text', () => {
-    expect(drawPolygon({ vertices: trapezoid }).altText).toContain('square, narrow, wide, square');
+    expect(drawPolygon({ vertices: trapezoid }).altText).toContain(
+      'square, narrow, wide, and square',
+    );
+  });
+
+  it.each([
+    { width: 3, expectedText: 'four equal sides' },
+    { width: 5, expectedText: 'four sides, not all equal' },
+  ])('describes a $width × 3 rectangle as "$expectedText"', ({ width, expectedText }) => {
+    expect(drawPolygon({ vertices: createRectangle(width, 3) }).altText).toContain(expectedText);
   });
 });
 
