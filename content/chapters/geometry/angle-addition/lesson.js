@@ -15,12 +15,15 @@ export default {
       'You open a paper fan 40°. Then you spread it 70° more. How wide is it now? You can tell without a protractor.',
     ),
     createFigureBlock({
-      picture: drawAngleDiagram({ parts: [40, 70].map(createMeasuredPart) }),
+      picture: drawAngleDiagram({
+        parts: [40, 70].map(createMeasuredPart),
+        pointNames: { vertex: 'F', rays: ['E', 'H', 'G'] },
+      }),
       caption:
         'First come 40 one-degree turns, then 70 more. The fan is open 40 + 70 = 110 degrees.',
     }),
     createTextBlock(
-      'These two angles share a vertex and a ray, with no gap and no overlap. Each degree is counted just once. That is why the **parts** add up to the **whole** angle.',
+      'Trace angle EFH, and then angle HFG. The middle letter, F, is the vertex. The two angles share a ray, with no gap and no overlap. Each degree is counted just once. That is why the **parts** add up to the **whole** angle, EFG.',
     ),
     createFigureBlock({
       picture: drawTapeDiagram({
@@ -37,7 +40,7 @@ export default {
       caption: 'If a part is missing, subtract the part you know from the whole: 110 − 40 = 70.',
     }),
     createTextBlock(
-      'Sometimes the picture tells you the whole without a number. A square corner is 90°. A straight line is 180°. All the way around a point is 360°.',
+      'Sometimes the picture tells you the whole without a number. A square corner is 90°. Rays that form a straight line make 180°. All the way around a point is 360°.',
     ),
     createExampleBlock({
       problem: 'A door is open 35°. How much farther must it swing to make a right angle?',

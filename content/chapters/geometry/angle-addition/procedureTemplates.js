@@ -14,6 +14,13 @@ const POINT_NAMES = [
   { vertex: 'Q', rays: ['P', 'S', 'R'] },
 ];
 
+// `knownTenths` is the approximate size of the known part, in tenths of the whole angle.
+const BENCHMARK_LAYOUTS = [
+  { knownTenths: 7, rotationDegrees: 0 },
+  { knownTenths: 3, rotationDegrees: 180 },
+  { knownTenths: 4, rotationDegrees: 15 },
+];
+
 function drawNamedAngles(random) {
   const pointNames = random.pickInRotation(POINT_NAMES);
   const {
@@ -75,11 +82,16 @@ export function createBenchmarkPartQuestion(random) {
     BENCHMARKS.right,
     BENCHMARKS.straight,
   ]);
-  const knownDegrees = random.drawInteger(24, degrees - 22);
+  const { knownTenths, rotationDegrees } = random.pickInRotation(BENCHMARK_LAYOUTS);
+  const knownDegrees = (degrees * knownTenths) / 10 + random.drawInteger(-2, 4);
   const answer = degrees - knownDegrees;
   return createNumericQuestion({
     prompt: `The two angles make a ${name}. How many degrees is the missing angle?`,
-    picture: drawMissingPart({ totalDegrees: degrees, knownMeasures: [knownDegrees] }),
+    picture: drawMissingPart({
+      totalDegrees: degrees,
+      knownMeasures: [knownDegrees],
+      rotationDegrees,
+    }),
     answer,
     unit: DEGREE_UNIT,
     distractors: [

@@ -15,7 +15,7 @@ const OPENING_STORIES = [
 
 const SECTION_STORIES = [
   { whole: 'A paper fan opens to', part: 'section', partCount: 6, partDegrees: 25 },
-  { whole: 'A fan-shaped window spreads across', part: 'pane', partCount: 5, partDegrees: 36 },
+  { whole: 'A fan-shaped window has an angle of', part: 'pane', partCount: 5, partDegrees: 36 },
   {
     whole: 'A leftover piece of pie has an angle of',
     part: 'slice',
@@ -26,8 +26,11 @@ const SECTION_STORIES = [
 
 export function createSwingStoryQuestion(random) {
   const { noun, goal, targetDegrees } = random.pickInRotation(OPENING_STORIES);
-  const firstDegrees = random.drawInteger(25, 48);
-  const secondDegrees = random.drawInteger(12, 35);
+  const secondDegrees = random.pickInRotation([30, 18, 35, 24, 16]);
+  const firstDegrees = random.drawUntil(
+    () => random.drawInteger(41, 58),
+    (degrees) => ![degrees, secondDegrees].includes(targetDegrees - degrees - secondDegrees),
+  );
   const openDegrees = firstDegrees + secondDegrees;
   const answer = targetDegrees - openDegrees;
   return createNumericQuestion({
@@ -51,7 +54,7 @@ export function createEqualSectionsQuestion(random) {
   const { whole, part, partCount, partDegrees } = random.pickInRotation(SECTION_STORIES);
   const totalDegrees = partCount * partDegrees;
   return createNumericQuestion({
-    prompt: `${whole} ${totalDegrees}°. That angle is split into ${partCount} equal ${part}s. How many degrees is each ${part}?`,
+    prompt: `${whole} ${totalDegrees}°. It is split into ${partCount} equal ${part}s that meet at one point. How many degrees is the angle of each ${part}?`,
     answer: partDegrees,
     unit: DEGREE_UNIT,
     distractors: [applyKeywordOperationInverted(totalDegrees, '÷', partCount)],

@@ -124,7 +124,7 @@ export function createCircleSizeQuestion(random) {
     caption: `${size} ${noun}`,
   });
   return createChoiceQuestion({
-    prompt: `The shading shows how far a ${part} turns on each ${noun}. Which ${part} turns more degrees?`,
+    prompt: `The shading shows how far a ${part} turns on each ${noun}. Which ${part} turns more degrees, and why?`,
     picture: drawTurnCircleGallery([
       { ...createCircle(smallCount, 'Small'), radius: 26 },
       createCircle(largeCount, 'Large'),

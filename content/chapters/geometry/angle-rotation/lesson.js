@@ -10,11 +10,15 @@ import { drawClocks } from '../../../figures/clock/index.js';
 export default {
   blocks: [
     createTextBlock(
-      'A skater points one arm at the crowd and starts to spin. Her arm sweeps around like a ray. When it points at the crowd again, she has made one **full turn**.',
+      'A skater points one arm at a snowman and starts to spin. Her arm sweeps around like a ray. When it points at the snowman again, she has made one **full turn**.',
     ),
     createTextBlock(
       'Every angle is part of a turn. Picture a circle with its center on the vertex. The angle tells how much of that circle a ray sweeps through.',
     ),
+    createFigureBlock({
+      picture: drawTurnCircle({ sectorCount: 8, shadedCount: 5 }),
+      caption: 'This ray has swept through 5 of 8 equal parts. That is 5/8 of a full turn.',
+    }),
     createTextBlock(
       'To measure turns, we cut the circle into 360 tiny, equal parts. Each part is one **degree**, written 1°. So one degree is 1/360 of a turn, and a full turn is 360°.',
     ),
@@ -34,6 +38,14 @@ export default {
         'The whole circle is 360°.',
         'Share those degrees among 6 equal parts: 360 ÷ 6 = 60.',
         'The angle measures **60°**.',
+      ],
+    }),
+    createExampleBlock({
+      problem: 'The skater turns 120°. What fraction of a full turn is that?',
+      steps: [
+        'Count by 120s up to a full turn: 120, 240, 360.',
+        'It takes 3 of these turns to go all the way around.',
+        'So 120° is **1/3** of a full turn.',
       ],
     }),
     createTextBlock(

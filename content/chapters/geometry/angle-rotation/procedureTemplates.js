@@ -13,6 +13,7 @@ import { drawClocks } from '../../../figures/clock/index.js';
 import { FULL_TURN_DEGREES } from '../../../geometry/angles.js';
 import { applyBenchmarkAngleSubstituted } from '../../../misconceptions/rules/geometry.js';
 import { applyScaleIntervalAsOne } from '../../../misconceptions/rules/graphs.js';
+import { applyIntermediateResultAsAnswer } from '../../../misconceptions/rules/wordProblems.js';
 import { BENCHMARKS, DEGREE_UNIT } from '../shared/degrees.js';
 
 const CLOCK_STEP_COUNT = 12;
@@ -21,7 +22,7 @@ const TURN_FRACTIONS = [
   { numerator: 1, denominator: 4 },
   { numerator: 1, denominator: 2 },
   { numerator: 3, denominator: 4 },
-  { numerator: 2, denominator: 3 },
+  { numerator: 5, denominator: 6 },
 ];
 
 const SECTOR_STORIES = [
@@ -69,6 +70,10 @@ export function createTurnDegreesQuestion(random) {
   return createNumericQuestion({
     prompt: `How many degrees are in ${fraction} of a full turn?`,
     ...responses,
+    distractors: [
+      ...responses.distractors,
+      numerator > 1 && applyIntermediateResultAsAnswer(partDegrees),
+    ],
     clue: `Start with the degrees in a full turn. Split them into ${denominator} equal parts.`,
     steps: [
       `A full turn is 360°. Split it into ${denominator} equal parts: 360 ÷ ${denominator} = ${partDegrees}.`,

@@ -1,4 +1,5 @@
 import {
+  addArticle,
   capitalizeText,
   createChoiceQuestion,
   createNumericQuestion,
@@ -41,7 +42,7 @@ export function createWedgeCountQuestion(random) {
     picture: drawAngleDiagram({
       parts: [{ degrees: answer }],
       wedgeDegrees,
-      rayLength: answer < 60 ? 190 : 145,
+      rayLength: answer <= 60 ? 190 : 145,
     }),
     answer,
     unit: DEGREE_UNIT,
@@ -72,12 +73,13 @@ export function createMeasureTypeQuestion(random) {
         response: capitalizeText(swappedType),
         misconceptionId: 'acute-obtuse-swap',
       },
+      type === 'straight' && { response: 'Right', misconceptionId: 'benchmark-angle-substituted' },
     ],
     wrongChoices: Object.keys(DEGREE_RANGES).map(capitalizeText),
     clue: `Compare ${degrees}° with a quarter turn and with a half turn.`,
     steps: [
       'The landmarks are 90° for a right angle and 180° for a straight angle.',
-      `This angle is ${DEGREE_RANGES[type]}, so it is ${type}.`,
+      `This angle is ${DEGREE_RANGES[type]}, so it is ${addArticle(type)} angle.`,
     ],
   });
 }

@@ -11,49 +11,61 @@ import {
   drawAngleDiagramPanels,
 } from '../../../figures/angleDiagram/index.js';
 import { DEGREE_UNIT, drawDegrees } from '../shared/degrees.js';
-import { getTapResponses } from '../shared/tapResponses.js';
+import { getTapResponses, shuffleCandidates } from '../shared/tapResponses.js';
 
 const RAY_LENGTH_ID = 'angle-size-by-ray-length';
 
+const GREATEST = { superlative: 'greatest', selectDegrees: Math.max, misleadingLength: 'longest' };
+const SMALLEST = { superlative: 'smallest', selectDegrees: Math.min, misleadingLength: 'shortest' };
+const SHORT_RAYS = { rayLength: 36, rayAdjective: 'short' };
+const LONG_RAYS = { rayLength: 108, rayAdjective: 'long' };
+
+// The first of `angles` is the answer. Each angle is drawn up to 10° greater than `degrees`.
 const EXTREME_ANGLE_CASES = [
   {
-    superlative: 'greatest',
-    selectDegrees: Math.max,
-    misleadingLength: 'longest',
+    ...GREATEST,
     angles: [
-      { degrees: 115, rayLength: 38 },
-      { degrees: 25, rayLength: 108, misconceptionId: RAY_LENGTH_ID },
+      { degrees: 115, ...SHORT_RAYS },
+      { degrees: 25, ...LONG_RAYS, misconceptionId: RAY_LENGTH_ID },
       { degrees: 45, rayLength: 72 },
       { degrees: 70, rayLength: 56 },
     ],
   },
   {
-    superlative: 'smallest',
-    selectDegrees: Math.min,
-    misleadingLength: 'shortest',
+    ...SMALLEST,
     angles: [
-      { degrees: 20, rayLength: 108 },
-      { degrees: 70, rayLength: 34, misconceptionId: RAY_LENGTH_ID },
+      { degrees: 20, ...LONG_RAYS },
+      { degrees: 70, ...SHORT_RAYS, misconceptionId: RAY_LENGTH_ID },
       { degrees: 55, rayLength: 72 },
       { degrees: 110, rayLength: 58 },
     ],
   },
+  {
+    ...GREATEST,
+    angles: [
+      { degrees: 145, rayLength: 54 },
+      { degrees: 25, ...LONG_RAYS, misconceptionId: RAY_LENGTH_ID },
+      { degrees: 60, ...SHORT_RAYS },
+      { degrees: 100, rayLength: 62 },
+    ],
+  },
+  {
+    ...SMALLEST,
+    angles: [
+      { degrees: 30, rayLength: 58 },
+      { degrees: 105, ...SHORT_RAYS, misconceptionId: RAY_LENGTH_ID },
+      { degrees: 70, rayLength: 74 },
+      { degrees: 140, rayLength: 56 },
+    ],
+  },
 ];
 
+// `change` completes "She …".
 const ENLARGEMENTS = [
-  { source: 'draws', describeChange: (factor) => `makes both rays ${factor} times as long` },
-  {
-    source: 'takes a photo of',
-    describeChange: (factor) => `zooms in until the rays look ${factor} times as long`,
-  },
-  {
-    source: 'uses chalk to draw',
-    describeChange: (factor) => `extends each ray to ${factor} times its length`,
-  },
-  {
-    source: 'sketches',
-    describeChange: (factor) => `enlarges the sketch to ${factor} times as wide and tall`,
-  },
+  { source: 'draws', change: 'looks at it through a magnifying glass' },
+  { source: 'takes a photo of', change: 'zooms in' },
+  { source: 'uses chalk to draw', change: 'draws both rays farther out' },
+  { source: 'sketches', change: 'makes a larger copy for a poster' },
 ];
 
 const WEDGE_COMPARISONS = [
@@ -65,7 +77,7 @@ const WEDGE_COMPARISONS = [
 export function createExtremeAngleQuestion(random) {
   const { superlative, selectDegrees, misleadingLength, angles } =
     random.pickInRotation(EXTREME_ANGLE_CASES);
-  const diagrams = random.shuffleItems(angles).map(({ degrees, ...angle }) => ({
+  const diagrams = shuffleCandidates(random, angles).map(({ degrees, ...angle }) => ({
     ...angle,
     parts: [{ degrees: drawDegrees(random, degrees, degrees + 10) }],
     rotationDegrees: random.pickItem([0, 15, 150, 180]),
@@ -76,7 +88,7 @@ export function createExtremeAngleQuestion(random) {
     prompt: `Tap the angle with the **${superlative}** measure.`,
     figure: drawAngleDiagramPanels(diagrams),
     ...responses,
-    clue: 'Look close to each vertex. How far would one ray turn to reach the other?',
+    clue: 'Look at the opening near each vertex. How far would one ray turn to reach the other?',
     steps: [
       `Angle ${responses.distractors[0].response} is drawn with the ${misleadingLength} rays, but degrees measure only the turn.`,
       `Angle ${responses.answer} has the ${superlative} turn between its rays, ${targetDegrees}°.`,
@@ -86,17 +98,17 @@ export function createExtremeAngleQuestion(random) {
 
 export function createEnlargedAngleQuestion(random) {
   const child = pickChild(random);
-  const { source, describeChange } = random.pickInRotation(ENLARGEMENTS);
+  const { source, change } = random.pickInRotation(ENLARGEMENTS);
   const factor = random.pickInRotation([2, 3, 4]);
   const degrees = random.drawInteger(21, 44);
   return createNumericQuestion({
-    prompt: `${child.name} ${source} ${addArticle(degrees)}° angle. ${capitalizeText(child.subject)} ${describeChange(factor)}. How many degrees is the angle now?`,
+    prompt: `${child.name} ${source} ${addArticle(degrees)}° angle. ${capitalizeText(child.subject)} ${change}. The rays look ${factor} times as long. How many degrees is the angle now?`,
     answer: degrees,
     unit: DEGREE_UNIT,
     distractors: [{ response: degrees * factor, misconceptionId: RAY_LENGTH_ID }],
     clue: 'Degrees count the turn from one ray to the other. Did either ray turn?',
     steps: [
-      `The rays look ${factor} times as long, but they point the same ways as before.`,
+      'The rays look longer, but each one points the same way as before.',
       `The turn between them has not changed. The angle is still ${degrees}°.`,
     ],
   });
@@ -106,8 +118,8 @@ export function createWedgeComparisonQuestion(random) {
   const { shortRayDegrees, longRayDegrees } = random.pickInRotation(WEDGE_COMPARISONS);
   const [shortName, longName] = random.shuffleItems(['A', 'B']);
   const angles = {
-    [shortName]: { parts: [{ degrees: shortRayDegrees }], rayLength: 76 },
-    [longName]: { parts: [{ degrees: longRayDegrees }], rayLength: 130 },
+    [shortName]: { parts: [{ degrees: shortRayDegrees }], rayLength: 76, rayAdjective: 'short' },
+    [longName]: { parts: [{ degrees: longRayDegrees }], rayLength: 130, rayAdjective: 'long' },
   };
   const equalChoice = 'The angles are equal.';
   const shortChoice = `Angle ${shortName} is greater.`;

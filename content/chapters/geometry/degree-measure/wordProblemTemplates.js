@@ -1,6 +1,6 @@
 import { createNumericQuestion, pickChild } from '../../../authoring/index.js';
 import { applyBenchmarkAngleSubstituted } from '../../../misconceptions/rules/geometry.js';
-import { applyKeywordOperationInverted } from '../../../misconceptions/rules/wordProblems.js';
+import { applyScaleIntervalAsOne } from '../../../misconceptions/rules/graphs.js';
 import { BENCHMARKS, DEGREE_UNIT } from '../shared/degrees.js';
 
 const TURNING_DEVICES = ['sprinkler', 'robot arm', 'spotlight', 'telescope', 'camera'];
@@ -13,18 +13,18 @@ const WEDGE_FILLS = [
 
 export function createOneDegreeTurnsQuestion(random) {
   const device = random.pickInRotation(TURNING_DEVICES);
-  const firstCount = random.drawInteger(35, 85);
-  const secondCount = random.drawInteger(10, 30);
-  const answer = firstCount + secondCount;
+  const stepDegrees = random.pickInRotation([3, 4, 6]);
+  const stepCount = random.drawInteger(7, 12);
+  const answer = stepCount * stepDegrees;
   return createNumericQuestion({
-    prompt: `A ${device} makes ${firstCount} one-degree turns. Then it makes ${secondCount} more in the same direction. How many degrees has it turned?`,
+    prompt: `A ${device} turns one way in equal steps. Each step is ${stepDegrees} one-degree turns. How many degrees does it turn in ${stepCount} steps?`,
     answer,
     unit: DEGREE_UNIT,
-    distractors: [applyKeywordOperationInverted(firstCount, '+', secondCount)],
+    distractors: [applyScaleIntervalAsOne(answer, stepDegrees)],
     clue: `How many one-degree turns does the ${device} make in all?`,
     steps: [
-      `Count all the turns: ${firstCount} + ${secondCount} = ${answer}.`,
-      `Each turn is 1°, so the ${device} has turned ${answer}°.`,
+      `Count all the one-degree turns: ${stepCount} × ${stepDegrees} = ${answer}.`,
+      `Each one is 1°, so the ${device} turns ${answer}°.`,
     ],
   });
 }
@@ -38,7 +38,7 @@ export function createRemainingTurnsQuestion(random) {
   const turnCount = random.drawInteger(degrees / 3, degrees - 12);
   const answer = degrees - turnCount;
   return createNumericQuestion({
-    prompt: `A ${device} has made ${turnCount} one-degree turns. How many more does it need to turn through a **${name}**?`,
+    prompt: `A ${device} must turn through a **${name}**. So far, it has made ${turnCount} one-degree turns. How many one-degree turns are left?`,
     answer,
     unit: 'turns',
     distractors: applyBenchmarkAngleSubstituted(wrongTotals, (total) => total - turnCount),

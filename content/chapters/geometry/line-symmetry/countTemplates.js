@@ -7,7 +7,11 @@ import {
 import { drawPolygon, drawPolygonGallery } from '../../../figures/polygon/index.js';
 import { createRectangle } from '../../../geometry/outlines.js';
 import { rotatePoints } from '../../../geometry/points.js';
-import { classifyQuadrilateral, getSymmetryAxes } from '../../../geometry/polygons.js';
+import {
+  classifyQuadrilateral,
+  getSymmetryAxes,
+  hasEqualSides,
+} from '../../../geometry/polygons.js';
 import { addSymmetryAxes, FIGURES } from './symmetryShapes.js';
 
 const DIAGONAL_COUNT = 2;
@@ -68,7 +72,7 @@ const FOLDED_OBJECTS = [
   { noun: 'place mat', length: 18, width: 12 },
   { noun: 'napkin', length: 10, width: 10 },
   { noun: 'beach towel', length: 60, width: 30 },
-  { noun: 'postcard', length: 7, width: 5 },
+  { noun: 'note card', length: 7, width: 5 },
   { noun: 'scarf', length: 22, width: 22 },
 ];
 
@@ -99,7 +103,9 @@ export function createSymmetryCountQuestion(random) {
   const shape = { ...figure, vertices: rotatePoints(figure.vertices, rotationDegrees) };
   const answer = getSymmetryAxes(shape.vertices).length;
   return createNumericQuestion({
-    prompt: 'How many lines of symmetry does this shape have?',
+    prompt: hasEqualSides(shape.vertices)
+      ? 'All sides of this shape are the same length. How many lines of symmetry does it have?'
+      : 'How many lines of symmetry does this shape have?',
     picture: drawPolygon(shape),
     answer,
     distractors: getCountDistractors(shape.vertices),
@@ -115,7 +121,7 @@ export function createFoldedObjectQuestion(random) {
   const shapeName = classifyQuadrilateral(vertices);
   const answer = getSymmetryAxes(vertices).length;
   return createNumericQuestion({
-    prompt: `${pickChild(random).name} has a ${noun} shaped like a ${shapeName}. It is ${length} inches long and ${width} inches wide. How many lines of symmetry does its shape have?`,
+    prompt: `${pickChild(random).name} has a plain ${noun} shaped like a ${shapeName}. It is ${length} inches long and ${width} inches wide. How many lines of symmetry does it have?`,
     answer,
     distractors: getCountDistractors(vertices),
     clue: `Sketch the ${noun}. Try folding it side to side, top to bottom, and corner to corner.`,
@@ -134,7 +140,7 @@ export function createTurnedShapeQuestion(random) {
     description: 'the same shape, tilted',
   };
   return createChoiceQuestion({
-    prompt: `This shape has ${formatAxisCount(axisCount)}. ${pickChild(random).name} turns it a little. How many does it have now?`,
+    prompt: `This shape has ${formatAxisCount(axisCount)}. ${pickChild(random).name} turns it a little. How many lines of symmetry does it have now?`,
     picture: drawPolygonGallery(
       [
         { ...addSymmetryAxes(figure), caption: 'Before' },
@@ -142,7 +148,7 @@ export function createTurnedShapeQuestion(random) {
       ],
       { columnCount: 2, itemHeight: 104, hasCommonScale: true },
     ),
-    answer: `${axisCount}, because the same folds still match`,
+    answer: `${axisCount}, because it still folds the same way`,
     distractors: [
       {
         response: '0, because a tilted shape cannot match',

@@ -1,9 +1,11 @@
 import {
   createChoiceQuestion,
   createTapFigureQuestion,
+  formatList,
   pickChild,
 } from '../../../authoring/index.js';
 import { drawPolygon, drawPolygonPanels } from '../../../figures/polygon/index.js';
+import { createParallelogram } from '../../../geometry/outlines.js';
 import {
   getBoundingBox,
   getBoxCenter,
@@ -12,7 +14,7 @@ import {
 } from '../../../geometry/points.js';
 import { getSymmetryAxes, isSymmetryAxis } from '../../../geometry/polygons.js';
 import { tiltShape } from '../shared/shapes.js';
-import { getTapResponses } from '../shared/tapResponses.js';
+import { getTapResponses, shuffleCandidates } from '../shared/tapResponses.js';
 import { addDiagonal, addSymmetryAxes, FIGURES } from './symmetryShapes.js';
 
 const ONE_AXIS_FIGURES = [
@@ -54,16 +56,14 @@ export function createTrueFoldQuestion(random) {
   );
   const bisectedFigure = random.pickInRotation([FIGURES.rectangle, FIGURES.parallelogram]);
   const rotations = random.shuffleItems([0, 0, 35, -50]);
-  const shapes = random
-    .shuffleItems([
-      {
-        ...addSymmetryAxes(symmetricFigure),
-        description: `${symmetricFigure.description} with a dashed line that separates its left from its right`,
-      },
-      { ...addDiagonal(bisectedFigure), misconceptionId: 'area-bisector-as-symmetry' },
-      ...otherFigures.map(addHorizontalLine),
-    ])
-    .map((shape, index) => rotateWithFoldLines(shape, rotations[index]));
+  const shapes = shuffleCandidates(random, [
+    {
+      ...addSymmetryAxes(symmetricFigure),
+      description: `${symmetricFigure.description} with a dashed line that separates its left from its right`,
+    },
+    { ...addDiagonal(bisectedFigure), misconceptionId: 'area-bisector-as-symmetry' },
+    ...otherFigures.map(addHorizontalLine),
+  ]).map((shape, index) => rotateWithFoldLines(shape, rotations[index]));
   const responses = getTapResponses(shapes, ({ vertices, foldLines }) =>
     isSymmetryAxis(vertices, foldLines[0]),
   );
@@ -110,19 +110,16 @@ export function createNoSymmetryQuestion(random) {
   });
 }
 
-const DIAGONAL_CHOICES = {
-  match: 'Yes. The parts match when folded.',
-  sameSize: 'Yes. Any two same-size parts will do.',
-  mismatch: 'No. The tips stick out when folded.',
-  slanted: 'No. The line cannot be slanted.',
-};
+// `base` and `side` are in centimeters.
+const DIAGONAL_SHAPES = [
+  { base: 8, side: 5, degrees: 90, noun: 'a rectangle' },
+  { base: 6, side: 6, degrees: 90, noun: 'a square' },
+  { base: 7, side: 4, degrees: 60, noun: 'a slanted shape' },
+  { base: 5, side: 5, degrees: 60, noun: 'a slanted shape' },
+];
 
 const SYMMETRIC_DIAGONAL = {
-  answer: DIAGONAL_CHOICES.match,
-  distractors: [
-    { response: DIAGONAL_CHOICES.sameSize, misconceptionId: 'area-bisector-as-symmetry' },
-    { response: DIAGONAL_CHOICES.slanted, misconceptionId: 'orientation-dependent-classification' },
-  ],
+  answer: 'Yes. The parts match when folded.',
   steps: [
     'All four sides are equal, so each side folds onto a side of the same length.',
     'Yes, the parts match when folded. It is a line of symmetry.',
@@ -130,10 +127,7 @@ const SYMMETRIC_DIAGONAL = {
 };
 
 const ASYMMETRIC_DIAGONAL = {
-  answer: DIAGONAL_CHOICES.mismatch,
-  distractors: [
-    { response: DIAGONAL_CHOICES.sameSize, misconceptionId: 'area-bisector-as-symmetry' },
-  ],
+  answer: 'No. The tips stick out when folded.',
   steps: [
     'A long side and a short side meet at each end of the line. They cannot match.',
     'No, the tips stick out when folded. It is not a line of symmetry.',
@@ -142,20 +136,28 @@ const ASYMMETRIC_DIAGONAL = {
 
 export function createDiagonalClaimQuestion(random) {
   const child = pickChild(random);
-  const shape = addDiagonal(
-    random.pickInRotation([
-      FIGURES.rectangle,
-      FIGURES.square,
-      FIGURES.parallelogram,
-      FIGURES.rhombus,
-    ]),
-  );
+  const { base, side, degrees, noun } = random.pickInRotation(DIAGONAL_SHAPES);
+  const sideLabels = [base, side, base, side].map((length) => `${length} cm`);
+  const shape = addDiagonal({
+    vertices: createParallelogram({ base, side, degrees }),
+    description: `${noun} whose sides are ${formatList(sideLabels)},`,
+  });
   const isSymmetric = isSymmetryAxis(shape.vertices, shape.foldLines[0]);
   return createChoiceQuestion({
     prompt: `${child.name} says the dashed line is a line of symmetry. Is ${child.subject} right? Choose the best reason.`,
-    picture: drawPolygon(shape),
+    picture: drawPolygon({ ...shape, sideLabels }),
     ...(isSymmetric ? SYMMETRIC_DIAGONAL : ASYMMETRIC_DIAGONAL),
-    wrongChoices: Object.values(DIAGONAL_CHOICES),
+    distractors: [
+      {
+        response: 'Yes. Any two same-size parts will do.',
+        misconceptionId: 'area-bisector-as-symmetry',
+      },
+      {
+        response: 'No. Slanted folds fail on every shape.',
+        misconceptionId: 'orientation-dependent-classification',
+      },
+    ],
+    wrongChoices: [SYMMETRIC_DIAGONAL.answer, ASYMMETRIC_DIAGONAL.answer],
     clue: 'Look at the two sides that meet at one end of the dashed line. Are they the same length?',
   });
 }

@@ -17,7 +17,7 @@ export default {
       caption: 'A **line of symmetry** is a fold that lands one part exactly on the other.',
     }),
     createTextBlock(
-      'The fold works like a mirror. Every corner has a partner straight across the line, just as far away. Sides that land on each other must be the same length.',
+      'The fold works like a mirror. Every point on one side has a partner straight across the line, just as far away. Sides that land on each other must be the same length.',
     ),
     createExampleBlock({
       problem:
@@ -55,7 +55,7 @@ export default {
       ],
     }),
     createWatchOutBlock(
-      'Two parts of the same size are not enough. Fold a sheet of notebook paper from corner to corner. The two triangles are the same size, but their tips stick out.',
+      'Two parts of the same size are not enough. Fold a sheet of notebook paper so the crease joins two opposite corners. The two triangles are the same size, but their tips stick out.',
     ),
     createFigureBlock({
       picture: drawPolygon(addDiagonal(FIGURES.rectangle)),

@@ -8,12 +8,8 @@ import {
   createNoSymmetryQuestion,
   createTrueFoldQuestion,
 } from './foldTemplates.js';
-import {
-  createMirrorBorderQuestion,
-  createMirrorPointQuestion,
-  createMirrorSideQuestion,
-  createPaperCutoutQuestion,
-} from './mirrorTemplates.js';
+import { createMirrorBorderQuestion, createMirrorSideQuestion } from './lengthTemplates.js';
+import { createMirrorPointQuestion, createPaperCutoutQuestion } from './mirrorTemplates.js';
 
 export default [
   { id: 'true-fold', difficulty: 1, questionCount: 5, createQuestion: createTrueFoldQuestion },

@@ -12,11 +12,12 @@ import {
 } from '../../../figures/angleDiagram/index.js';
 import { drawLineDiagram } from '../../../figures/lineDiagram/index.js';
 import { classifyAngle } from '../../../geometry/angles.js';
-import { ANGLE_TYPES, TILT_DEGREES } from '../shared/angleTypes.js';
+import { ANGLE_TYPES } from '../shared/angleTypes.js';
 import { createCornerCountQuestion } from '../shared/cornerCount.js';
 import { SHAPES } from '../shared/shapes.js';
-import { getTapResponses } from '../shared/tapResponses.js';
+import { getTapResponses, shuffleCandidates } from '../shared/tapResponses.js';
 
+// The first of `measures` is the answer.
 const PANEL_SETS = [
   { targetType: 'acute', measures: [40, 90, 90, 130] },
   { targetType: 'obtuse', measures: [135, 90, 90, 50] },
@@ -33,6 +34,19 @@ const CORNER_COUNT_CASES = [
   { shape: SHAPES.kite, angleType: 'obtuse' },
   { shape: SHAPES.hexagon, angleType: 'obtuse' },
   { shape: SHAPES.kite, angleType: 'acute' },
+];
+
+const RAY_LENGTH_CASES = [
+  { shortName: 'A', longName: 'B', shortRayDegrees: 70, longRayDegrees: 25 },
+  { shortName: 'B', longName: 'A', shortRayDegrees: 120, longRayDegrees: 35 },
+  { shortName: 'A', longName: 'B', shortRayDegrees: 90, longRayDegrees: 90 },
+];
+
+const TILTED_ANGLES = [
+  { degrees: 90, rotationDegrees: 35 },
+  { degrees: 50, rotationDegrees: 145 },
+  { degrees: 90, rotationDegrees: 205 },
+  { degrees: 130, rotationDegrees: 25 },
 ];
 
 export function createAngleVertexQuestion(random) {
@@ -65,7 +79,7 @@ export function createAngleVertexQuestion(random) {
 export function createAngleTypeQuestion(random) {
   const { targetType, measures } = random.pickInRotation(PANEL_SETS);
   const { comparison, swappedType } = ANGLE_TYPES[targetType];
-  const angles = random.shuffleItems(measures).map((degrees, index) => ({
+  const angles = shuffleCandidates(random, measures).map((degrees, index) => ({
     parts: [{ degrees }],
     rotationDegrees: index * 70 + random.pickItem([0, 15, 30]),
     misconceptionId: classifyAngle(degrees) === swappedType && 'acute-obtuse-swap',
@@ -95,52 +109,48 @@ export function createShapeAngleQuestion(random) {
 }
 
 export function createRayLengthQuestion(random) {
-  const [wideName, longName] = random.pickInRotation([
-    ['A', 'B'],
-    ['B', 'A'],
-  ]);
+  const { shortName, longName, shortRayDegrees, longRayDegrees } =
+    random.pickInRotation(RAY_LENGTH_CASES);
   const angles = {
-    [wideName]: { parts: [{ degrees: random.pickItem([60, 65, 70]) }], rayLength: 48 },
-    [longName]: { parts: [{ degrees: random.pickItem([25, 30, 35]) }], rayLength: 120 },
+    [shortName]: { parts: [{ degrees: shortRayDegrees }], rayLength: 46, rayAdjective: 'short' },
+    [longName]: { parts: [{ degrees: longRayDegrees }], rayLength: 100, rayAdjective: 'long' },
   };
+  const isSameAngle = shortRayDegrees === longRayDegrees;
+  const equalChoice = 'Neither. They open the same.';
+  const formatWiderChoice = (name) => `Angle ${name}. Its rays open wider.`;
   return createChoiceQuestion({
     prompt: 'Which angle is greater, and why?',
     picture: drawAngleDiagramGallery(
       ['A', 'B'].map((name) => ({ ...angles[name], caption: `Angle ${name}` })),
+      { itemHeight: isSameAngle ? 108 : 70 },
     ),
-    answer: `Angle ${wideName}. Its rays open wider.`,
+    answer: isSameAngle ? equalChoice : formatWiderChoice(shortName),
     distractors: [
       {
         response: `Angle ${longName}. Its rays look longer.`,
         misconceptionId: 'angle-size-by-ray-length',
       },
     ],
-    wrongChoices: [
-      `Angle ${wideName}. Its rays look shorter.`,
-      `Angle ${longName}. Its point is sharper.`,
-    ],
-    clue: 'Imagine sliding one angle on top of the other, vertex on vertex. Which one fits inside?',
+    wrongChoices: [equalChoice, formatWiderChoice(shortName), formatWiderChoice(longName)],
+    clue: 'Imagine sliding one angle on top of the other, vertex on vertex. Compare the openings.',
     steps: [
       'Rays go on forever, so the length that is drawn does not matter.',
-      `Angle ${longName} would fit inside angle ${wideName}.`,
-      `Angle ${wideName} is greater because its rays open wider.`,
+      isSameAngle
+        ? 'Both angles are square corners, so neither is greater. They open the same.'
+        : `Angle ${longName} would fit inside angle ${shortName}. Angle ${shortName} is greater because its rays open wider.`,
     ],
   });
 }
 
 export function createTiltedAngleQuestion(random) {
-  const degrees = random.pickInRotation([90, 50, 90, 130]);
+  const { degrees, rotationDegrees } = random.pickInRotation(TILTED_ANGLES);
   const type = classifyAngle(degrees);
   const { comparison, swappedType } = ANGLE_TYPES[type];
   const formatChoice = (namedType, reasonType = namedType) =>
     `${capitalizeText(namedType)}. It ${ANGLE_TYPES[reasonType].comparison}.`;
   return createChoiceQuestion({
     prompt: 'This angle is tilted. What kind of angle is it, and why?',
-    picture: drawAngleDiagram({
-      parts: [{ degrees }],
-      rotationDegrees: random.pickItem(TILT_DEGREES),
-      rayLength: 90,
-    }),
+    picture: drawAngleDiagram({ parts: [{ degrees }], rotationDegrees, rayLength: 90 }),
     answer: formatChoice(type),
     distractors: [
       swappedType

@@ -41,7 +41,10 @@ export default {
       ],
     }),
     createTextBlock(
-      'Two rays from the same endpoint make an **angle**. That shared point is the **vertex**. To sort angles, hold the square corner of a sheet of paper against them.',
+      'If that path stopped at both M and K, it would be line segment MK. With an arrow at each end, it would be line MK.',
+    ),
+    createTextBlock(
+      'Two rays from the same endpoint make an **angle**. That shared point is the **vertex**. Each corner of a shape makes an angle too. To sort angles, hold the square corner of a sheet of paper against them.',
     ),
     createFigureBlock({
       picture: drawAngleDiagramGallery(

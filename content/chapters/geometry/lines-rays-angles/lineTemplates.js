@@ -21,7 +21,7 @@ const SWAP_ID = 'line-ray-segment-swap';
 const MODELS = [
   {
     kind: 'ray',
-    story: 'A laser beam starts at a telescope and goes on forever into space.',
+    story: 'A laser beam starts at the top of a tower and goes on forever into space.',
     subject: 'the beam',
     evidence: 'The beam has a starting point, but it never stops.',
   },
@@ -109,7 +109,7 @@ export function createEndpointCountQuestion(random) {
   const answer = firstCount * first.endpointCount + secondCount * second.endpointCount;
   const swappedTotal = firstCount * second.endpointCount + secondCount * first.endpointCount;
   return createNumericQuestion({
-    prompt: `${pickChild(random).name} draws ${formatCount(firstCount, first.noun)} and ${formatCount(secondCount, second.noun)}. None of them touch. How many endpoints are there in all?`,
+    prompt: `${pickChild(random).name} draws ${formatCount(firstCount, first.noun)} and ${formatCount(secondCount, second.noun)}, each on its own card. How many endpoints are there in all?`,
     answer,
     distractors: [{ response: swappedTotal, misconceptionId: SWAP_ID }],
     clue: `Sketch a ${first.noun} and a ${second.noun}. Count the places where each stops.`,

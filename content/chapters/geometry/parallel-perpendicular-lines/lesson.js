@@ -61,6 +61,9 @@ export default {
         'That is **2 pairs** of perpendicular sides.',
       ],
     }),
+    createTextBlock(
+      'On a grid, you can count squares to match a slant. Say two side-by-side segments each go 3 squares right and 1 square up. They point the same way, so they are parallel.',
+    ),
     createWatchOutBlock(
       'Lines that do not touch in a picture may still meet. Lines go on forever! Check whether the gap is shrinking.',
     ),

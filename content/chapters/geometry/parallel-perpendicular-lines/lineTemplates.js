@@ -7,7 +7,6 @@ import {
 } from '../../../authoring/index.js';
 import { drawLineDiagram, drawLineDiagramPanels } from '../../../figures/lineDiagram/index.js';
 import { ORIGIN } from '../../../geometry/points.js';
-import { TILT_DEGREES } from '../shared/angleTypes.js';
 import { getTapResponses } from '../shared/tapResponses.js';
 import {
   createLineStroke,
@@ -42,24 +41,27 @@ const CLAIM_CHOICES = {
 };
 
 const CLAIMS = [
-  { pair: LINE_PAIRS.converging, claimedRelation: 'parallel' },
-  { pair: LINE_PAIRS.perpendicular, claimedRelation: 'perpendicular' },
-  { pair: LINE_PAIRS.crossing, claimedRelation: 'perpendicular' },
-  { pair: LINE_PAIRS.parallel, claimedRelation: 'parallel' },
+  { pair: LINE_PAIRS.converging, claimedRelation: 'parallel', rotationDegrees: 115 },
+  { pair: LINE_PAIRS.perpendicular, claimedRelation: 'perpendicular', rotationDegrees: 25 },
+  { pair: LINE_PAIRS.crossing, claimedRelation: 'perpendicular', rotationDegrees: 65 },
+  { pair: LINE_PAIRS.parallel, claimedRelation: 'parallel', rotationDegrees: 125 },
+  { pair: LINE_PAIRS.converging, claimedRelation: 'parallel', rotationDegrees: 195 },
+  { pair: LINE_PAIRS.perpendicular, claimedRelation: 'perpendicular', rotationDegrees: 135 },
 ];
 
 const LINE_COUNT_CASES = [
   { relation: 'perpendicular', counts: { parallel: 1, perpendicular: 2 } },
   { relation: 'parallel', counts: { parallel: 2, perpendicular: 1 } },
-  { relation: 'perpendicular', counts: { parallel: 1, perpendicular: 3 } },
+  { relation: 'perpendicular', counts: { parallel: 2, perpendicular: 3 } },
   { relation: 'parallel', counts: { parallel: 1, perpendicular: 3 } },
 ];
 
 export function createLinePairQuestion(random) {
   const targetRelation = random.pickInRotation(RELATIONS);
-  const diagrams = random
-    .shuffleItems(Object.values(LINE_PAIRS))
-    .map((pair) => createPairDiagram(pair, random.pickItem([0, 20, 35, 150, 165])))
+  const pairs = random.shuffleItems(Object.values(LINE_PAIRS));
+  const rotations = random.shuffleItems([0, 20, 35, 150]);
+  const diagrams = pairs
+    .map((pair, index) => createPairDiagram(pair, rotations[index]))
     .map((diagram) => ({
       ...diagram,
       misconceptionId: findMisconceptionId(diagram, targetRelation),
@@ -87,10 +89,11 @@ export function createPairNameQuestion(random) {
       misconceptionId: findMisconceptionId(diagram, relation),
     })).filter(({ misconceptionId }) => misconceptionId),
     wrongChoices: [...Object.values(RELATION_CHOICES), 'Both parallel and perpendicular'],
-    clue: 'First decide whether the lines ever meet. Then look for a square corner.',
+    clue: 'Lines go on forever. Decide whether these ever meet. Then look for a square corner.',
     steps: [
       `The lines ${pair.appearance}.`,
-      diagram.relation === 'intersecting' && 'Lines like these meet, but not at a right angle.',
+      pair === LINE_PAIRS.converging && 'Lines go on forever, so these will meet farther on.',
+      diagram.relation === 'intersecting' && 'They do not make a right angle where they meet.',
       `They are ${answer.toLowerCase()}.`,
     ],
   });
@@ -98,8 +101,8 @@ export function createPairNameQuestion(random) {
 
 export function createPairClaimQuestion(random) {
   const child = pickChild(random);
-  const { pair, claimedRelation } = random.pickInRotation(CLAIMS);
-  const diagram = createPairDiagram(pair, random.pickItem(TILT_DEGREES));
+  const { pair, claimedRelation, rotationDegrees } = random.pickInRotation(CLAIMS);
+  const diagram = createPairDiagram(pair, rotationDegrees);
   const choices = CLAIM_CHOICES[claimedRelation];
   const isClaimTrue = diagram.relation === claimedRelation;
   return createChoiceQuestion({
@@ -128,7 +131,7 @@ function drawLineSet(counts) {
     strokes: [
       ...[ORIGIN, ...parallelCenters].map((center) => createLineStroke(center, 0, 115)),
       ...crossings.map((center) => createLineStroke(center, 90, 77)),
-      createLineStroke({ x: 54, y: 0 }, 65, 82),
+      createLineStroke({ x: 62, y: 0 }, 65, 82),
       createLineStroke({ x: 0, y: 38 }, 10, 115),
     ],
     points: [
@@ -161,8 +164,8 @@ export function createLineCountQuestion(random) {
     steps: [
       DEFINITIONS[relation],
       isParallel
-        ? 'The line below PQ gets closer and closer to it, so it does not count.'
-        : 'The slanted line crosses PQ with no square corner, so it does not count.',
+        ? 'Lines that cross PQ do not count. Neither does the line below PQ, because its gap shrinks.'
+        : 'The two slanted lines make no square corner with PQ. A line parallel to PQ never meets it.',
       `That leaves ${formatCount(answer, 'line')} ${relation} to line PQ.`,
     ],
   });

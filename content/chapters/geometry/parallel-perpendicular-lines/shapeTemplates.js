@@ -109,7 +109,7 @@ export function createRelatedSideQuestion(random) {
     clue: 'Turn the picture until the thick side lies flat. Then check how each other side runs.',
     steps: [
       DEFINITIONS[targetRelation],
-      `Side ${responses.answer} ${SIDE_APPEARANCES[targetRelation]}.`,
+      `Side ${responses.answer} ${SIDE_APPEARANCES[targetRelation]}, so those two are ${targetRelation}.`,
     ],
   });
 }

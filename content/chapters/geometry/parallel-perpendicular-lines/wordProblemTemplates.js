@@ -28,26 +28,26 @@ const EVERYDAY_PAIRS = [
   {
     parallel: 'The two rails of a straight track',
     perpendicular: 'The top and side edges of a door',
-    crossing: 'The two strokes of the letter V',
-    converging: 'Two skis with their tips closer than their tails',
+    crossing: 'The two sides of the letter V',
+    converging: 'The slanted sides of a lampshade',
   },
   {
     parallel: 'The top and bottom edges of a page',
-    perpendicular: 'The two strokes of a plus sign',
+    perpendicular: 'The two bars of a plus sign',
     crossing: 'The hands of a clock at 1:00',
-    converging: 'Two poles that lean toward each other',
+    converging: 'The slanted sides of a paper cup',
   },
   {
     parallel: 'The two bars of an equal sign',
-    perpendicular: 'The two strokes of the letter T',
+    perpendicular: 'The two bars of a capital T',
     crossing: 'The hands of a clock at 5:00',
-    converging: 'Two poles that lean toward each other',
+    converging: 'Two posts that lean toward each other',
   },
   {
     parallel: 'Two rungs of a straight ladder',
     perpendicular: 'The hands of a clock at 3:00',
     crossing: 'The straight edges of a thin pizza slice',
-    converging: 'Two skis with their tips closer than their tails',
+    converging: 'The slanted sides of a traffic cone',
   },
 ];
 

@@ -17,10 +17,10 @@ export default {
     createFigureBlock({
       picture: drawReadings(INNER_SCALE, [0, 40]),
       caption:
-        'Long marks are 10° apart, with a short mark halfway between. This ray is one long mark past 30, at **40°**.',
+        'Long marks are 10° apart, with a short mark halfway between. Count up from the 0 on the right. The slanted ray is one long mark past 30, at **40°**.',
     }),
     createTextBlock(
-      'Why are there two rows of numbers? Angles can open from either side. The **inner scale** counts from the right. The **outer scale** counts from the left.',
+      'Why are there two rows of numbers? Angles can open from either side. The **inner scale** counts from the right. The **outer scale** counts from the left. Both use the same marks along the edge.',
     ),
     createFigureBlock({
       picture: drawReadings(OUTER_SCALE, [0, 60]),

@@ -1,5 +1,6 @@
 import {
   addArticle,
+  capitalizeText,
   createNumericQuestion,
   createTapFigureQuestion,
   pickChild,
@@ -10,9 +11,20 @@ import { STRAIGHT_ANGLE_DEGREES } from '../../../geometry/angles.js';
 import { applyProtractorOppositeScale } from '../../../misconceptions/rules/geometry.js';
 import { applyScaleOffsetIgnored } from '../../../misconceptions/rules/measurement.js';
 import { applyIntermediateResultAsAnswer } from '../../../misconceptions/rules/wordProblems.js';
-import { DEGREE_UNIT, drawDegrees } from '../shared/degrees.js';
+import { DEGREE_UNIT } from '../shared/degrees.js';
 import { getTapResponses } from '../shared/tapResponses.js';
 import { drawReadings, explainReading, explainScaleChoice, OUTER_SCALE, SCALES } from './scales.js';
+
+// No typed reading is 5° from a scale label, because that ray would pass through the label.
+const ANGLE_READINGS = [50, 110, 150, 70, 15, 165, 100, 45];
+
+const OFFSET_READINGS = [
+  { startReading: 20, endReading: 90 },
+  { startReading: 60, endReading: 140 },
+  { startReading: 110, endReading: 150 },
+  { startReading: 30, endReading: 165 },
+  { startReading: 45, endReading: 100 },
+];
 
 // Each list of candidates also gets the opposite-scale reading of `degrees`.
 const RAY_TARGETS = [
@@ -25,30 +37,29 @@ const RAY_TARGETS = [
 ];
 
 const SLOPE_STORIES = [
-  { noun: 'skateboard ramp', degrees: 40, targetDegrees: 25 },
+  { noun: 'skateboard ramp', degrees: 15, targetDegrees: 25 },
   { noun: 'toy car ramp', degrees: 20, targetDegrees: 45 },
   { noun: 'tablet stand', degrees: 75, targetDegrees: 55 },
-  { noun: 'model slide', degrees: 45, targetDegrees: 35 },
+  { noun: 'model slide', degrees: 60, targetDegrees: 45 },
   { noun: 'laptop screen', degrees: 135, targetDegrees: 105 },
 ];
 
 export function createReadAngleQuestion(random) {
   const scale = random.pickInRotation(SCALES);
-  const answer = random.pickInRotation([50, 110, 150, 70, 35, 125, 160, 80]);
+  const answer = random.pickInRotation(ANGLE_READINGS);
   return createNumericQuestion({
     prompt: 'How many degrees does this angle measure?',
     picture: drawReadings(scale, [0, answer]),
     answer,
     unit: DEGREE_UNIT,
     distractors: [applyProtractorOppositeScale(answer)],
-    clue: `The flat ray points ${scale.zeroSide}. Start from the 0 on that side. Long marks are 10° apart.`,
+    clue: `The flat ray points ${scale.zeroSide}. Start from the 0 on that side. Long marks are 10° apart, with a short mark halfway between.`,
     steps: [explainScaleChoice(scale), explainReading(answer), `The angle measures ${answer}°.`],
   });
 }
 
 export function createOffsetAngleQuestion(random) {
-  const startReading = random.pickInRotation([20, 60, 40, 30, 50]);
-  const endReading = drawDegrees(random, 100, 165);
+  const { startReading, endReading } = random.pickInRotation(OFFSET_READINGS);
   const answer = endReading - startReading;
   return createNumericQuestion({
     prompt: 'How many degrees is the angle between the two rays?',
@@ -102,8 +113,9 @@ export function createTargetSlopeQuestion(random) {
   const { noun, degrees, targetDegrees } = random.pickInRotation(SLOPE_STORIES);
   const answer = Math.abs(degrees - targetDegrees);
   const misreading = applyProtractorOppositeScale(degrees);
+  const changeVerb = degrees > targetDegrees ? 'shrink' : 'grow';
   return createNumericQuestion({
-    prompt: `${child.name} measures the angle of ${child.possessive} ${noun}. It should be ${targetDegrees}°. By how many degrees must the angle ${degrees > targetDegrees ? 'shrink' : 'grow'}?`,
+    prompt: `${child.name} measures the angle of ${child.possessive} ${noun}. ${capitalizeText(child.subject)} wants to change it to ${targetDegrees}°. By how many degrees must the angle ${changeVerb}?`,
     picture: drawReadings(scale, [0, degrees]),
     answer,
     unit: DEGREE_UNIT,
@@ -115,7 +127,7 @@ export function createTargetSlopeQuestion(random) {
     steps: [
       `${explainScaleChoice(scale)} The angle is ${degrees}° now.`,
       `Find the difference: ${Math.max(degrees, targetDegrees)} − ${Math.min(degrees, targetDegrees)} = ${answer}.`,
-      `The angle must change by ${answer}°.`,
+      `The angle must ${changeVerb} by ${answer}°.`,
     ],
   });
 }

@@ -11,7 +11,7 @@ import { applyProtractorOppositeScale } from '../../../misconceptions/rules/geom
 import { applyScaleOffsetIgnored } from '../../../misconceptions/rules/measurement.js';
 import { ANGLE_TYPES, DEGREE_RANGES } from '../shared/angleTypes.js';
 import { DEGREE_UNIT } from '../shared/degrees.js';
-import { drawReadings, explainScaleChoice, SCALES } from './scales.js';
+import { drawReadings, explainReading, explainScaleChoice, SCALES } from './scales.js';
 
 const PLACEMENT_CHOICES = {
   offCenter: 'No. The center is not on the vertex.',
@@ -22,7 +22,7 @@ const PLACEMENT_CHOICES = {
 
 const PLACEMENTS = [
   {
-    protractor: { rayDegrees: [0, 60], vertexOffset: -32 },
+    protractor: { rayDegrees: [0, 51], vertexOffset: -40 },
     answer: PLACEMENT_CHOICES.offCenter,
     observation: 'One ray lies on a 0, but the rays meet to the left of the center circle.',
   },
@@ -42,7 +42,7 @@ const PLACEMENTS = [
 export function createPlacementQuestion(random) {
   const { protractor, answer, distractors, observation } = random.pickInRotation(PLACEMENTS);
   return createChoiceQuestion({
-    prompt: `${pickChild(random).name} wants to read this angle without subtracting. Is the protractor in the right place?`,
+    prompt: `${pickChild(random).name} wants to read this angle without subtracting. Is the protractor lined up for that?`,
     picture: drawProtractor(protractor),
     answer,
     distractors,
@@ -101,6 +101,7 @@ export function createReadingClaimQuestion(random) {
     steps: [
       `The angle ${comparison}, so it must be ${DEGREE_RANGES[type]}.`,
       explainScaleChoice(scale),
+      explainReading(degrees),
       formatChoice(type, degrees),
     ],
   });

@@ -30,5 +30,6 @@ export function explainReading(reading) {
   const extraDegrees = reading % LABEL_STEP_DEGREES;
   if (extraDegrees === 0) return `Follow that scale up to the mark for ${reading}.`;
   const label = reading - extraDegrees;
+  if (label === 0) return `Count every mark by 5s from that 0 up to ${reading}.`;
   return `Follow that scale to ${label}, then count ${extraDegrees} more: ${label} + ${extraDegrees} = ${reading}.`;
 }

@@ -27,7 +27,7 @@ export default {
         'Matching arrows mark parallel sides. This **trapezoid** has one pair. A **parallelogram** has two pairs.',
     }),
     createTextBlock(
-      'Next it checks corners and lengths. A **rectangle** has four right angles. A **rhombus** has four equal sides. A **square** has both.',
+      'Next it checks corners and lengths. Perpendicular sides meet at a right angle. A **rectangle** has four right angles. A **rhombus** has four equal sides. A **square** has both.',
     ),
     createFigureBlock({
       picture: drawPolygonGallery(
@@ -41,7 +41,7 @@ export default {
       caption: 'Sides with matching marks are equal. All three shapes are parallelograms too.',
     }),
     createTextBlock(
-      'A shape earns every name whose rule it passes. A poodle is also a dog and an animal. In the same way, a square is also a rectangle, a rhombus, and a parallelogram. The most exact name tells the most.',
+      'A shape can pass more than one rule, so it can have more than one name. A poodle is also a dog and an animal. In the same way, a square is also a rectangle, a rhombus, and a parallelogram. The **most exact** name is the one that tells the most about the shape.',
     ),
     createExampleBlock({
       problem: 'The robot needs rectangles. Which tiles can it use?',

@@ -6,6 +6,7 @@ import {
   pickChild,
 } from '../../../authoring/index.js';
 import { drawPolygon } from '../../../figures/polygon/index.js';
+import { rotatePoints } from '../../../geometry/points.js';
 import { classifyQuadrilateral, hasEqualSides } from '../../../geometry/polygons.js';
 import { drawLetteredGallery, getMatchingLetters } from '../shared/shapeGallery.js';
 import { SHAPES, tiltShape } from '../shared/shapes.js';
@@ -16,11 +17,11 @@ const { square, rectangle, rhombus, parallelogram, isoscelesTrapezoid, rightTrap
 
 // `tiltedName` is the name that the shape gets when its tilted right angles are overlooked.
 const NAMING_CASES = [
-  { shape: square, tiltedName: 'Rhombus' },
-  { shape: parallelogram },
-  { shape: rectangle, tiltedName: 'Parallelogram' },
-  { shape: rhombus },
-  { shape: rightTrapezoid },
+  { shape: square, tiltedName: 'Rhombus', wrongChoices: ['Rectangle', 'Parallelogram'] },
+  { shape: parallelogram, wrongChoices: ['Rectangle', 'Rhombus', 'Trapezoid'] },
+  { shape: rectangle, tiltedName: 'Parallelogram', wrongChoices: ['Rhombus', 'Square'] },
+  { shape: rhombus, wrongChoices: ['Parallelogram', 'Square', 'Trapezoid'] },
+  { shape: rightTrapezoid, wrongChoices: ['Parallelogram', 'Rectangle', 'Rhombus'] },
 ];
 
 const COUNT_CASES = [
@@ -49,15 +50,15 @@ const COUNT_CASES = [
 ];
 
 const CLAIMS = [
-  { shape: square, name: 'rectangle' },
-  { shape: rhombus, name: 'rectangle' },
-  { shape: rectangle, name: 'parallelogram' },
-  { shape: rectangle, name: 'rhombus' },
-  { shape: square, name: 'rhombus' },
+  { shape: square, name: 'rectangle', rotationDegrees: 25 },
+  { shape: rhombus, name: 'rectangle', rotationDegrees: 145 },
+  { shape: rectangle, name: 'parallelogram', rotationDegrees: 0 },
+  { shape: rectangle, name: 'rhombus', rotationDegrees: 55 },
+  { shape: square, name: 'rhombus', rotationDegrees: 0 },
 ];
 
 export function createExactNameQuestion(random) {
-  const { shape, tiltedName } = random.pickInRotation(NAMING_CASES);
+  const { shape, tiltedName, wrongChoices } = random.pickInRotation(NAMING_CASES);
   const name = classifyQuadrilateral(shape);
   return createChoiceQuestion({
     prompt: 'What is the **most exact** name for this shape?',
@@ -69,7 +70,7 @@ export function createExactNameQuestion(random) {
         misconceptionId: 'orientation-dependent-classification',
       },
     ],
-    wrongChoices: ['Parallelogram', 'Rectangle', 'Rhombus', 'Square'],
+    wrongChoices,
     clue: 'Check three things: parallel sides, right angles, and equal sides.',
     steps: [
       `The shape has ${describeProperties(shape)}.`,
@@ -108,14 +109,14 @@ export function createClassCountQuestion(random) {
 
 export function createNameClaimQuestion(random) {
   const child = pickChild(random);
-  const { shape, name } = random.pickInRotation(CLAIMS);
+  const { shape, name, rotationDegrees } = random.pickInRotation(CLAIMS);
   const { text, isMatch } = CLASS_RULES[name];
   const exactName = classifyQuadrilateral(shape);
   const confirmation = `Yes. It has ${text}.`;
   const refutation = `No. It does not have ${text}.`;
   return createChoiceQuestion({
     prompt: `${child.name} says, “This ${exactName} is also a ${name}.” Is ${child.subject} correct? Choose the best reason.`,
-    picture: drawPolygon(markSidesAndAngles(tiltShape(random, shape))),
+    picture: drawPolygon(markSidesAndAngles(rotatePoints(shape, rotationDegrees))),
     answer: isMatch(shape) ? confirmation : refutation,
     distractors: [
       { response: 'No. A shape has only one name.', misconceptionId: 'shape-classes-exclusive' },

@@ -6,7 +6,7 @@ import {
 import { drawPolygonPanels } from '../../../figures/polygon/index.js';
 import { classifyQuadrilateral } from '../../../geometry/polygons.js';
 import { SHAPES, tiltShape } from '../shared/shapes.js';
-import { getTapResponses } from '../shared/tapResponses.js';
+import { getTapResponses, shuffleCandidates } from '../shared/tapResponses.js';
 import { CLASS_RULES, markSidesAndAngles } from './quadrilaterals.js';
 
 const { square, rectangle, rhombus, parallelogram, isoscelesTrapezoid } = SHAPES;
@@ -47,26 +47,42 @@ const ORDERS = [
   },
 ];
 
+// `otherShapes` do not belong to the class `name`.
 const COLLECTIONS = [
-  { items: 'stickers', name: 'rectangle', typicalShapes: 'long rectangles', specialName: 'square' },
+  {
+    items: 'stickers',
+    name: 'rectangle',
+    typicalShapes: 'long rectangles',
+    specialName: 'square',
+    otherShapes: 'rhombuses with no right angles',
+  },
   {
     items: 'magnets',
     name: 'rhombus',
     typicalShapes: 'rhombuses with no right angles',
     specialName: 'square',
+    otherShapes: 'long rectangles',
   },
   {
     items: 'tiles',
     name: 'parallelogram',
     typicalShapes: 'parallelograms with no right angles',
     specialName: 'rectangle',
+    otherShapes: 'triangles',
   },
-  { items: 'crackers', name: 'rectangle', typicalShapes: 'long rectangles', specialName: 'square' },
+  {
+    items: 'crackers',
+    name: 'rectangle',
+    typicalShapes: 'long rectangles',
+    specialName: 'square',
+    otherShapes: 'right triangles',
+  },
   {
     items: 'paper shapes',
     name: 'parallelogram',
     typicalShapes: 'parallelograms with no right angles',
     specialName: 'square',
+    otherShapes: 'triangles',
   },
 ];
 
@@ -74,8 +90,8 @@ export function createShapeOrderQuestion(random) {
   const { buyer, item, name, typicalShape, specialShape, wrongShape } =
     random.pickInRotation(ORDERS);
   const { text, isMatch } = CLASS_RULES[name];
-  const shapes = random.shuffleItems([
-    ...[typicalShape, tiltShape(random, typicalShape), wrongShape].map(markSidesAndAngles),
+  const shapes = shuffleCandidates(random, [
+    ...[wrongShape, typicalShape, tiltShape(random, typicalShape)].map(markSidesAndAngles),
     { ...markSidesAndAngles(specialShape), misconceptionId: 'shape-classes-exclusive' },
   ]);
   const responses = getTapResponses(shapes, ({ vertices }) => !isMatch(vertices));
@@ -93,18 +109,24 @@ export function createShapeOrderQuestion(random) {
 }
 
 export function createCollectionCountQuestion(random) {
-  const { items, name, typicalShapes, specialName } = random.pickInRotation(COLLECTIONS);
+  const { items, name, typicalShapes, specialName, otherShapes } =
+    random.pickInRotation(COLLECTIONS);
   const { pluralName, text } = CLASS_RULES[name];
-  const [typicalCount, specialCount, triangleCount] = random.pickItems([3, 4, 5, 6, 7, 8, 9], 3);
+  const [typicalCount, specialCount, otherCount] = random.pickItems([3, 4, 5, 6, 7, 8, 9], 3);
   const answer = typicalCount + specialCount;
+  const groups = random.shuffleItems([
+    `${specialCount} ${specialName}s`,
+    `${otherCount} ${otherShapes}`,
+    `${typicalCount} ${typicalShapes}`,
+  ]);
   return createNumericQuestion({
-    prompt: `${pickChild(random).name} has these ${items}:\n${specialCount} ${specialName}s\n${triangleCount} triangles\n${typicalCount} ${typicalShapes}\nHow many of the ${items} are **${pluralName}**?`,
+    prompt: `${pickChild(random).name} has these ${items}:\n${groups.join('\n')}\nHow many of the ${items} are **${pluralName}**?`,
     answer,
     distractors: [{ response: typicalCount, misconceptionId: 'shape-classes-exclusive' }],
     clue: `Test each kind of shape against the rule for a ${name}.`,
     steps: [
       `Every ${specialName} has ${text}, so it is a ${name} too.`,
-      'A triangle has only three sides, so it does not count.',
+      `The ${otherShapes} do not count. They do not have ${text}.`,
       `${specialCount} + ${typicalCount} = ${answer}, so ${answer} of the ${items} are ${pluralName}.`,
     ],
   });

@@ -20,7 +20,7 @@ export function createSortingQuestion(random, { members, others, rules, confusio
   }
   const formatRule = ({ text }) => `It has ${text}.`;
   return createChoiceQuestion({
-    prompt: `${pickChild(random).name} sorted these shapes with a secret rule. What is the rule for a shape that fits?`,
+    prompt: `${pickChild(random).name} sorted these shapes with a secret rule. Which rule is true for **every** shape that fits, and for **none** of the others?`,
     picture: drawPolygonGroups([
       { title: 'These fit', shapes: members.map(markRightAngles) },
       { title: 'These do not fit', shapes: others.map(markRightAngles) },
@@ -33,7 +33,7 @@ export function createSortingQuestion(random, { members, others, rules, confusio
       },
     ],
     wrongChoices: rules.map(formatRule),
-    clue: 'Test each rule. It must be true for every shape that fits, and false for all the others.',
+    clue: 'Start with the shapes that do not fit. Cross out any rule that is true for one of them.',
     steps: [
       observation,
       'That is not true of any shape in the other group.',

@@ -1,5 +1,12 @@
 import { getLetter } from '../../../figures/parts/panels.js';
 
+/** Shuffles `candidates`, whose first item is correct. Its index rotates per question. */
+export function shuffleCandidates(random, candidates) {
+  const [correctCandidate, ...wrongCandidates] = candidates;
+  const answerIndex = random.pickInRotation([...candidates.keys()]);
+  return random.shuffleItems(wrongCandidates).toSpliced(answerIndex, 0, correctCandidate);
+}
+
 /**
  * Returns the `answer` and `distractors` of a figure whose regions are lettered in list order.
  * @param {Array<{ misconceptionId?: string | false }>} candidates

@@ -4,7 +4,7 @@ import { rotatePoints } from '../../../geometry/points.js';
 import { classifyTriangle, getCorners } from '../../../geometry/polygons.js';
 import { ANGLE_TYPES } from '../shared/angleTypes.js';
 import { tiltShape } from '../shared/shapes.js';
-import { getTapResponses } from '../shared/tapResponses.js';
+import { getTapResponses, shuffleCandidates } from '../shared/tapResponses.js';
 import { pickTriangle, pickTriangles, TRIANGLE_DEFINITIONS, TRIANGLE_TYPES } from './triangles.js';
 
 export function createTriangleTypeQuestion(random) {
@@ -38,7 +38,7 @@ export function createTriangleTypeQuestion(random) {
 export function createNonRightTriangleQuestion(random) {
   const type = random.pickInRotation(['acute', 'obtuse']);
   const [tiltedTriangle, ...uprightTriangles] = pickTriangles(random, 'right', 3);
-  const shapes = random.shuffleItems([
+  const shapes = shuffleCandidates(random, [
     { vertices: pickTriangle(random, type) },
     {
       vertices: tiltShape(random, tiltedTriangle),

@@ -15,7 +15,7 @@ export default {
       'Sailboats race across the bay. Every sail is a triangle, but they are not all alike. One has a square corner. Another leans far back. Their angles help us sort them.',
     ),
     createTextBlock(
-      'Every triangle has at least two acute angles, so those cannot tell triangles apart. Look at the **largest** angle. It gives the triangle its name.',
+      'Try to draw a triangle with two square corners. The sides never close up! Every triangle has at least two acute angles. Only the **largest** angle can be right or obtuse, so that angle gives the triangle its name.',
     ),
     createFigureBlock({
       picture: drawPolygonGallery(

@@ -85,7 +85,7 @@ export function createRightTriangleCountQuestion(random) {
   );
   return createNumericQuestion({
     prompt:
-      'How many of these are **right** triangles? The right angles are not marked, so test with a paper corner.',
+      'How many of these are **right** triangles? The right angles are not marked, so test with the corner of a page.',
     picture: drawLetteredGallery(triangles.map((vertices) => ({ vertices }))),
     answer: letters.length,
     distractors: [
@@ -96,7 +96,10 @@ export function createRightTriangleCountQuestion(random) {
       `Triangles ${formatList(letters)} each have a square corner. A tilted square corner counts too.`,
       `There are ${letters.length} right triangles.`,
     ],
-    explanationPicture: drawLetteredGallery(triangles.map(markRightAngles)),
+    explanationPicture: {
+      ...drawLetteredGallery(triangles.map(markRightAngles)),
+      altText: `The same triangles, with a small square on one corner of ${formatList(letters)}.`,
+    },
   });
 }
 

@@ -10,7 +10,7 @@ import { pickTriangle, pickTriangles, TRIANGLE_DEFINITIONS, TRIANGLE_TYPES } fro
 const CLAIMS = [
   {
     type: 'obtuse',
-    claim: 'It has an acute angle, so it is an acute triangle.',
+    claim: 'This has an acute angle, so it is an acute triangle.',
     answer: 'No. Its largest angle is obtuse.',
     distractor: {
       response: 'Yes. Its largest angle is acute.',
@@ -73,14 +73,14 @@ export function createTriangleClaimQuestion(random) {
   const child = pickChild(random);
   const { type, claim, answer, distractor, wrongChoices } = random.pickInRotation(CLAIMS);
   return createChoiceQuestion({
-    prompt: `${child.name} says, “${claim}” Is ${child.subject} correct?`,
+    prompt: `${child.name} says, “${claim}” Is ${child.subject} correct? Choose the best reason.`,
     picture: drawPolygon(markRightAngles(tiltShape(random, pickTriangle(random, type)))),
     answer,
     distractors: [distractor],
     wrongChoices,
     clue: 'Check all three corners. Which one decides the name of a triangle?',
     steps: [
-      `The largest angle ${ANGLE_TYPES[type].comparison}, however the triangle is turned.`,
+      `The largest angle ${ANGLE_TYPES[type].comparison}, no matter how the triangle is turned.`,
       TRIANGLE_DEFINITIONS[type],
       answer,
     ],

@@ -12,24 +12,30 @@ const CUT_STORIES = [
     noun: 'a sandwich shaped like a rectangle',
     vertices: SHAPES.rectangle,
     cutIndexes: [1],
+    description: 'a rectangle with a dashed line between two opposite corners',
     observation: 'Each piece keeps one square corner of the rectangle.',
   },
   {
     noun: 'a quilt patch',
     vertices: SHAPES.rhombus,
     cutIndexes: [0],
+    description:
+      'a slanted shape with four equal sides. A dashed line joins its two narrow corners',
     observation: 'The cut splits the two narrow corners. Each piece keeps one wide corner.',
   },
   {
     noun: 'a square slice of toast',
     vertices: SHAPES.square,
     cutIndexes: [0, 1],
+    description:
+      'a square with two dashed lines that join opposite corners and cross in the middle',
     observation: 'Four equal corners meet in the middle, so each is a quarter turn.',
   },
   {
     noun: 'a piece of cookie dough',
     vertices: SHAPES.rhombus,
     cutIndexes: [1],
+    description: 'a slanted shape with four equal sides. A dashed line joins its two wide corners',
     observation: 'The cut splits both wide corners in half, leaving only narrow corners.',
   },
 ];
@@ -41,20 +47,19 @@ function getPiece(vertices, cutIndexes) {
 }
 
 export function createDiagonalCutQuestion(random) {
-  const { noun, vertices, cutIndexes, observation } = random.pickInRotation(CUT_STORIES);
+  const { noun, vertices, cutIndexes, description, observation } =
+    random.pickInRotation(CUT_STORIES);
   const type = classifyTriangle(getPiece(vertices, cutIndexes));
   const { comparison, swappedType } = ANGLE_TYPES[type];
   const hasTwoCuts = cutIndexes.length === 2;
   const formatChoice = (namedType) => `Only ${namedType} triangles`;
   return createChoiceQuestion({
     prompt: `${pickChild(random).name} cuts ${noun} along the dashed ${hasTwoCuts ? 'lines' : 'line'}. What kind of pieces does that make?`,
-    picture: {
-      ...drawPolygon({
-        vertices,
-        foldLines: cutIndexes.map((index) => getDiagonal(vertices, index)),
-      }),
-      altText: `A four-sided shape cut from corner to corner. ${observation}`,
-    },
+    picture: drawPolygon({
+      vertices,
+      foldLines: cutIndexes.map((index) => getDiagonal(vertices, index)),
+      description,
+    }),
     answer: formatChoice(type),
     distractors: [
       swappedType && { response: formatChoice(swappedType), misconceptionId: 'acute-obtuse-swap' },
