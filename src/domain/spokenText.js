@@ -1,5 +1,6 @@
 import { BLANK, parseMathText, splitLines } from './mathText.js';
-import { formatCount, formatDenominatorWords, formatNumberWords } from './numberFormat.js';
+import { formatDenominatorWords, formatNumberWords } from './numberFormat.js';
+import { spellQuantities } from './spokenQuantities.js';
 
 const SYMBOL_WORDS = {
   '+': 'plus',
@@ -15,82 +16,47 @@ const SYMBOL_WORDS = {
   '≥': 'is at least',
   '%': 'percent',
   '…': 'and so on',
+  '°': 'degrees',
+  '¢': 'cents',
   $: 'dollars',
 };
 const SYMBOL_PATTERN = new RegExp(`[${Object.keys(SYMBOL_WORDS).join('')}]`, 'g');
 
-const UNIT_WORDS = {
-  '°': { singular: 'degree', plural: 'degrees' },
-  '¢': { singular: 'cent', plural: 'cents' },
-  mm: { singular: 'millimeter', plural: 'millimeters' },
-  cm: { singular: 'centimeter', plural: 'centimeters' },
-  m: { singular: 'meter', plural: 'meters' },
-  km: { singular: 'kilometer', plural: 'kilometers' },
-  in: { singular: 'inch', plural: 'inches' },
-  ft: { singular: 'foot', plural: 'feet' },
-  yd: { singular: 'yard', plural: 'yards' },
-  mi: { singular: 'mile', plural: 'miles' },
-  g: { singular: 'gram', plural: 'grams' },
-  kg: { singular: 'kilogram', plural: 'kilograms' },
-  oz: { singular: 'ounce', plural: 'ounces' },
-  lb: { singular: 'pound', plural: 'pounds' },
-  mL: { singular: 'milliliter', plural: 'milliliters' },
-  L: { singular: 'liter', plural: 'liters' },
-  pt: { singular: 'pint', plural: 'pints' },
-  qt: { singular: 'quart', plural: 'quarts' },
-  gal: { singular: 'gallon', plural: 'gallons' },
-  sec: { singular: 'second', plural: 'seconds' },
-  min: { singular: 'minute', plural: 'minutes' },
-  hr: { singular: 'hour', plural: 'hours' },
-};
-const QUANTITY = String.raw`(?:\d+ (?=\d+/))?[\d${BLANK}](?:[\d,./]*\d)?`;
-const UNIT_PATTERN = new RegExp(
-  String.raw`(${QUANTITY}) ?(sq |square )?(${Object.keys(UNIT_WORDS).join('|')})(?![\w’-])`,
-  'g',
-);
-// "in" is also a preposition, as in "7 in all" and "Which place is the 7 in?".
-const TEXT_AFTER_INCHES =
-  /^(\s*$|\s*[^\w\s$“□]| (long|wide|tall|high|deep|short|by|and|or|of|is|are|to|on|in|from|for|more|less)(er)?\b)/;
-const TEXT_BEFORE_DIGIT = /\b(the|digit) $/i;
+const SYMBOL_NAMES = { '<': 'less-than', '>': 'greater-than', '=': 'equals' };
+const NAMED_SYMBOL_PATTERN = /\b(symbol|sign) ([<>=])/g;
 
-const DOLLAR_PATTERN = /\$(\d+(?:,\d{3})*)(?:\.(\d+))?/g;
-const GROUPING_PATTERN = /\(([^()]*[+−×÷][^()]*)\)/g;
-const POINT_NAMES_PATTERN = /\b[A-Z]{2,4}\b/g;
+const GROUPING_PATTERN = /\(([^()+−×÷]*[+−×÷][^()]*)\)/g;
+const CAPITAL_LETTERS_PATTERN = /\b[A-Z]{2,4}\b/g;
+const DIGITS_OR_BLANKS_PATTERN = /[\d□](?:[,.]?[\d□])+/g;
+// Unlike the question mark that ends a sentence, one that stands for an unknown follows a space.
+const UNKNOWN_MARK_PATTERN = /(?<=^| )\?(?!\/)/g;
 
-function spellDollars(_match, dollarDigits, centDigits = '00') {
-  if (centDigits.length !== 2) return `${dollarDigits}.${centDigits} dollars`;
-  const dollarWords = formatCount(Number(dollarDigits.replaceAll(',', '')), 'dollar');
-  const centWords = formatCount(Number(centDigits), 'cent');
-  if (centDigits === '00') return dollarWords;
-  return dollarDigits === '0' ? centWords : `${dollarWords} and ${centWords}`;
+function nameSymbolsInProse(line) {
+  return line
+    .replaceAll('< or >', 'the symbol < or the symbol >')
+    .replace(NAMED_SYMBOL_PATTERN, (_match, noun, symbol) => `${SYMBOL_NAMES[symbol]} ${noun}`);
 }
 
-function spellUnit(match, quantity, squarePrefix, unit, index, line) {
-  const isPreposition =
-    unit === 'in' &&
-    squarePrefix !== 'sq ' &&
-    (TEXT_BEFORE_DIGIT.test(line.slice(0, index)) ||
-      !TEXT_AFTER_INCHES.test(line.slice(index + match.length)));
-  if (isPreposition) return match;
-  const isSingular = /^(1|\d+\/\d+)$/.test(quantity);
-  const unitWord = UNIT_WORDS[unit][isSingular ? 'singular' : 'plural'];
-  return `${quantity} ${squarePrefix ? 'square ' : ''}${unitWord}`;
-}
-
-function isSpellableNumber(term) {
-  return /^\d{1,9}$/.test(term);
+/** A number with a missing digit, such as 4□,512, has no name and is read digit by digit. */
+function spellIncompleteNumber(digits) {
+  if (!digits.includes(BLANK)) return digits;
+  return [...digits.replaceAll(',', '')].join(' ').replaceAll('.', 'point');
 }
 
 function spellTerm(term) {
   if (term === BLANK || term === '?') return 'blank';
-  return isSpellableNumber(term) ? formatNumberWords(Number(term)) : term;
+  return /^\d{1,9}$/.test(term) ? formatNumberWords(Number(term)) : term;
+}
+
+// Other ordinals above 100 are ambiguous: 7/200 as "seven two hundredths" sounds like 7 2/100.
+function hasOrdinalName(denominator) {
+  return (denominator > 0 && denominator <= 100) || denominator === 1000;
 }
 
 function spellFraction({ whole, numerator, denominator }) {
-  const denominatorWords =
-    isSpellableNumber(denominator) && Number(denominator) > 0
-      ? formatDenominatorWords(Number(denominator), Number(numerator))
-      : `over ${spellTerm(denominator)}`;
+  const denominatorWords = hasOrdinalName(Number(denominator))
+    ? formatDenominatorWords(Number(denominator), Number(numerator))
+    : `over ${spellTerm(denominator)}`;
   const fractionWords = `${spellTerm(numerator)} ${denominatorWords}`;
   return whole === null ? fractionWords : `${spellTerm(whole)} and ${fractionWords}`;
 }
@@ -101,20 +67,19 @@ function spellToken(token) {
 }
 
 function spellLine(line) {
-  const lineWithUnits = line
-    .replaceAll('**', '')
-    .replace(DOLLAR_PATTERN, spellDollars)
-    .replace(UNIT_PATTERN, spellUnit)
-    .replace(/(?<=[\d□]) R (?=[\d□])/g, ' remainder ');
-  return parseMathText(lineWithUnits)
+  const mathText = nameSymbolsInProse(spellQuantities(line.replaceAll('**', '')))
+    .replace(/(?<=[\d□]) R ?(?=[\d□])/g, ' remainder ')
+    .replace(DIGITS_OR_BLANKS_PATTERN, spellIncompleteNumber)
+    .replace(UNKNOWN_MARK_PATTERN, 'question mark');
+  return parseMathText(mathText)
     .map(spellToken)
     .join('')
     .replace(GROUPING_PATTERN, ' open parenthesis, $1, close parenthesis ')
     .replaceAll(' - ', ' − ')
     .replace(SYMBOL_PATTERN, (symbol) => ` ${SYMBOL_WORDS[symbol]} `)
-    .replace(POINT_NAMES_PATTERN, (letters) => [...letters].join(' '))
+    .replace(CAPITAL_LETTERS_PATTERN, (letters) => [...letters].join(' '))
     .replace(/\s+/g, ' ')
-    .replace(/ ([.,?!:])/g, '$1')
+    .replace(/ ([.,;?!:])(?!\d)/g, '$1')
     .trim();
 }
 
