@@ -1,4 +1,4 @@
-import { groupBy, indexById } from './collections.js';
+import { groupBy } from './collections.js';
 
 /** A question id is `<chapterId>.<questionTemplateId>.<index>`. */
 export function getQuestionChapterId(questionId) {
@@ -37,8 +37,8 @@ export function createContentLibrary({ catalog, loadChapter, loadMisconceptions,
   }
 
   function getMisconception(misconceptionId) {
-    misconceptionsById ??= indexById(loadMisconceptions());
-    return misconceptionsById[misconceptionId];
+    misconceptionsById ??= new Map(loadMisconceptions().map((entry) => [entry.id, entry]));
+    return misconceptionsById.get(misconceptionId);
   }
 
   /** Returns the Set of direct and indirect prerequisites, nearest first. */

@@ -1,5 +1,6 @@
 import { parseFractionResponse, parseNumberResponse } from './responseParsing.js';
 
+const TOLERANCE_DECIMAL_PLACES = 9;
 const CORRECT_GRADE = { verdict: 'correct', misconceptionId: null, message: null };
 
 function isMixedNumber({ whole, numerator, denominator }) {
@@ -59,7 +60,9 @@ function gradeNumeric(question, response) {
   const { value, errorMessage } = parseNumberResponse(response);
   if (errorMessage) return createInvalidGrade(errorMessage);
   const distance = value.sub(parseNumberResponse(question.answer).value).abs();
-  if (distance.lte(String(question.tolerance ?? 0))) return CORRECT_GRADE;
+  // Fraction parses a decimal string exactly, but not the exponent form that String(1e-7) gives.
+  const tolerance = (question.tolerance ?? 0).toFixed(TOLERANCE_DECIMAL_PLACES);
+  if (distance.lte(tolerance)) return CORRECT_GRADE;
   return createIncorrectGrade(question, (distractor) =>
     parseNumberResponse(distractor).value?.equals(value),
   );

@@ -1,5 +1,5 @@
-import { isSameDay } from 'date-fns/isSameDay';
 import { isAnswered } from './attempts.js';
+import { haveDaysElapsed } from './calendarDays.js';
 import { groupBy, sumBy } from './collections.js';
 import { isTypedQuestion } from './grading.js';
 
@@ -31,10 +31,9 @@ function isEnoughEvidence(matches, recentAttempts, questionsById) {
   );
 }
 
-// Attempts arrive in order, so another day is a later day even if the clock has moved back.
 function countsTowardResolving(attempt, need) {
   const isUnaided = !attempt.clued && attempt.powerUpUsed === 'none' && !attempt.calculatorUsed;
-  return attempt.correct && isUnaided && !isSameDay(attempt.answeredAt, need.updatedAt);
+  return attempt.correct && isUnaided && haveDaysElapsed(1, need.updatedAt, attempt.answeredAt);
 }
 
 function createActiveNeed(matches, recentAttempts) {
@@ -64,7 +63,8 @@ function replayAttempts({ misconceptionId, attempts, questionsById, knownNeed })
   const isMatch = (attempt) => attempt.misconceptionId === misconceptionId;
   const streakQuestionIds = new Set();
   let need = knownNeed;
-  let recentAttempts = need?.status === 'active' ? attempts.filter(isCovered) : [];
+  let recentAttempts =
+    need?.status === 'active' ? attempts.filter(isCovered).slice(-need.attemptCount) : [];
 
   for (const attempt of attempts.filter((candidate) => !isCovered(candidate))) {
     const isActive = need?.status === 'active';

@@ -9,7 +9,8 @@ export const AVATAR_IDS = (
 
 // Soft hyphens, zero-width spaces and direction marks arrive with pasted text. The zero-width
 // joiner and non-joiner are kept, because emoji and several scripts need them.
-const INVISIBLE_CHARACTER_PATTERN = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g;
+const INVISIBLE_CHARACTER_PATTERN =
+  /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
 const VISIBLE_CHARACTER_PATTERN = /[^\s\p{Cf}\p{M}]/u;
 
 export function normalizeName(name) {

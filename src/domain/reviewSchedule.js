@@ -1,15 +1,11 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { haveDaysElapsed } from './calendarDays.js';
 import { sortBy } from './collections.js';
 
 const REVIEW_INTERVAL_DAYS = [1, 3, 7, 21];
 export const MAX_REVIEW_STAGE = REVIEW_INTERVAL_DAYS.length - 1;
 
-// A start further in the future than this came from a wrong clock. Waiting for it could take years.
-const MAX_CLOCK_SKEW_DAYS = 1;
-
 function isReviewDue(schedule, now) {
-  const elapsedDays = differenceInCalendarDays(now, schedule.startedAt);
-  return elapsedDays >= REVIEW_INTERVAL_DAYS[schedule.stage] || elapsedDays < -MAX_CLOCK_SKEW_DAYS;
+  return haveDaysElapsed(REVIEW_INTERVAL_DAYS[schedule.stage], schedule.startedAt, now);
 }
 
 function applyQuizRecord(schedule, { score, questionCount, finishedAt }) {
