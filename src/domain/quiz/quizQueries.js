@@ -17,9 +17,13 @@ export function getCurrentAttempt(quiz) {
 
 /** Returns the choices in their shuffled order, less any that Fifty-fifty removed. */
 export function getVisibleChoices(question, { choiceOrder, removedChoices }) {
-  return sortBy(question.choices ?? [], (choice) =>
+  const orderedChoices = sortBy(question.choices ?? [], (choice) =>
     choiceOrder.indexOf(question.choices.indexOf(choice)),
-  ).filter((choice) => !removedChoices.includes(choice));
+  );
+  // An update to the bank can turn a saved quiz's removed choice into the answer.
+  return orderedChoices.filter(
+    (choice) => choice === question.answer || !removedChoices.includes(choice),
+  );
 }
 
 /** Returns the 1-based `number` of the current question. A check-up may end before `total`. */
@@ -75,12 +79,16 @@ export function canUsePowerUp({ quiz, powerUps }, type, question) {
 /** True when `quiz`, which may be null, is unfinished and the bank still lets it be finished. */
 export function isQuizResumable(quiz, { library, entitlements }) {
   if (quiz === null || quiz.finishedAt !== null) return false;
-  const chapters = getQuizChapterIds(quiz).map(library.getChapter);
+  const chapters = getQuizChapterIds(quiz).flatMap((id) => library.getChapter(id) ?? []);
   if (!chapters.every((chapter) => isChapterPlayable(chapter, entitlements))) return false;
 
   const remainingIds = [quiz.current.questionId, ...quiz.queuedQuestionIds];
   const availableCount = remainingIds.filter((id) => library.getQuestion(id)).length;
-  // A check-up has no spare questions.
-  if (quiz.mode === 'diagnostic') return availableCount === remainingIds.length;
+  if (quiz.mode === 'diagnostic') {
+    // A check-up has no spare questions, and changed prerequisites can leave it with none to ask.
+    const hasQuestionToAsk =
+      quiz.current.phase === 'answering' || getNextQuestionId(quiz, library) !== undefined;
+    return availableCount === remainingIds.length && hasQuestionToAsk;
+  }
   return availableCount > QUIZ_QUESTION_COUNT - getQuizPosition(quiz).number;
 }

@@ -21,7 +21,9 @@ export function getShareText(playerName, quiz, library) {
 function attachUnit(amount, unit) {
   if (unit === null) return amount;
   if (unit === '$') return `$${amount}`;
-  return /^[°¢]$/.test(unit) ? amount + unit : `${amount} ${unit}`;
+  if (/^[°¢]$/.test(unit)) return amount + unit;
+  // The bank has no singular for `unit`, and "1 inches" would be wrong.
+  return amount === '1' ? amount : `${amount} ${unit}`;
 }
 
 /** Converts a response or an answer key to math text, with its unit or its region's label. */

@@ -83,8 +83,8 @@ export function startQuiz(player, plan, context) {
 
 /** @param {'clued' | 'calculatorUsed'} aid */
 export function markAidUsed(player, aid) {
-  const { current } = player.quiz;
-  if (current.phase === 'answered' || current[aid]) return player;
+  const { mode, current } = player.quiz;
+  if (mode === 'diagnostic' || current.phase === 'answered' || current[aid]) return player;
   return updateCurrent(player, { [aid]: true });
 }
 
