@@ -62,7 +62,7 @@ describe('in the Store', () => {
   );
 
   it('gives up on a store that never answers', async () => {
-    jest.useFakeTimers();
+    jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
     services.billing.behavior = 'hang';
     await pressControl(BUY_ALL_CHAPTERS);
     await act(() => jest.advanceTimersByTimeAsync(PURCHASE_TIMEOUT_MS));

@@ -1,6 +1,7 @@
 import { createFakeServices } from '../../dev/fakes/fakeServices.js';
 import { createNodeLibrary } from '../../dev/nodeLibrary.js';
 import { UNLOCKED_ENTITLEMENTS } from '../../dev/simulation/storageEntries.js';
+import { groupBy, sortBy } from '../../src/domain/collections.js';
 import { createPlayer } from '../../src/domain/players.js';
 import { startQuiz } from '../../src/domain/quiz/quizTransitions.js';
 
@@ -30,6 +31,14 @@ export function buildPlayer(overrides) {
 
 export function getChapterQuestions(chapterId) {
   return library.getChapterContent(chapterId).questions;
+}
+
+/** Returns one question of each of a chapter's templates: the one with the most text. */
+export function getTemplateSamples(chapterId) {
+  const groups = groupBy(getChapterQuestions(chapterId), (question) => question.questionTemplateId);
+  return [...groups.values()].map((questions) =>
+    sortBy(questions, (question) => JSON.stringify(question).length).at(-1),
+  );
 }
 
 export function getAllQuestions() {

@@ -3,6 +3,8 @@ import { createLabel } from './label.js';
 
 const CAPTION_HEIGHT = 26;
 const CELL_PADDING = 4;
+// Keeps a caption nearer to its own drawing than to the one below.
+const ROW_GAP = 12;
 
 /**
  * Lays out drawings in a grid with a caption below each. A gallery has no tap regions.
@@ -13,7 +15,7 @@ const CELL_PADDING = 4;
  */
 export function createGalleryFigure({ type, items, drawItem, columnCount, itemHeight }) {
   const cellWidth = FIGURE_WIDTH / columnCount;
-  const cellHeight = CELL_PADDING + itemHeight + CAPTION_HEIGHT;
+  const cellHeight = CELL_PADDING + itemHeight + CAPTION_HEIGHT + ROW_GAP;
   const cells = items.map((item, index) => {
     const x = (index % columnCount) * cellWidth;
     const y = Math.floor(index / columnCount) * cellHeight + CELL_PADDING;
@@ -27,7 +29,7 @@ export function createGalleryFigure({ type, items, drawItem, columnCount, itemHe
   });
   return createFigure({
     type,
-    height: Math.ceil(items.length / columnCount) * cellHeight,
+    height: Math.ceil(items.length / columnCount) * cellHeight - ROW_GAP,
     elements: cells.map((cell) => cell.elements),
     altText: cells.map((cell) => cell.altText).join(' '),
   });

@@ -39,7 +39,7 @@ export default function PressableSurface({
   }
 
   function handlePress(event) {
-    // Activation by a screen reader or keyboard has no position, and is always accepted.
+    // Activation by a screen reader may have no position, and is then always accepted.
     const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
     if (shouldAcceptTap({ x, y, timeMs: Date.now(), isRepeatable })) onPress();
   }
