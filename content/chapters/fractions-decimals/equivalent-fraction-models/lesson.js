@@ -64,6 +64,9 @@ export default {
         'So 1/4 = **3/12**.',
       ],
     }),
+    createTextBlock(
+      'You can go the other way, too. Join the twelfths in groups of 3, and each group makes one fourth. So 6/12 = 2/4.',
+    ),
     createWatchOutBlock(
       'When you cut the pieces, both numbers change. 2/3 is not the same as 2/6. Sixths are smaller, so you need more of them to make the same amount.',
     ),

@@ -18,7 +18,7 @@ export default {
         'Tulips fill 2 eighths. Poppies fill 3 eighths, shown with stripes. Together they fill 5 eighths.',
     }),
     createTextBlock(
-      'Eighths are things you can count, just like flowers. 2 flowers and 3 flowers make 5 flowers. In the same way, 2/8 + 3/8 = 5/8.',
+      'Eighths are things you can count, just like flowers. Put 2 flowers with 3 flowers, and you have 5 flowers. In the same way, 2/8 + 3/8 = 5/8.',
     ),
     createTextBlock(
       'The **numerators** count the parts, so you add them. The **denominator** names the size of the parts, so it stays the same. This works when all the parts come from the same whole.',
@@ -35,7 +35,7 @@ export default {
     }),
     createExampleBlock({
       problem:
-        'You water 3/10 of a garden in the morning and 6/10 of it in the evening. How much gets watered?',
+        'You water 3/10 of a garden in the morning and another 6/10 of it in the evening. How much gets watered?',
       picture: drawFractionBar({ bars: [{ groupSizes: [3, 6], denominator: 10 }] }),
       steps: [
         'Both amounts are tenths of the same garden.',

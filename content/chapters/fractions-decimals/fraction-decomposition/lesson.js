@@ -10,7 +10,7 @@ import { drawFractionCircle } from '../../../figures/fractionCircle.js';
 export default {
   blocks: [
     createTextBlock(
-      'The picnic pie has 6 equal slices. You take one, so 5/6 is left to share. You could put 2 slices on a plate and leave 3 in the pan. You could give every slice its own plate. Either way, it is the same amount of pie!',
+      'The picnic pie has 6 equal slices. You take one, so 5/6 is left to share. You could put 2 slices on a plate and leave 3 in the pan. Or you could give every slice its own plate. Either way, it is the same amount of pie!',
     ),
     createFigureBlock({
       picture: drawFractionCircle({
@@ -53,7 +53,7 @@ export default {
       ],
     }),
     createWatchOutBlock(
-      'Never split the denominator. “4/6 = 2/3 + 2/3” is wrong, because thirds are bigger slices than sixths. The true split is 4/6 = 2/6 + 2/6.',
+      'Never split the denominator. “4/6 = 2/3 + 2/3” is wrong, because thirds are bigger slices than sixths. One true split is 4/6 = 2/6 + 2/6.',
     ),
   ],
   summary: [

@@ -9,7 +9,7 @@ import { drawFractionBar } from '../../../figures/fractionBar/index.js';
 export default {
   blocks: [
     createTextBlock(
-      'The great snail race is on! The two lanes are the same length. Later, when the bell rings, Zip has crawled 2/3 of his lane, and Dot has crawled 3/4 of hers. Both are past the middle. Who went farther?',
+      'The great snail race is on! The two lanes are the same length. When the bell rings, Zip has crawled 2/3 of his lane, and Dot has crawled 3/4 of hers. Both are past the middle. Who went farther?',
     ),
     createFigureBlock({
       picture: drawFractionBar({
