@@ -9,12 +9,11 @@ import { drawAngleDiagram, drawAngleDiagramGallery } from '../../../figures/angl
 export default {
   blocks: [
     createTextBlock(
-      'Tick, tick, tick! A lawn sprinkler turns a tiny bit at a time. Suppose each tick turns it one degree. After 20 ticks, it has turned 20°.',
+      'Tick, tick, tick! A lawn sprinkler turns a tiny bit at a time. Suppose each tick turns it one degree. After 20 ticks, it has turned 20°. The **measure** of an angle is the number of one-degree turns that fill it.',
     ),
     createFigureBlock({
       picture: drawAngleDiagram({ parts: [{ degrees: 20 }], wedgeDegrees: 1, rayLength: 260 }),
-      caption:
-        'Each thin wedge is 1°. The **measure** of an angle is the number of one-degree turns that fill it.',
+      caption: 'Each thin wedge is 1°. It takes 20 of them to fill this 20° angle.',
     }),
     createTextBlock(
       'Single degrees are slow to count. You can bundle them into wedges of 5° or 10°, just as you trade pennies for nickels or dimes.',

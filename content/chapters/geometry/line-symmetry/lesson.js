@@ -14,10 +14,10 @@ export default {
     ),
     createFigureBlock({
       picture: drawPolygon(addSymmetryAxes(FIGURES.butterfly)),
-      caption: 'A **line of symmetry** is a fold that lands one part exactly on the other.',
+      caption: 'The wings fold together along the dashed line.',
     }),
     createTextBlock(
-      'The fold works like a mirror. Every point on one side has a partner straight across the line, just as far away. Sides that land on each other must be the same length.',
+      'A **line of symmetry** is a fold that lands one part exactly on the other. It works like a mirror. Every point on one side has a partner straight across the line, just as far away. Sides that land on each other must be the same length.',
     ),
     createExampleBlock({
       problem:

@@ -18,7 +18,7 @@ export default {
       'A lighthouse beam starts at the lamp and shoots straight out over the sea. Imagine that it never stops. In math, that kind of path is a **ray**.',
     ),
     createTextBlock(
-      'A **point** is one exact spot. A point where a path stops is an **endpoint**. A **line segment** has two endpoints. A ray has just one. A **line** has none, so it goes on forever both ways.',
+      'A **point** is one exact spot. A point where a path stops is an **endpoint**. A **line segment** is a straight path with two endpoints. A ray has just one. A **line** has none, so it goes on forever both ways.',
     ),
     createFigureBlock({
       picture: drawLineDiagramGallery(
@@ -46,6 +46,9 @@ export default {
     createTextBlock(
       'Two rays from the same endpoint make an **angle**. That shared point is the **vertex**. Each corner of a shape makes an angle too. To sort angles, hold the square corner of a sheet of paper against them.',
     ),
+    createTextBlock(
+      'A **right** angle matches a square corner. An **acute** angle is narrower. An **obtuse** angle is wider.',
+    ),
     createFigureBlock({
       picture: drawAngleDiagramGallery(
         [
@@ -55,8 +58,7 @@ export default {
         ],
         { columnCount: 3 },
       ),
-      caption:
-        'A **right** angle matches a square corner, and a small square marks it. An **acute** angle is narrower. An **obtuse** angle is wider.',
+      caption: 'A small square marks a right angle.',
     }),
     createExampleBlock({
       problem: 'Name this angle. What kind of angle is it?',
@@ -72,7 +74,7 @@ export default {
       ],
     }),
     createWatchOutBlock(
-      'Longer rays do not make a bigger angle. Look only at how wide the rays open. Tilting an angle does not change it, either.',
+      'Drawing the rays longer does not make a bigger angle. Look only at how wide the rays open. Tilting an angle does not change it, either.',
     ),
   ],
   summary: [

@@ -40,7 +40,7 @@ export default {
       problem: 'Neither ray is on a 0. What is the measure of the angle?',
       picture: drawReadings(INNER_SCALE, [20, 100]),
       steps: [
-        'Read both rays on the same scale. The inner scale shows 20 and 100.',
+        'Read both rays on the same scale. Count the long marks from the inner 0. The rays are at 20 and 100.',
         'The first 20 degrees are not inside the angle, so take them away.',
         '100 − 20 = 80. The angle measures **80°**.',
       ],
