@@ -20,7 +20,7 @@ function describePosition(value, ticks) {
   const midpoint = (ticks[nextIndex - 1].value + ticks[nextIndex].value) / 2;
   const interval = `between ${previousName} and ${nextName}`;
   if (areValuesEqual(value, midpoint)) return `halfway ${interval}`;
-  return `${interval}, closer to the ${value < midpoint ? 'first' : 'second'}`;
+  return `${interval}, closer to ${value < midpoint ? previousName : nextName}`;
 }
 
 function describeJump({ from, to, label }, ticks) {

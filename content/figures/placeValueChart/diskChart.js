@@ -75,7 +75,7 @@ function drawCell({ column, disks, tradedDisks }, grid) {
       cx: x,
       cy: y,
       r: radius,
-      fill: isReceived ? palette.white : column.period.fill,
+      fill: isReceived ? palette.yellow : column.period.fill,
     }),
   );
   return [
@@ -141,7 +141,7 @@ function describeChart(rows, regroupArrows) {
  *   may exceed 9. Use one row per addend or per equal group.
  * @param {Array<{ from: number, to: number }>} [parameters.regroupArrows] Trades between adjacent place
  *   values, for a one-row chart. The traded disks (ten, or one) are ringed, and the disks received
- *   (one, or ten) are added in white. Trades may chain, as in subtraction across zeros.
+ *   (one, or ten) are added in yellow. Trades may chain, as in subtraction across zeros.
  */
 export function drawPlaceValueDisks({ placeValues, rows, regroupArrows = [] }) {
   const layout = layOutChart(placeValues.map(getPlace));

@@ -12,7 +12,7 @@ const BEACH_NAMES = { smallerName: 'Leo', largerName: 'Mei' };
 export default {
   blocks: [
     createTextBlock(
-      'Leo and Mei spend all morning hunting for shells. By lunch, Leo has found 6. Mei has found 24, which is 4 times as many. Cover up any one of those three numbers, and you have a story problem!',
+      'Leo and Mei are hunting for shells, and their piles keep growing. By lunch, Leo has found 6. Mei has found 24, which is 4 times as many. Cover up any one of those three numbers, and you have a story problem!',
     ),
     createFigureBlock({
       picture: drawSolvedComparisonTapes(BEACH_NAMES, { multiplier: 4, smaller: 6 }),

@@ -20,7 +20,7 @@ export default {
         rows: [[0, 10]],
         regroupArrows: [{ from: 100, to: 1000 }],
       }),
-      caption: 'Places pack up just like crayons. Ten hundreds make 1 thousand, the white disk.',
+      caption: 'Places pack up just like crayons. Ten hundreds make 1 thousand, the yellow disk.',
     }),
     createTextBlock(
       'What if the factory makes 10 times as many crayons? Every single crayon becomes a full box. Every box becomes a crate. In a number, every one becomes a ten, and every ten becomes a hundred. So each digit moves **one place to the left**.',

@@ -24,7 +24,7 @@ export default {
         regroupArrows: [{ from: 1000, to: 10_000 }],
       }),
       caption:
-        'Big numbers work the same way. Trade 10 thousands for 1 ten thousand, the white disk.',
+        'Big numbers work the same way. Trade 10 thousands for 1 ten thousand, the yellow disk.',
     }),
     createTextBlock(
       'Commas split a big number into groups of three places. Each group has its own ones, tens, and hundreds. The place of a digit tells its **value**, or how much it is worth.',

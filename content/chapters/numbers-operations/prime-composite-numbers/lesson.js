@@ -31,7 +31,7 @@ export default {
       caption: 'For 7 players, only one long line works. The only factors are 1 and 7.',
     }),
     createTextBlock(
-      'A **prime** number has exactly two factors: 1 and itself. A **composite** number has more than two. What about 1? It has just one factor, so it is **neither** prime nor composite.',
+      'A **prime** number has exactly two factors: 1 and itself. A **composite** number has more than two. So 7 is prime, and 6 is composite. What about 1? It has just one factor, so it is **neither** prime nor composite.',
     ),
     createFigureBlock({
       picture: drawNumberGrid({
