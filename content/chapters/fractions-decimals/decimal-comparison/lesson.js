@@ -30,7 +30,7 @@ export default {
       picture: drawPlaceValueChart({ values: ['5.3', '5.38'] }),
       steps: [
         'Both have 5 ones and 3 tenths. So far, it is a tie.',
-        '5.3 has no extra hundredths, so 5.3 = 5.30. The other flight has 8.',
+        '5.3 has no extra hundredths, so 5.3 = 5.30. The other flight has 8 hundredths more.',
         '5.38 > 5.3, so the **5.38**-meter flight is longer.',
       ],
     }),
@@ -60,7 +60,7 @@ export default {
         grids: [1, 0.6].map((scale) => ({ partCount: 10, shadedCount: 5, label: '0.5', scale })),
       }),
       caption:
-        'One last check: the wholes must match. 0.5 of a big sheet of paper is more than 0.5 of a small one.',
+        'One last check: the wholes must match. You get more paper from 0.5 of a big sheet than from 0.5 of a small one.',
     }),
   ],
   summary: [

@@ -53,7 +53,7 @@ export default {
       picture: drawDecimalGrid({ grids: [{ partCount: 100, shadedCount: 7 }] }),
       steps: [
         'There are no wholes. Write 0 and a decimal point.',
-        'No column is full, so there are no tenths. A 0 holds that place.',
+        'No column is full, so there are no tenths. A zero holds that place.',
         'The 7 goes in the hundredths place: **0.07** meter.',
       ],
     }),
@@ -66,7 +66,7 @@ export default {
       ],
     }),
     createWatchOutBlock(
-      'Where a zero sits matters. 0.7 and 0.70 are equal, because 7 tenths is 70 hundredths. But 0.07 is only 7 hundredths. That is much less!',
+      'Check where a zero sits. The decimals 0.7 and 0.70 are equal, because 7 tenths is 70 hundredths. But 0.07 is only 7 hundredths. That is much less!',
     ),
   ],
   summary: [

@@ -26,7 +26,7 @@ export default {
       caption: 'There are 6 pieces, and each is still 1/5. So 3 × 2/5 = 6 × 1/5.',
     }),
     createTextBlock(
-      'The **numerator** counts the pieces, so multiply it by the number of groups. The **denominator** names the size of the pieces. Their size does not change, so it stays the same.',
+      'The **numerator** counts the pieces, so multiply it by the number of groups. The **denominator** names the size of the pieces. The pieces do not change size, so the denominator stays the same.',
     ),
     createExampleBlock({
       problem: 'Find 4 × 2/3.',
@@ -38,7 +38,8 @@ export default {
       ],
     }),
     createExampleBlock({
-      problem: 'A toad hops 3/10 of a meter each time. How many hops take it 15/10 meters?',
+      problem:
+        'A toad hops 3/10 of a meter each time. How many hops does it need to go 15/10 meters?',
       steps: [
         'Each hop covers 3 tenths, and the trip is 15 tenths.',
         'Ask how many threes make 15.',

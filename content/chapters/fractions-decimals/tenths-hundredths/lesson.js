@@ -33,7 +33,8 @@ export default {
           { partCount: 100, shadedCount: 30, label: '30/100' },
         ],
       }),
-      caption: '3/10 = 30/100. It is like trading 3 dimes for 30 pennies.',
+      caption:
+        '3/10 = 30/100. It is like trading 3 dimes for 30 pennies. You can trade back, too: every 10 hundredths make 1 tenth.',
     }),
     createExampleBlock({
       problem: 'What fraction of a dollar is 3 dimes and 4 pennies?',

@@ -60,7 +60,7 @@ export default {
       picture: drawLinePlot(BUG_PLOT),
       steps: [
         'Look to the right of 4/8. The bug at exactly 4/8 is not longer, so skip it.',
-        'There are 3 X marks at 5/8 and 1 X at 7/8.',
+        'Each X is one bug. There are 3 bugs at 5/8 and 1 bug at 7/8.',
         '3 + 1 = **4** bugs.',
       ],
     }),

@@ -88,7 +88,7 @@ export function createGreatestClaimQuestion(random) {
 export function createWrongStackQuestion(random) {
   const child = pickChild(random);
   const situation = { ...random.pickInRotation(SITUATIONS), tickCount: TAPPABLE_TICK_COUNT };
-  const plot = drawPlotData(random, situation, random.shuffleItems([1, 1, 2, 2]));
+  const plot = drawPlotData(random, situation, random.pickItems([1, 1, 1, 2, 2, 2], 4));
   const { numerator, frequency } = random.pickInRotation(plot.stacks);
   const measurements = random.shuffleItems([...listMeasurements(plot.stacks), numerator]);
   const tick = formatTick(plot, numerator);

@@ -63,7 +63,7 @@ export default {
         'The fourth and fifth grades put their books together. Each bag holds 8 books. How many bags do they need to pack every book?',
       steps: [
         'Skip the third grade row. Add the other two: 1,620 + 790 = 2,410.',
-        'Make groups of 8: 2,410 ÷ 8 = 301 R 2.',
+        'Divide to fill the bags: 2,410 ÷ 8 = 301 R 2.',
         'The last 2 books need a bag too, so they need **302** bags.',
       ],
     }),

@@ -14,7 +14,7 @@ const LONG_RULER = { ...SHORT_RULER, max: 4, intervalCount: 16 };
 export default {
   blocks: [
     createTextBlock(
-      'You come home from the beach and spread your shells on the table. The first one is longer than 1 inch but shorter than 2. The small marks on your ruler can tell you more.',
+      'You come home from the beach and spread your shells on the table. One little shell is longer than 1 inch but shorter than 2. The small marks on your ruler can tell you more.',
     ),
     createTextBlock(
       'A ruler is a number line you can hold. When an inch has 2 equal spaces, each is a **half inch**. When it has 4, each is a **quarter inch**, or 1/4 inch. Always count the spaces, not the marks.',
@@ -26,7 +26,7 @@ export default {
         objects: [{ kind: 'shell', end: 1.5 }],
       }),
       caption:
-        'This shell is 1 2/4 inches long. That is the same as 1 1/2 inches. Our rulers are not life-size.',
+        'This shell is 1 2/4 inches long. That is the same as 1 1/2 inches. The rulers on your screen are not life-size.',
     }),
     createExampleBlock({
       problem: 'How long is this shell?',

@@ -23,7 +23,7 @@ export default {
         headers: ['Team', 'Cans'],
         rows: CAN_ROWS.map(({ label, value }) => [label, { tally: value }]),
       }),
-      caption: 'Count the bundles by fives, then count on. The Owls have 5, 10, 11, 12 cans.',
+      caption: 'Count the bundles by fives, then count on: 5, 10, 11, 12. The Owls have 12 cans.',
     }),
     createTextBlock(
       'Now the teams want a poster. Drawing every can would take all day! In a **picture graph**, one picture stands for a whole group. The **key** tells the size of that group.',
