@@ -25,7 +25,7 @@ export default {
       picture: drawDotArrays({
         arrays: [{ rowCount: 3, columnCount: 4, remainderCount: 2, caption: '(3 × 4) + 2 = 14' }],
       }),
-      caption: 'Multiply to count the full rows. Then add the remainder.',
+      caption: 'Multiply to count the cookies in the full rows. Then add the remainder.',
     }),
     createExampleBlock({
       problem: 'Five friends share 38 grapes equally. How many does each friend get?',

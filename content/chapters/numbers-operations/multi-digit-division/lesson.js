@@ -46,9 +46,9 @@ export default {
     createExampleBlock({
       problem: 'Six ships share 1,842 pearls equally. How many pearls go to each ship?',
       steps: [
-        '1 thousand is too few to share, so start with 18 hundreds. 6 × 300 = 1,800.',
-        'That leaves 42, which is not enough to give each ship 10. There are 0 tens.',
-        '6 × 7 = 42. Each ship gets 300 + 7 = **307** pearls.',
+        'There are too few thousands to share, so start with 18 hundreds. Take out 6 × 300 = 1,800.',
+        'That leaves 42, which is not enough to give each ship 10. The quotient has 0 tens.',
+        'Take out 6 × 7 = 42. Each ship gets 300 + 7 = **307** pearls.',
       ],
     }),
     createWatchOutBlock(

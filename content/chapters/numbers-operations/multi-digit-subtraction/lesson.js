@@ -29,7 +29,8 @@ export default {
       steps: [
         'Ones: 5 − 2 = 3.',
         'Tens: trade 1 hundred for 10 tens. Now 13 − 7 = 6.',
-        'Hundreds: only 3 are left, and 3 − 1 = 2. Thousands: 2 − 1 = 1.',
+        'Hundreds: only 3 are left, and 3 − 1 = 2.',
+        'Thousands: 2 − 1 = 1.',
         'The plane has **1,263** miles to go.',
       ],
     }),
@@ -52,7 +53,7 @@ export default {
       picture: drawSubtractionWork([7503, 2148]),
       steps: [
         'You need more ones, but there are no tens. Trade 1 hundred for 10 tens.',
-        'Trade one of those tens for 10 ones. That leaves 9 tens.',
+        'Trade one of those tens for 10 ones. That leaves 9 tens and makes 13 ones.',
         'Subtract each column to get **5,355**.',
         'Check by adding: 5,355 + 2,148 = 7,503.',
       ],

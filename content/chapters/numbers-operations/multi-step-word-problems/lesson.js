@@ -52,11 +52,11 @@ export default {
     }),
     createExampleBlock({
       problem:
-        'Next week you need 26 lemons for Friday and 45 for Saturday. Lemons come in bags of 8. How many bags should you buy?',
+        'Next week you need 26 lemons for Friday and 27 for Saturday. Lemons come in bags of 8. How many bags should you buy?',
       steps: [
-        'Find all the lemons you need: 26 + 45 = 71.',
-        'Divide them into bags: 71 ÷ 8 = 8 R 7.',
-        'Eight bags would leave you 7 lemons short, so buy **9 bags**.',
+        'Find all the lemons you need: 26 + 27 = 53.',
+        'Divide them into bags: 53 ÷ 8 = 6 R 5.',
+        'Six bags would leave you 5 lemons short, so buy **7 bags**.',
       ],
     }),
     createWatchOutBlock(
