@@ -66,6 +66,11 @@ export function getColumnAnchor(cells) {
 
 export function describeCell(cell) {
   if (!isTally(cell)) return formatLabelText(cell) || 'empty';
-  const bundles = formatCount(Math.floor(cell.tally / BUNDLE_SIZE), 'bundle');
-  return `${bundles} of five tally marks and ${formatCount(cell.tally % BUNDLE_SIZE, 'single mark')}`;
+  const bundleCount = Math.floor(cell.tally / BUNDLE_SIZE);
+  const singleCount = cell.tally % BUNDLE_SIZE;
+  const phrases = [
+    bundleCount > 0 && `${formatCount(bundleCount, 'bundle')} of five tally marks`,
+    singleCount > 0 && formatCount(singleCount, 'single tally mark'),
+  ];
+  return phrases.filter(Boolean).join(' and ') || 'no tally marks';
 }

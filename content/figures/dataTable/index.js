@@ -123,10 +123,18 @@ function createRegions({ tapTarget, headers, rows, columns, bodyBoxes }) {
   return [];
 }
 
-function describeTable({ title, headers, rows }) {
-  const describeEntry = (cell, index) =>
-    [headers[index], describeCell(cell)].filter(Boolean).join(': ');
-  const sentences = rows.map((row) => `${row.map(describeEntry).join('; ')}.`);
+function describeRow(cells, headers) {
+  const entries = cells.map((cell, index) =>
+    [headers[index], describeCell(cell)].filter(Boolean).join(': '),
+  );
+  return `${entries.join('; ')}.`;
+}
+
+function describeTable({ title, headers, rows, hasTotalRow }) {
+  // The first header names the categories, and the total row is not one of them.
+  const sentences = rows.map((row, index) =>
+    describeRow(row, hasTotalRow && index === rows.length - 1 ? headers.with(0, '') : headers),
+  );
   return [title ? `Table: ${title}.` : 'Table.', ...sentences].join(' ');
 }
 
@@ -156,7 +164,7 @@ export function drawDataTable({ title, headers, rows, hasTotalRow, tapTarget }) 
       drawGrid(columns, rowBoxes, hasTotalRow),
       columns.map((column) => drawColumn(column, rowBoxes)),
     ],
-    altText: describeTable({ title, headers, rows }),
+    altText: describeTable({ title, headers, rows, hasTotalRow }),
     regions: createRegions({ tapTarget, headers, rows, columns, bodyBoxes: rowBoxes.slice(1) }),
   });
 }

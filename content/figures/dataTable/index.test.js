@@ -14,6 +14,26 @@ describe('drawDataTable', () => {
     expect(drawDataTable(TABLE).altText).toContain('Team: Red; Fall: 1,250; Spring: 3/4.');
   });
 
+  it('omits the first header from the alt text of a total row', () => {
+    const rows = [
+      ['Red', 3, 4],
+      ['Total', 3, 4],
+    ];
+    expect(drawDataTable({ ...TABLE, rows, hasTotalRow: true }).altText).toBe(
+      'Table. Team: Red; Fall: 3; Spring: 4. Total; Fall: 3; Spring: 4.',
+    );
+  });
+
+  it.each([
+    { tally: 0, expectedText: 'no tally marks' },
+    { tally: 3, expectedText: '3 single tally marks' },
+    { tally: 6, expectedText: '1 bundle of five tally marks and 1 single tally mark' },
+    { tally: 20, expectedText: '4 bundles of five tally marks' },
+  ])('describes a tally of $tally as "$expectedText"', ({ tally, expectedText }) => {
+    const { altText } = drawDataTable({ headers: ['Pet', 'Tally'], rows: [['Dog', { tally }]] });
+    expect(altText).toContain(`Tally: ${expectedText}.`);
+  });
+
   it('names a row region after its first cell', () => {
     expect(drawDataTable({ ...TABLE, tapTarget: 'row' }).regions).toMatchObject([
       { id: 'A', label: 'Red row' },
