@@ -35,15 +35,11 @@ const BORDER_SITUATIONS = [
 ];
 
 export function createSideFromAreaQuestion(random) {
-  const length = random.pickInRotation([5, 6, 7, 8, 9]);
-  // A response equal to `length` may be copied from the label, so it identifies no misconception.
-  const rectangle = random.drawUntil(
-    () => createRectangle(length, length - random.drawInteger(1, 3)),
-    ({ area }) =>
-      listSideFromAreaDistractors(area, length).every(({ response }) => response !== length),
-  );
+  // A `width` of 2 or 4 makes a distractor equal `length`, which a child may copy from the label.
+  const width = random.pickInRotation([3, 5, 6, 7, 8]);
+  const rectangle = createRectangle(random.pickInRotation([5, 6, 7, 8, 9]), width);
   const unit = random.pickInRotation(SIDE_UNITS);
-  const { width, area } = rectangle;
+  const { length, area } = rectangle;
   return createNumericQuestion({
     prompt: `Use the area to find the width, w, of this rectangle in ${unit.plural}.`,
     picture: drawMissingWidth(rectangle, 'area', unit),

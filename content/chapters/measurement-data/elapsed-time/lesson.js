@@ -14,7 +14,7 @@ const TRAIN_RIDE = createInterval(createTime(14, 45), 35);
 export default {
   blocks: [
     createTextBlock(
-      'All aboard! Your train leaves the station at 2:45 p.m. It reaches the next town at 3:20 p.m. How long is the ride? The time from a start to an end is called **elapsed time**.',
+      'All aboard! Your train leaves at 2:45 p.m. It picks up a friend at 3:00 and reaches the city at 3:20. How long is your ride? The time from a start to an end is called **elapsed time**.',
     ),
     createFigureBlock({
       picture: drawClocks({

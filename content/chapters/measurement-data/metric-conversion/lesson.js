@@ -11,7 +11,7 @@ import { KILOMETERS_TO_METERS, METERS_TO_CENTIMETERS } from '../shared/conversio
 export default {
   blocks: [
     createTextBlock(
-      'Time for a hike! The trail is 3 kilometers long. Your bottle holds 1 liter, and your backpack has a mass of 2 kilograms. **Mass** tells how heavy something is. Each of these large units is made of many small ones.',
+      'Time for a hike! The trail is 3 kilometers long. Your bottle holds 1 liter, and your backpack has a mass of 2 kilograms. **Mass** tells how heavy something is. Kilometers, liters, and kilograms are large units. Each is made of many small ones.',
     ),
     createFigureBlock({
       picture: drawDataTable({

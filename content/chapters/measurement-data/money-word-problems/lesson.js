@@ -21,7 +21,7 @@ export default {
       'Ten dimes make a dollar, so a dime is **one tenth** of a dollar. One hundred pennies make a dollar, so a penny is **one hundredth**. The 35 cents are 35/100 of a dollar.',
     ),
     createTextBlock(
-      'Each dollar is 100 cents, so $2.35 is 235 cents. Change prices to cents, and you can work with whole numbers. Change back to dollars at the end.',
+      'Each dollar is 100 cents, so $2.35 is 235 cents. Write prices in cents, and you can work with whole numbers. Go back to dollars at the end.',
     ),
     createExampleBlock({
       problem: 'You buy the balloon for $2.35 and a whistle for 80 cents. What is the total?',
@@ -56,7 +56,7 @@ export default {
   ],
   summary: [
     'A dime is 1/10 of a dollar, and a penny is 1/100 of a dollar.',
-    'Change dollars to cents so that you can work with whole numbers: $2.35 = 235 cents.',
+    'Write prices in cents so that you can work with whole numbers: $2.35 = 235 cents.',
     'To find change, subtract the total cost from what you paid, or count up.',
     'Cents take two places after the decimal point, as in $3.05.',
   ],

@@ -124,7 +124,7 @@ export function createBudgetQuestion(random) {
       applyRemainderRoundingReversed(budget, price, answer),
       applyIntermediateResultAsAnswer(budget),
     ],
-    clue: `Change $${dollarCount} to cents. Then skip-count by ${price} without going over.`,
+    clue: `Write $${dollarCount} in cents. Then skip-count by ${price} without going over.`,
     steps: [
       `$${dollarCount} is ${formatCents(budget)}.`,
       `${formatCost(answer)}. That fits.`,

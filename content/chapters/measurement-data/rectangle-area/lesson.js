@@ -26,7 +26,7 @@ export default {
       caption: 'One row and one column are enough. There will be 4 rows of 7.',
     }),
     createTextBlock(
-      'All the rows of a rectangle are equal, so you can multiply: **area = length × width**.',
+      'All the rows of a rectangle are equal, so you can multiply.\n**area = length × width**',
     ),
     createExampleBlock({
       problem: 'What is the area of this playground?',

@@ -35,7 +35,7 @@ export default {
     }),
     createTextBlock('A perimeter is a length, so it uses plain meters, not square meters.'),
     createTextBlock(
-      'Opposite sides of a rectangle match. One length and one width take you exactly halfway around. Double that, and you are back at the start: **perimeter = 2 × (length + width)**.',
+      'Opposite sides of a rectangle match. One length and one width take you exactly halfway around. Double that, and you are back at the start.\n**perimeter = 2 × (length + width)**',
     ),
     createExampleBlock({
       problem: 'How much wood does it take to frame this poster?',
@@ -66,7 +66,7 @@ export default {
       caption: 'Both of these pens cover 12 square meters. The long, thin one needs more fence.',
     }),
     createWatchOutBlock(
-      'Most pictures label only two sides, but a rectangle has four. If you buy just 6 + 4 = 10 meters of fence, half of the pen is wide open. Goodbye, puppy!',
+      'Most pictures label only two sides, but a rectangle has four. With just 6 + 4 = 10 meters of fence, half of the puppy pen is wide open. She can walk right out!',
     ),
   ],
   summary: [
