@@ -88,8 +88,12 @@ export function createGreatestClaimQuestion(random) {
 export function createWrongStackQuestion(random) {
   const child = pickChild(random);
   const situation = { ...random.pickInRotation(SITUATIONS), tickCount: TAPPABLE_TICK_COUNT };
-  const plot = drawPlotData(random, situation, random.pickItems([1, 1, 1, 2, 2, 2], 4));
-  const { numerator, frequency } = random.pickInRotation(plot.stacks);
+  const frequency = random.pickInRotation([1, 2]);
+  const frequencies = random.shuffleItems([1, 2, ...random.pickItems([1, 1, 2, 3], 2)]);
+  const plot = drawPlotData(random, situation, frequencies);
+  const { numerator } = random.pickItem(
+    plot.stacks.filter((stack) => stack.frequency === frequency),
+  );
   const measurements = random.shuffleItems([...listMeasurements(plot.stacks), numerator]);
   const tick = formatTick(plot, numerator);
   return createTapFigureQuestion({
