@@ -37,7 +37,7 @@ const BORDER_SITUATIONS = [
 export function createSideFromAreaQuestion(random) {
   // A `width` of 2 or 4 makes a distractor equal `length`, which a child may copy from the label.
   const width = random.pickInRotation([3, 5, 6, 7, 8]);
-  const rectangle = createRectangle(random.pickInRotation([5, 6, 7, 8, 9]), width);
+  const rectangle = createRectangle(random.pickInRotation([7, 8, 7, 9, 9]), width);
   const unit = random.pickInRotation(SIDE_UNITS);
   const { length, area } = rectangle;
   return createNumericQuestion({
