@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { PROPERTY_OPTIONS } from '../../test/support/domainBuilders.js';
 import { BLANK, parseMathText, splitLines } from './mathText.js';
 
