@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createRange } from './collections.js';
 import { assignAvatars, isNameListTooLong, parseNameList } from './nameList.js';
 import { getNameError } from './players.js';

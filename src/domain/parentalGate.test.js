@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import seedrandom from 'seedrandom';
 import { createGateQuestion, createRecoveryCode, formatRecoveryCode } from './parentalGate.js';
 

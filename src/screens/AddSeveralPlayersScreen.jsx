@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 import NameListPreview from '@/components/classroom/NameListPreview';
 import AppText from '@/components/common/AppText';
 import Button from '@/components/common/Button';
@@ -16,6 +17,7 @@ import { MAX_PLAYER_COUNT } from '@/domain/players';
 import { usePlayerStore } from '@/hooks/useAppContext';
 import { useConfirmDiscard } from '@/hooks/useConfirmDiscard';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
+import { useScrollToField } from '@/hooks/useScrollToField';
 import { selectAllProfiles } from '@/stores/playerStore';
 import { colors } from '@/theme/tokens';
 
@@ -26,6 +28,7 @@ const TOO_LONG_MESSAGE = `That is too much text. Paste just the names, up to ${M
 export default function AddSeveralPlayersScreen({ navigation }) {
   const playerState = usePlayerStore((state) => state);
   const { isRunning, runAction } = useExclusiveAction();
+  const { scrollRef, recordFieldLayout } = useScrollToField();
   const [text, setText] = useState('');
   const [isInputRefused, setInputRefused] = useState(false);
   const [addedCount, setAddedCount] = useState(0);
@@ -68,19 +71,26 @@ export default function AddSeveralPlayersScreen({ navigation }) {
     );
 
   return (
-    <Screen title="Add several players" onBack={navigation.goBack} footer={footer}>
-      <TextField
-        label="Names, one per line"
-        multiline
-        value={text}
-        onChangeText={changeText}
-        errorMessage={isInputRefused && TOO_LONG_MESSAGE}
-        maxLength={MAX_FIELD_LENGTH}
-        readOnly={isRunning}
-        autoCapitalize="words"
-        autoComplete="off"
-        autoCorrect={false}
-      />
+    <Screen
+      title="Add several players"
+      onBack={navigation.goBack}
+      scrollRef={scrollRef}
+      footer={footer}
+    >
+      <View onLayout={recordFieldLayout}>
+        <TextField
+          label="Names, one per line"
+          multiline
+          value={text}
+          onChangeText={changeText}
+          errorMessage={isInputRefused && TOO_LONG_MESSAGE}
+          maxLength={MAX_FIELD_LENGTH}
+          readOnly={isRunning}
+          autoCapitalize="words"
+          autoComplete="off"
+          autoCorrect={false}
+        />
+      </View>
       {entries.length === 0 && (
         <AppText variant="caption" color={colors.mutedText}>
           Type your class list, or paste it from a document or spreadsheet. List numbers and bullets

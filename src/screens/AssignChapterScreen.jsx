@@ -24,6 +24,9 @@ export default function AssignChapterScreen({ navigation, route }) {
         <StatusMessage tone="info" message="Choose at least one player." />
       ) : (
         <>
+          {selectedPlayers.length < players.length && (
+            <AppText variant="caption">{`For ${selectedPlayers.map(({ name }) => name).join(', ')}`}</AppText>
+          )}
           <ThemeTabs selectedTheme={theme} onSelect={setTheme} />
           {library.getThemeChapters(theme.id).map((chapter) => (
             <Card key={chapter.id} testID={`chapter:${chapter.id}`}>

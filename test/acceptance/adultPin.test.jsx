@@ -10,6 +10,7 @@ import {
   pressControl,
   pressKeys,
   relaunchApp,
+  typeText,
 } from '../support/appDriver';
 
 const PIN = '0246';
@@ -37,6 +38,12 @@ async function relaunchAndMultiply() {
   await relaunchApp(services);
   await openPlayer('Sam');
   await openAdultScreen('Settings');
+}
+
+async function expirePass() {
+  await changeAppState('background');
+  services.clock.advanceMs(60_000);
+  await changeAppState('active');
 }
 
 async function openSetup() {
@@ -96,9 +103,7 @@ describe('with a PIN', () => {
   });
 
   it('an expired pass asks for the PIN too', async () => {
-    await changeAppState('background');
-    services.clock.advanceMs(60_000);
-    await changeAppState('active');
+    await expirePass();
     await passGate();
 
     expect(screen.getByText('Enter the adult PIN.')).toBeOnTheScreen();
@@ -109,6 +114,18 @@ describe('with a PIN', () => {
     for (let index = 0; index < 3; index += 1) await submitDigits(OTHER_PIN);
 
     expect(screen.getByText('Hi, Sam!')).toBeOnTheScreen();
+  });
+
+  it('three wrong PINs restart the gate when an unsaved form stays open', async () => {
+    await pressControl('Back');
+    await pressControl('Add several players');
+    await typeText('Names, one per line', 'Ava');
+    await expirePass();
+    await passGate();
+    for (let index = 0; index < 3; index += 1) await submitDigits(OTHER_PIN);
+    await pressControl('Stay');
+
+    expect(screen.getByTestId('gate-question')).toBeOnTheScreen();
   });
 
   it('wrong recovery codes count toward the same three tries', async () => {

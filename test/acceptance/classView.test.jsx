@@ -1,5 +1,6 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { getSpokenText } from '@/domain/spokenText';
+import misconceptions from '../../content/generated/misconceptions.json';
 import { createFakeServices } from '../../dev/fakes/fakeServices';
 import { createStorageEntries } from '../../dev/simulation/storageEntries';
 import {
@@ -32,9 +33,13 @@ const PLAYERS = [
 ];
 let services;
 
+function createClassServices(players) {
+  const progresses = players.map((player) => ({ player, histories: {} }));
+  return createFakeServices({ storageEntries: createStorageEntries(progresses) });
+}
+
 beforeEach(() => {
-  const progresses = PLAYERS.map((player) => ({ player, histories: {} }));
-  services = createFakeServices({ storageEntries: createStorageEntries(progresses) });
+  services = createClassServices(PLAYERS);
 });
 
 async function openClassTab() {
@@ -88,6 +93,19 @@ describe('the Class tab', () => {
 
     expect(screen.getByLabelText('Ben: choose another player')).toBeOnTheScreen();
     expect(screen.getByLabelText('Overview')).toBeSelected();
+  });
+
+  it('shows the groups after the fifth on request', async () => {
+    const sharedNeeds = misconceptions
+      .slice(0, 6)
+      .map(({ id }) => buildNeedInChapter(id, freeChapter.id));
+    services = createClassServices(
+      ['Ava', 'Sam'].map((name) => buildNamedPlayer(name, { needs: sharedNeeds })),
+    );
+    await openClassTab();
+    await pressControl('Show all 6 groups');
+
+    expect(screen.getAllByLabelText(/2 children: Ava, Sam$/)).toHaveLength(6);
   });
 
   it('lists the players that were added through its link', async () => {

@@ -1,18 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
-import AppText from '@/components/common/AppText';
+import { useDeferredValue } from 'react';
 import Button from '@/components/common/Button';
-import Card from '@/components/common/Card';
 import Section from '@/components/common/Section';
 import WrappingRow from '@/components/common/WrappingRow';
-import { library } from '@/content/library';
-import { getNeedGroups } from '@/domain/classProgress';
-import { useEntitlements } from '@/hooks/useAppContext';
 import ClassTable from './ClassTable';
-import NeedGroupCard from './NeedGroupCard';
+import NeedGroupList from './NeedGroupList';
+
+const INITIAL_ROW_COUNT = 12;
 
 export default function ClassTab({ players, onSelectPlayer }) {
   const navigation = useNavigation();
-  const groups = getNeedGroups(players, { library, entitlements: useEntitlements() });
+  // The first render fills a phone's screen, and the rest follows in a background render.
+  const isInitialRender = useDeferredValue(false, true);
+  const shownPlayers = isInitialRender ? players.slice(0, INITIAL_ROW_COUNT) : players;
   const playerIds = players.map((player) => player.id);
 
   return (
@@ -31,26 +31,9 @@ export default function ClassTab({ players, onSelectPlayer }) {
         />
       </WrappingRow>
       <Section title="Class mastery by theme">
-        <ClassTable players={players} onSelectPlayer={onSelectPlayer} />
+        <ClassTable players={shownPlayers} onSelectPlayer={onSelectPlayer} />
       </Section>
-      <Section title="Small groups">
-        {groups.length === 0 && (
-          <Card tone="warm">
-            <AppText variant="caption">
-              No groups right now. When two or more children keep making the same mistake, they
-              appear here with an activity to do together.
-            </AppText>
-          </Card>
-        )}
-        {groups.map((group, index) => (
-          <NeedGroupCard
-            key={group.misconception.id}
-            group={group}
-            allPlayers={players}
-            isInitiallyExpanded={index === 0}
-          />
-        ))}
-      </Section>
+      {!isInitialRender && <NeedGroupList players={players} />}
     </>
   );
 }

@@ -64,12 +64,7 @@ export default function ClassTable({ players, onSelectPlayer }) {
       <View style={styles.table}>
         {layout.variant !== 'stacked' && <HeaderRow layout={layout} />}
         {players.map((player) => (
-          <ClassTableRow
-            key={player.id}
-            player={player}
-            layout={layout}
-            onPress={() => onSelectPlayer(player.id)}
-          />
+          <ClassTableRow key={player.id} player={player} onSelect={onSelectPlayer} {...layout} />
         ))}
       </View>
     </>

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '@/components/common/AppText';
 import PressableSurface from '@/components/common/PressableSurface';
@@ -26,7 +27,7 @@ function getAlertText({ needsAdult, needCount }) {
 }
 
 /** One text element per cell and no images, because up to 50 rows mount at once. */
-export default function ClassTableRow({ player, layout: { variant, columnWidth }, onPress }) {
+function ClassTableRow({ player, variant, columnWidth, onSelect }) {
   const row = getClassRow(player, library);
   const cells = getThemeCells(row);
   const alertText = getAlertText(row);
@@ -41,7 +42,7 @@ export default function ClassTableRow({ player, layout: { variant, columnWidth }
       variant="plain"
       aria-label={labelParts.filter(Boolean).join('. ')}
       accessibilityHint="Opens this player’s overview"
-      onPress={onPress}
+      onPress={() => onSelect(player.id)}
       style={[styles.row, !isStacked && styles.tableRow, row.needsAdult && styles.highlightedRow]}
     >
       <View style={!isStacked && styles.playerCell}>
@@ -72,6 +73,8 @@ export default function ClassTableRow({ player, layout: { variant, columnWidth }
     </PressableSurface>
   );
 }
+
+export default memo(ClassTableRow);
 
 const styles = StyleSheet.create({
   row: {

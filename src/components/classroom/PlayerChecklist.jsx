@@ -28,9 +28,10 @@ function Checkbox({ label, isChecked, onChange }) {
 
 /** Chooses any subset of `players`. `onChange` receives the next `selectedIds`. */
 export default function PlayerChecklist({ players, selectedIds, onChange }) {
-  const names = players.filter(({ id }) => selectedIds.includes(id)).map(({ name }) => name);
-  const areAllSelected = names.length === players.length;
-  const summary = areAllSelected ? `All ${players.length} players` : names.join(', ') || 'No one';
+  const areAllSelected = selectedIds.length === players.length;
+  const summary = areAllSelected
+    ? `All ${players.length} players`
+    : `${selectedIds.length} of ${players.length} players`;
   const header = (
     <>
       <Overline text="Assign to" />

@@ -1,14 +1,15 @@
-// Widths are in points at a text scale of 1. A wide column fits "Measurement", a compact one "100%".
+// Widths are in points at a text scale of 1. The widest text in a column is "Measurement" when
+// wide, "100%" when compact, and "Measurement 100%" when stacked.
 const TABLE_LAYOUTS = [
   { variant: 'wide', minWindowWidth: 740, columnWidth: 98 },
   { variant: 'compact', minWindowWidth: 360, columnWidth: 43 },
+  { variant: 'stacked', minWindowWidth: 0, columnWidth: 132 },
 ];
 
-/** @returns {{ variant: 'wide' | 'compact' | 'stacked', columnWidth?: number }} */
+/** @returns {{ variant: 'wide' | 'compact' | 'stacked', columnWidth: number }} */
 export function getClassTableLayout(windowWidth, textScale) {
-  const layout = TABLE_LAYOUTS.find(
+  const { variant, columnWidth } = TABLE_LAYOUTS.find(
     ({ minWindowWidth }) => windowWidth >= minWindowWidth * textScale,
   );
-  if (!layout) return { variant: 'stacked' };
-  return { variant: layout.variant, columnWidth: layout.columnWidth * textScale };
+  return { variant, columnWidth: columnWidth * textScale };
 }

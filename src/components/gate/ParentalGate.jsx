@@ -24,8 +24,14 @@ export default function ParentalGate({ onPass, onClose }) {
     if (isProductCorrect && pinStatus === 'disabled') onPass();
   }, [isProductCorrect, pinStatus, onPass]);
 
+  // A covered form with unsaved input can refuse to close, which must not allow more PIN entries.
+  function closePinStep() {
+    setProductCorrect(false);
+    onClose();
+  }
+
   if (isProductCorrect && pinStatus === 'enabled') {
-    return <PinStep onPass={onPass} onClose={onClose} />;
+    return <PinStep onPass={onPass} onClose={closePinStep} />;
   }
   if (isProductCorrect && pinStatus === 'unreadable') {
     return (

@@ -46,7 +46,7 @@ function RecoveryCodeStep({ pin, onSaved }) {
         it away from children.
       </AppText>
       <AppText>
-        If you lose both, you will have to reinstall the app, which erases its progress.
+        If you lose both, you will have to reinstall the app, which can erase its progress.
       </AppText>
     </Screen>
   );
