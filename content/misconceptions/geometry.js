@@ -74,7 +74,7 @@ export const geometryMisconceptions = [
     remediationActivity:
       "Lay down two pencils that lean slightly toward each other. Have your child extend each with dry spaghetti or string to see whether they meet, then adjust them so that they never would. Next cross the pencils, and use an envelope's corner to test for a right angle.",
     studentFeedback:
-      'It looks like you checked only whether the lines touch in the picture. Lines keep going, so they may meet farther on. Lines that cross are perpendicular only if they make a square corner.',
+      'It looks like you checked only whether the lines touch. Lines keep going, so they may meet farther on. Lines that cross are perpendicular only if they make a square corner.',
   },
   {
     id: 'orientation-dependent-classification',
@@ -107,6 +107,6 @@ export const geometryMisconceptions = [
     remediationActivity:
       'Have your child fold a sheet of printer paper top to bottom, side to side, and along a line between opposite corners, predicting each time whether the edges will match. Trace only the folds that match. Ask why the slanted fold fails even though its two parts are the same size.',
     studentFeedback:
-      'It looks like you counted a line because it makes two same-size parts. A line of symmetry needs more than that. When you fold on it, the parts must match exactly.',
+      'It looks like you looked for two parts of the same size. A line of symmetry needs more than that. When you fold on it, the parts must match exactly.',
   },
 ];
