@@ -68,9 +68,10 @@ function gradeNumeric(question, response) {
   );
 }
 
-// Terms identify a misconception and values do not: 6/15 for 3 × 2/5 shows one, but 2/5 does not.
-function haveSameTerms(first, second) {
-  return ['whole', 'numerator', 'denominator'].every((term) => first[term] === second[term]);
+// The value alone identifies no misconception: 6/15 for 3 × 2/5 shows one, but 2/5 does not.
+// 12/8 and 1 4/8 are the same response.
+function haveSameValueAndDenominator(first, second) {
+  return first.denominator === second.denominator && first.value.equals(second.value);
 }
 
 function gradeFraction(question, response) {
@@ -78,7 +79,7 @@ function gradeFraction(question, response) {
   if (fraction.errorMessage) return createInvalidGrade(fraction.errorMessage);
   if (!fraction.value.equals(parseFractionResponse(question.answer).value)) {
     return createIncorrectGrade(question, (distractor) =>
-      haveSameTerms(parseFractionResponse(distractor), fraction),
+      haveSameValueAndDenominator(parseFractionResponse(distractor), fraction),
     );
   }
   const form = ANSWER_FORMS[question.answerForm ?? 'any'];

@@ -112,13 +112,16 @@ describe('a fraction response', () => {
   });
 
   it.each([
-    { response: '4/10', expected: MISCONCEPTION_ID },
-    { response: '2/5', expected: null },
+    { distractor: '14/10', response: '14/10', expected: MISCONCEPTION_ID },
+    { distractor: '14/10', response: '1 4/10', expected: MISCONCEPTION_ID },
+    { distractor: '1 4/10', response: '14/10', expected: MISCONCEPTION_ID },
+    { distractor: '14/10', response: '7/5', expected: null },
+    { distractor: '14/10', response: '4/10', expected: null },
   ])(
-    'matches $response to the distractor 4/10 by its terms: $expected',
-    ({ response, expected }) => {
-      const misconceptionResponses = [{ response: '4/10', misconceptionId: MISCONCEPTION_ID }];
-      const fields = { kind: 'fraction', answer: '4/5', misconceptionResponses };
+    'gives $expected for $response when the distractor is $distractor',
+    ({ distractor, response, expected }) => {
+      const misconceptionResponses = [{ response: distractor, misconceptionId: MISCONCEPTION_ID }];
+      const fields = { kind: 'fraction', answer: '14/5', misconceptionResponses };
 
       expect(getGrade(fields, response).misconceptionId).toBe(expected);
     },
