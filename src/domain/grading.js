@@ -20,7 +20,7 @@ function isSimplestForm(fraction) {
 const ANSWER_FORMS = {
   any: { isSatisfiedBy: () => true },
   simplest: { isSatisfiedBy: isSimplestForm, name: 'simplest form' },
-  mixed: { isSatisfiedBy: isMixedNumber, name: 'a mixed number' },
+  mixed: { isSatisfiedBy: isMixedNumber, name: 'a mixed number with a fraction part less than 1' },
   improper: { isSatisfiedBy: isFractionWithoutWhole, name: 'a fraction with no whole number' },
 };
 

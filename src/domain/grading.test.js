@@ -108,7 +108,9 @@ describe('a fraction response', () => {
   it('names the requested form when only the form is wrong', () => {
     expect(
       getGrade({ kind: 'fraction', answer: '2 1/3', answerForm: 'mixed' }, '7/3').message,
-    ).toBe('That is the right amount! This question asks for a mixed number.');
+    ).toBe(
+      'That is the right amount! This question asks for a mixed number with a fraction part less than 1.',
+    );
   });
 
   it.each([

@@ -33,3 +33,17 @@ export function splitIntoPhrases(tokens) {
   });
   return phrases;
 }
+
+const EQUATION_PATTERN = /\S+(?: [+−×÷=≠<>R] \S+)+/g;
+const NO_BREAK_SPACE = '\u00a0';
+
+/**
+ * Keeps equations together in a line that the platform wraps. One of more than `maxLength`
+ * characters may not fit a line, so it can still break before an operator.
+ */
+export function bindEquations(line, maxLength) {
+  return line.replace(EQUATION_PATTERN, (equation) => {
+    const fitsLine = equation.replaceAll('**', '').length <= maxLength;
+    return equation.replace(fitsLine ? / /g : /(?<=[+−×÷=≠<>R]) | (?=R )/g, NO_BREAK_SPACE);
+  });
+}

@@ -26,6 +26,7 @@ export function createSoundService() {
       audioPlayers[name].play();
     } catch (error) {
       // The audio session is unavailable during a phone call. The quiz goes on without the sound.
+      audioModeUpdate = null;
       console.warn(`sound "${name}" did not play`, error);
     }
   }

@@ -34,9 +34,12 @@ it('rewinds one player for each repeat of a sound', async () => {
   expect(audioPlayer.seekTo.mock.calls).toEqual([[0], [0]]);
 });
 
-it('plays the next sound after the player has rejected once', async () => {
+it.each([
+  { name: 'seekTo', getMock: () => audioPlayer.seekTo },
+  { name: 'setAudioModeAsync', getMock: () => setAudioModeAsync },
+])('plays the next sound after $name has rejected once', async ({ getMock }) => {
   jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
-  audioPlayer.seekTo.mockRejectedValueOnce(new Error('session unavailable'));
+  getMock().mockRejectedValueOnce(new Error('session unavailable'));
   const { playSound } = createSoundService();
   await playSound('correct');
   await playSound('correct');

@@ -43,7 +43,7 @@ function pressRandomControl({ tapCount = 1, isForward = false } = {}) {
   );
   const control = pickItem(isForward && forwardControls.length > 0 ? forwardControls : controls);
   // One batch, so that the later taps arrive before the next render and bypass the tap guard.
-  act(() => {
+  return act(async () => {
     for (let index = 0; index < tapCount; index += 1) fireEvent.press(control);
   });
 }
@@ -60,7 +60,7 @@ function moveForward() {
 
 function pressSystemBack() {
   const [modal] = screen.UNSAFE_root.findAll((node) => node.type === 'Modal');
-  act(() => {
+  return act(async () => {
     if (modal) modal.props.onRequestClose();
     else [...backHandlers].reverse().some((handleBackPress) => handleBackPress());
   });
@@ -68,8 +68,8 @@ function pressSystemBack() {
 
 function typeRandomText() {
   const [field] = screen.queryAllByDisplayValue(/.*/);
-  if (field) fireEvent.changeText(field, pickItem(TEXTS));
-  else pressRandomControl();
+  if (!field) return pressRandomControl();
+  return act(async () => fireEvent.changeText(field, pickItem(TEXTS)));
 }
 
 async function changeClockInBackground({ clock }) {

@@ -2,6 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '@/theme/tokens';
 import AppText from './AppText';
 
+const MAX_LARGE_TEXT_LENGTH = 7;
+
 /** Shows what has been typed on the Keypad. */
 export default function AnswerBox({ label, text }) {
   return (
@@ -11,7 +13,7 @@ export default function AnswerBox({ label, text }) {
       aria-label={`${label}: ${text || 'empty'}`}
       style={styles.box}
     >
-      <AppText variant="heading" isCentered>
+      <AppText variant={text.length > MAX_LARGE_TEXT_LENGTH ? 'label' : 'heading'} isCentered>
         {text}
       </AppText>
     </View>

@@ -1,7 +1,7 @@
 import { Fragment, memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { parseMathText, splitLines } from '@/domain/mathText';
-import { splitIntoPhrases } from '@/domain/mathWords';
+import { bindEquations, splitIntoPhrases } from '@/domain/mathWords';
 import { getSpokenText } from '@/domain/spokenText';
 import { useAccessibilityFocus } from '@/hooks/useAccessibilityFocus';
 import { useDisplay } from '@/hooks/useDisplay';
@@ -12,6 +12,8 @@ import BlankBox from './BlankBox';
 import StackedFraction from './StackedFraction';
 
 const SPACE_WIDTH_RATIO = 0.25;
+// The characters of an equation that fit the narrowest text column, at a text scale of 1.
+const MIN_LINE_LENGTH = 21;
 
 function renderTokens(tokens, textProps) {
   return tokens.map((token, index) => {
@@ -42,7 +44,13 @@ function MathLine({ line, ...textProps }) {
   const { textScale } = useDisplay();
   const tokens = parseMathText(line);
   if (tokens.every((token) => token.type === 'text')) {
-    return <AppText {...textProps}>{renderTokens(tokens, textProps)}</AppText>;
+    const boundLine = bindEquations(line, MIN_LINE_LENGTH / textScale);
+    const hasBoldText = tokens.some((token) => token.isBold);
+    return (
+      <AppText {...textProps}>
+        {hasBoldText ? renderTokens(parseMathText(boundLine), textProps) : boundLine}
+      </AppText>
+    );
   }
 
   // Native text cannot center a view on its line, so such a line wraps word by word instead.
