@@ -16,6 +16,16 @@ const FORBIDDEN_PATTERNS = [
     ),
     advice: 'use the singular after 1 (formatCount), or write "the number 1" before a verb',
   },
+  {
+    pattern: /\b(?!stomachs|monarchs)[a-z]+(ch|sh|ss|x|z)s\b/i,
+    advice: 'form this plural with "es"',
+  },
+  { pattern: /\b[a-z]+[^aeiou\W]ys\b/i, advice: 'form this plural with "ies"' },
+  {
+    pattern:
+      /\b(foot|tooth|goose|mouse|child|sheep|half|leaf|loaf|shelf|scarf|knife|wolf|calf|potato|tomato)s\b/i,
+    advice: 'use the irregular plural',
+  },
   { pattern: /(\ba|(?<=^|[.!?] )A) \$?(8\d*|11|18)\b/m, advice: 'use "an" before this number' },
   { pattern: /\ban \$?(?!8|1[18]\b)\d+/i, advice: 'use "a" before this number' },
   {

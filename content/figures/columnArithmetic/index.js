@@ -1,2 +1,3 @@
 export { drawPartialProducts, drawPartialQuotients } from './partialLayouts.js';
+export * from './solvedWork.js';
 export { drawColumnArithmetic } from './standardLayout.js';

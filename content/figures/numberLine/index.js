@@ -10,6 +10,8 @@ const TOP_Y = 1;
 const MIN_MARGIN = 15;
 const LINE_GAP = 8;
 const ZOOM_GAP = 24;
+// The share of an open number line that its jumps divide equally, so that a short one fits its label.
+const EQUAL_SPACING_SHARE = 0.5;
 
 /** Returns the margin that keeps a label, or a tap region, at one end of the axis in the figure. */
 function getMargin(scales, tickIndex) {
@@ -80,22 +82,35 @@ export function drawNumberLine({ secondaryScale, ...primaryScale }) {
   });
 }
 
+/** Returns the position of each stop, from 0 to 1. */
+function getStopPositions(stops) {
+  const span = stops.at(-1).value - stops[0].value;
+  return stops.map(({ value }, index) => {
+    const equalPosition = index / (stops.length - 1);
+    const scaledPosition = (value - stops[0].value) / span;
+    return EQUAL_SPACING_SHARE * equalPosition + (1 - EQUAL_SPACING_SHARE) * scaledPosition;
+  });
+}
+
 /**
- * Draws an open number line, whose stops are evenly spaced and not to scale. Use it to count on or
- * back in jumps of very different sizes, as with elapsed time or change.
+ * Draws an open number line, on which a greater jump is longer, though not in proportion. Use it to
+ * count on or back in jumps of very different sizes, as with elapsed time or change.
  * @param {object} parameters
- * @param {string[]} parameters.stopLabels 2 to 5 labels from left to right, such as "2:45" or "?".
- * @param {string[]} parameters.jumpLabels One label per gap, from left to right, such as "15 min".
+ * @param {Array<{ value: number, label: string }>} parameters.stops 2 to 4, ascending by `value`.
+ * @param {(size: number) => string} parameters.formatJump Labels the gap between two stops.
  * @param {boolean} [parameters.isBackward] Points the jumps to the left.
  */
-export function drawOpenNumberLine({ stopLabels, jumpLabels, isBackward = false }) {
-  const jumps = jumpLabels.map((label, index) =>
-    isBackward ? { from: index + 1, to: index, label } : { from: index, to: index + 1, label },
-  );
+export function drawOpenNumberLine({ stops, formatJump, isBackward = false }) {
+  const positions = getStopPositions(stops);
+  const jumps = stops.slice(1).map((stop, index) => {
+    const [left, right] = positions.slice(index);
+    const label = formatJump(stop.value - stops[index].value);
+    return isBackward ? { from: right, to: left, label } : { from: left, to: right, label };
+  });
   return drawNumberLine({
-    max: jumpLabels.length,
+    max: 1,
     intervalCount: 1,
-    labeledTicks: stopLabels.map((label, value) => ({ value, label })),
+    labeledTicks: stops.map(({ label }, index) => ({ value: positions[index], label })),
     jumps: isBackward ? jumps.toReversed() : jumps,
   });
 }

@@ -1,3 +1,4 @@
+import { findSvgElements } from '../../../test/support/svgElements.js';
 import { drawNumberLine, drawOpenNumberLine } from './index.js';
 
 describe('drawNumberLine', () => {
@@ -42,8 +43,23 @@ describe('drawNumberLine', () => {
 });
 
 describe('drawOpenNumberLine', () => {
+  const line = {
+    stops: [
+      { value: 165, label: '2:45' },
+      { value: 180, label: '3:00' },
+      { value: 220, label: '3:40' },
+    ],
+    formatJump: (minuteCount) => `${minuteCount} min`,
+  };
+
   it('starts a backward jump at the right stop', () => {
-    const line = { stopLabels: ['2:45', '3:00'], jumpLabels: ['15 min'], isBackward: true };
-    expect(drawOpenNumberLine(line).altText).toContain('starts at 3:00 and ends at 2:45');
+    expect(drawOpenNumberLine({ ...line, isBackward: true }).altText).toContain(
+      '15 min starts at 3:00 and ends at 2:45',
+    );
+  });
+
+  it('draws a greater jump longer', () => {
+    const [start, middle, end] = findSvgElements(drawOpenNumberLine(line).svg, 'text');
+    expect(end.x - middle.x).toBeGreaterThan(1.5 * (middle.x - start.x));
   });
 });

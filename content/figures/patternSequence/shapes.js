@@ -5,8 +5,16 @@ import { createCircle, createPath, createPolygon, createRect } from '../../drawi
 
 const RADIUS = 16;
 
+export const SHAPE_COLORS = {
+  circle: palette.blue,
+  square: palette.purple,
+  triangle: palette.teal,
+  star: palette.yellow,
+  heart: palette.pink,
+};
+
 function drawCircle({ x, y }) {
-  return createCircle({ cx: x, cy: y, r: RADIUS - 2, fill: palette.blue });
+  return createCircle({ cx: x, cy: y, r: RADIUS - 2, fill: SHAPE_COLORS.circle });
 }
 
 function drawSquare({ x, y }) {
@@ -16,7 +24,7 @@ function drawSquare({ x, y }) {
     y: y - size / 2,
     width: size,
     height: size,
-    fill: palette.purple,
+    fill: SHAPE_COLORS.square,
   });
 }
 
@@ -24,19 +32,19 @@ function drawTriangle({ x, y }) {
   const corners = [90, 210, 330].map((degrees) =>
     getPolarPoint({ x, y: y + 4 }, RADIUS + 1, degrees),
   );
-  return createPolygon(corners, { fill: palette.teal });
+  return createPolygon(corners, { fill: SHAPE_COLORS.triangle });
 }
 
 function drawStar({ x, y }) {
   const corners = createRange(10).map((index) =>
     getPolarPoint({ x, y: y + 1 }, index % 2 === 0 ? RADIUS : RADIUS / 2, 90 + index * 36),
   );
-  return createPolygon(corners, { fill: palette.yellow });
+  return createPolygon(corners, { fill: SHAPE_COLORS.star });
 }
 
 function drawHeart({ x, y }) {
   return createPath(`M${x} ${y + 13}c-26 -16 -10 -33 0 -20c10 -13 26 4 0 20Z`, {
-    fill: palette.pink,
+    fill: SHAPE_COLORS.heart,
   });
 }
 

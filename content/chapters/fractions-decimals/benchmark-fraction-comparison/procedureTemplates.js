@@ -36,12 +36,20 @@ const NEAR_ONE_PAIRS = [
   { nearer: createFraction(9, 12), nearerGap: createFraction(1, 4), farther: createFraction(2, 3) },
 ];
 
+// Each is below 1/2. Those in hundredths keep the greatest numerator from identifying the answer.
+const FAR_FROM_ONE_FRACTIONS = [
+  createFraction(35, 100),
+  createFraction(15, 100),
+  createFraction(5, 12),
+  createFraction(45, 100),
+];
+
 export function createAboveHalfQuestion(random) {
   const aboveHalf = random.pickInRotation(SMALL_TERM_FRACTIONS);
-  const { belowHalf, distractors } = drawBelowHalfOptions(random, aboveHalf, [
-    'larger-denominator-is-larger',
-    'numerator-only-comparison',
-  ]);
+  const { belowHalf, distractors } = drawBelowHalfOptions(random, {
+    aboveHalf,
+    misconceptionIds: ['larger-denominator-is-larger', 'numerator-only-comparison'],
+  });
   return createChoiceQuestion({
     prompt: 'Which fraction is **greater** than 1/2?',
     answer: aboveHalf,
@@ -88,7 +96,10 @@ export function createOrderAroundHalfQuestion(random) {
 
 export function createClosestToOneQuestion(random) {
   const { nearer, nearerGap, farther } = random.pickInRotation(NEAR_ONE_PAIRS);
-  const belowHalf = random.pickItems(BELOW_HALF_FRACTIONS, 2);
+  const belowHalf = [
+    random.pickItem(BELOW_HALF_FRACTIONS),
+    random.pickInRotation(FAR_FROM_ONE_FRACTIONS),
+  ];
   return createChoiceQuestion({
     prompt: 'Which fraction is **closest to 1**?',
     answer: nearer,

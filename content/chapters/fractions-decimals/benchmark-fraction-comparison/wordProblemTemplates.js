@@ -8,16 +8,19 @@ import { drawDataTable } from '../../../figures/dataTable/index.js';
 import { createFraction } from '../shared/fraction.js';
 import { drawBelowHalfOptions, explainHalfComparison } from './halfBenchmark.js';
 
+// `requiredFractions` keep the greatest numerator from identifying the answer.
 const HALFWAY_SITUATIONS = [
   {
     opening: 'Four friends hike the same trail.',
     header: 'Part hiked',
     aboveHalf: createFraction(5, 8),
+    requiredFractions: [createFraction(5, 12), createFraction(20, 100)],
   },
   {
     opening: 'Four friends read the same book.',
     header: 'Part read',
     aboveHalf: createFraction(7, 12),
+    requiredFractions: [createFraction(45, 100)],
   },
   {
     opening: 'Four friends climb the same wall.',
@@ -28,6 +31,7 @@ const HALFWAY_SITUATIONS = [
     opening: 'Four friends bike the same path.',
     header: 'Part biked',
     aboveHalf: createFraction(6, 10),
+    requiredFractions: [createFraction(30, 100)],
   },
 ];
 
@@ -40,10 +44,13 @@ const WHOLE_SITUATIONS = [
 ];
 
 export function createPastHalfwayQuestion(random) {
-  const { opening, header, aboveHalf } = random.pickInRotation(HALFWAY_SITUATIONS);
-  const { belowHalf, distractors } = drawBelowHalfOptions(random, aboveHalf, [
-    'term-difference-comparison',
-  ]);
+  const { opening, header, aboveHalf, requiredFractions } =
+    random.pickInRotation(HALFWAY_SITUATIONS);
+  const { belowHalf, distractors } = drawBelowHalfOptions(random, {
+    aboveHalf,
+    requiredFractions,
+    misconceptionIds: ['term-difference-comparison'],
+  });
   const fractions = random.shuffleItems([aboveHalf, ...belowHalf]);
   const children = pickChildren(random, fractions.length);
   const getName = (fraction) => children[fractions.indexOf(fraction)].name;

@@ -3,6 +3,7 @@ import {
   capitalizeText,
   createChoiceQuestion,
   createNumericQuestion,
+  formatCount,
   formatList,
 } from '../../../authoring/index.js';
 import { classifyAngle, STRAIGHT_ANGLE_DEGREES } from '../../../geometry/angles.js';
@@ -13,12 +14,14 @@ import { drawLetteredGallery, getMatchingLetters } from '../shared/shapeGallery.
 import { markRightAngles, tiltShape } from '../shared/shapes.js';
 import { pickTriangle, pickTriangles, TRIANGLE_TYPES } from './triangles.js';
 
-const GALLERY_SIZE = 6;
+const GALLERY_SIZE = 4;
+// Large enough to test an unmarked angle with the corner of a page.
+const GALLERY_LAYOUT = { columnCount: 2, itemHeight: 120 };
 
 const RIGHT_TRIANGLE_SETS = [
   { uprightCount: 1, tiltedCount: 1 },
   { uprightCount: 2, tiltedCount: 1 },
-  { uprightCount: 2, tiltedCount: 2 },
+  { uprightCount: 0, tiltedCount: 1 },
   { uprightCount: 1, tiltedCount: 2 },
 ];
 
@@ -83,21 +86,25 @@ export function createRightTriangleCountQuestion(random) {
     triangles,
     (vertices) => classifyTriangle(vertices) === 'right',
   );
+  const names = letters.map((letter) => `Triangle ${letter}`);
   return createNumericQuestion({
     prompt:
       'How many of these are **right** triangles? The right angles are not marked, so test with the corner of a page.',
-    picture: drawLetteredGallery(triangles.map((vertices) => ({ vertices }))),
+    picture: drawLetteredGallery(
+      triangles.map((vertices) => ({ vertices })),
+      GALLERY_LAYOUT,
+    ),
     answer: letters.length,
     distractors: [
       { response: uprightCount, misconceptionId: 'orientation-dependent-classification' },
     ],
     clue: 'Test the widest corner of each triangle. A square corner can point in any direction.',
     steps: [
-      `Triangles ${formatList(letters)} each have a square corner. A tilted square corner counts too.`,
-      `There are ${letters.length} right triangles.`,
+      `There is a square corner in ${formatList(names)}. A tilted square corner counts too.`,
+      `That makes ${formatCount(letters.length, 'right triangle')}.`,
     ],
     explanationPicture: {
-      ...drawLetteredGallery(triangles.map(markRightAngles)),
+      ...drawLetteredGallery(triangles.map(markRightAngles), GALLERY_LAYOUT),
       altText: `The same triangles, with a small square on one corner of ${formatList(letters)}.`,
     },
   });

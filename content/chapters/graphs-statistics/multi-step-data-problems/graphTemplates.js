@@ -5,6 +5,12 @@ import {
   formatText,
   sumBy,
 } from '../../../authoring/index.js';
+import {
+  drawAdditionWork,
+  drawDivisionWork,
+  drawSubtractionWork,
+} from '../../../figures/columnArithmetic/index.js';
+import { stackFigures } from '../../../figures/parts/stack.js';
 import { applySmallerFromLarger } from '../../../misconceptions/rules/additionSubtraction.js';
 import { applyRemainderRoundingReversed } from '../../../misconceptions/rules/multiplicationDivision.js';
 import { applyIntermediateResultAsAnswer } from '../../../misconceptions/rules/wordProblems.js';
@@ -74,13 +80,16 @@ const GROUPINGS = [
   },
 ];
 
+function listBarValues(data) {
+  return listDisplayEntries(data).map((entry) => entry.value);
+}
+
 function sumBars(data) {
-  return sumBy(data.entries, (entry) => entry.value);
+  return sumBy(listBarValues(data));
 }
 
 function explainBarTotal(data) {
-  const values = listDisplayEntries(data).map((entry) => entry.value);
-  return formatText`Read the bars and add: ${formatSum(values)} = ${sumBars(data)} ${data.unit}.`;
+  return formatText`Read the bars and add: ${formatSum(listBarValues(data))} = ${sumBars(data)} ${data.unit}.`;
 }
 
 export function createTimesBarQuestion(random) {
@@ -125,6 +134,10 @@ export function createGoalGapQuestion(random) {
       explainBarTotal(data),
       formatText`Subtract from the goal: ${goal} − ${total} = ${goal - total} more ${data.unit}.`,
     ],
+    explanationPicture: stackFigures(
+      drawAdditionWork(listBarValues(data)),
+      drawSubtractionWork([goal, total]),
+    ),
   });
 }
 
@@ -163,5 +176,6 @@ export function createGroupCountQuestion(random) {
       formatText`${total} ÷ ${groupSize} = ${quotient} R ${remainder}, because ${quotient} × ${groupSize} = ${total - remainder}, with ${remainder} left over.`,
       `${grouping.reason}: ${groupCount} ${grouping.groupUnit}.`,
     ],
+    explanationPicture: drawDivisionWork({ dividend: total, divisor: groupSize, quotient }),
   });
 }

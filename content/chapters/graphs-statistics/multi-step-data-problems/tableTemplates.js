@@ -5,7 +5,9 @@ import {
   formatText,
   sumBy,
 } from '../../../authoring/index.js';
+import { drawAdditionWork, drawSubtractionWork } from '../../../figures/columnArithmetic/index.js';
 import { drawDataTable } from '../../../figures/dataTable/index.js';
+import { stackFigures } from '../../../figures/parts/stack.js';
 import { applySmallerFromLarger } from '../../../misconceptions/rules/additionSubtraction.js';
 import { applyIntermediateResultAsAnswer } from '../../../misconceptions/rules/wordProblems.js';
 import { formatAmount, formatComparison, sortEntries } from '../shared/categoryData.js';
@@ -103,6 +105,10 @@ export function createHiddenCellQuestion(random) {
       formatText`Add the rows you know: ${first.value} + ${second.value} = ${knownTotal}.`,
       formatText`The rest of the total is the missing number: ${total} − ${knownTotal} = ${hidden.value} ${data.unit}.`,
     ],
+    explanationPicture: stackFigures(
+      drawAdditionWork([first.value, second.value]),
+      drawSubtractionWork([total, knownTotal]),
+    ),
   });
 }
 
@@ -139,5 +145,6 @@ export function createColumnTotalsQuestion(random) {
       ),
       formatText`Compare the totals: ${greater.total} − ${lesser.total} = ${difference} more ${unit}.`,
     ],
+    explanationPicture: drawSubtractionWork([greater.total, lesser.total]),
   });
 }

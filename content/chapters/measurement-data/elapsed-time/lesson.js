@@ -5,11 +5,13 @@ import {
   createWatchOutBlock,
 } from '../../../authoring/index.js';
 import { drawClocks } from '../../../figures/clock/index.js';
-import { drawNumberLine, drawOpenNumberLine } from '../../../figures/numberLine/index.js';
+import { drawNumberLine } from '../../../figures/numberLine/index.js';
 import { createInterval, createTime, splitIntoJumps } from './timeIntervals.js';
 import { drawTimeline } from './timeWork.js';
 
 const TRAIN_RIDE = createInterval(createTime(14, 45), 35);
+const NOON_TRIP = createInterval(createTime(11, 40), 90);
+const STATION_WALK = createInterval(createTime(7, 30), 40);
 
 export default {
   blocks: [
@@ -57,10 +59,7 @@ export default {
     createExampleBlock({
       problem:
         'A train leaves at 11:40 a.m. The trip takes 1 hour 30 minutes. When does it arrive?',
-      picture: drawOpenNumberLine({
-        stopLabels: ['11:40', '12:00', '1:00', '?'],
-        jumpLabels: ['20 min', '1 hr', '10 min'],
-      }),
+      picture: drawTimeline(NOON_TRIP, { hiddenTime: NOON_TRIP.end }),
       steps: [
         'Jump ahead 20 minutes to 12:00. That is noon, when a.m. changes to p.m.',
         'Jump 1 hour. After 12, the hours start over, so it is 1:00.',
@@ -70,11 +69,7 @@ export default {
     createExampleBlock({
       problem:
         'You must be at the station at 8:10. The walk takes 40 minutes. When should you leave?',
-      picture: drawOpenNumberLine({
-        stopLabels: ['?', '8:00', '8:10'],
-        jumpLabels: ['30 min', '10 min'],
-        isBackward: true,
-      }),
+      picture: drawTimeline(STATION_WALK, { hiddenTime: STATION_WALK.start, isBackward: true }),
       steps: [
         'You know the end time, so jump backward.',
         'Go back 10 minutes to 8:00. There are 30 minutes still to go.',

@@ -7,17 +7,21 @@ import {
 import { formatShortAmount, HOUR, MINUTE } from '../shared/units.js';
 import { MINUTES_PER_HOUR, splitIntoJumps } from './timeIntervals.js';
 
-function formatJumpLabel({ duration }) {
+function formatJumpLabel(duration) {
   return duration < MINUTES_PER_HOUR
     ? formatShortAmount(duration, MINUTE)
     : formatShortAmount(duration / MINUTES_PER_HOUR, HOUR);
 }
 
-export function drawTimeline(interval, { isBackward } = {}) {
-  const jumps = splitIntoJumps(interval);
+/** `hiddenTime`, the start or the end of `interval`, is labeled with a question mark. */
+export function drawTimeline(interval, { isBackward, hiddenTime } = {}) {
+  const times = [interval.start, ...splitIntoJumps(interval).map((jump) => jump.end)];
   return drawOpenNumberLine({
-    stopLabels: [interval.start, ...jumps.map((jump) => jump.end)].map(formatClockTime),
-    jumpLabels: jumps.map(formatJumpLabel),
+    stops: times.map((time) => ({
+      value: time,
+      label: time === hiddenTime ? '?' : formatClockTime(time),
+    })),
+    formatJump: formatJumpLabel,
     isBackward,
   });
 }

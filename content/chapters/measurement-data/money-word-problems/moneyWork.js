@@ -38,7 +38,7 @@ export function drawChangeLine(cost, payment) {
   ];
   const formatJump = (cents) => (cents < CENTS_PER_DOLLAR ? `${cents}¢` : formatMoney(cents));
   return drawOpenNumberLine({
-    stopLabels: stops.map(formatMoney),
-    jumpLabels: stops.slice(1).map((stop, index) => formatJump(stop - stops[index])),
+    stops: stops.map((value) => ({ value, label: formatMoney(value) })),
+    formatJump,
   });
 }

@@ -59,6 +59,13 @@ const PARITY_CASES = [
   },
 ];
 
+// Each is true of every parity case, but does not explain its `observation`.
+const IRRELEVANT_FACTS = [
+  'each jump adds the same amount',
+  'each jump adds more than 5',
+  'each jump makes a greater number',
+];
+
 const getParityName = (value) => (value % 2 === 0 ? 'even' : 'odd');
 
 export function createEveryTermQuestion(random) {
@@ -84,25 +91,22 @@ export function createEveryTermQuestion(random) {
 export function createParityReasonQuestion(random) {
   const child = pickChild(random);
   const { start, step, observation, effect } = random.pickInRotation(PARITY_CASES);
-  const formatReason = (first, jump) =>
-    `The start is ${getParityName(first)}, and each jump adds an ${getParityName(jump)} number.`;
+  const formatReason = (fact) => `The start is ${getParityName(start)}, and ${fact}.`;
+  const answer = formatReason(`each jump adds an ${getParityName(step)} number`);
+  const counterexampleTerms = listTerms(createArithmeticSequence(start, step + 1), 4);
   return createChoiceQuestion({
-    prompt: `${child.name} notices that the terms of this pattern ${observation}. Why does that happen?`,
+    prompt: `${child.name} notices that the terms of this pattern ${observation}. Why does that happen? Every choice is true, but only one is the **reason**.`,
     picture: drawPatternSequence({
       terms: listTerms(createArithmeticSequence(start, step), 5),
       ruleLabel: `+ ${step}`,
     }),
-    answer: formatReason(start, step),
-    wrongChoices: [
-      formatReason(start + 1, step),
-      formatReason(start, step + 1),
-      formatReason(start + 1, step + 1),
-    ],
+    answer,
+    wrongChoices: IRRELEVANT_FACTS.map(formatReason),
     clue: `Picture ${start} dots in pairs. Now add ${step} more dots. Is a dot left without a partner?`,
     steps: [
-      `${start} is ${getParityName(start)}, and ${step} is ${getParityName(step)}.`,
       effect,
-      formatReason(start, step),
+      `The other choices also fit jumps of ${step + 1}, but those terms act differently: ${counterexampleTerms.join(', ')}.`,
+      answer,
     ],
   });
 }

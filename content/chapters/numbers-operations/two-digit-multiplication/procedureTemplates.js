@@ -40,6 +40,7 @@ export function createMultipleOfTenFactorQuestion(random) {
       ...explainPartialProducts(factors),
       `Add the parts: ${formatPartialProductTotal(factors)}.`,
     ],
+    explanationPicture: drawProductModel(factors),
   });
 }
 
@@ -80,6 +81,7 @@ export function createPartialProductSumQuestion(random) {
       ...explainPartialProducts(factors),
       `The sum is ${formatSum(products)}.`,
     ],
+    explanationPicture: drawProductModel(factors),
   });
 }
 

@@ -26,7 +26,8 @@ function drawLane(y) {
 
 export default function drawUnlikeFractionComparisonScene() {
   return createScene({
-    altText: 'Two snails race along lanes of equal length toward a checkered finish line.',
+    altText:
+      'Two snails race along lanes of equal length toward a checkered finish line. One is just ahead.',
     parts: {
       backdrop: [
         drawBackground(),
@@ -40,10 +41,10 @@ export default function drawUnlikeFractionComparisonScene() {
       ],
       lanes: [64, 112].map(drawLane),
       flag: drawFlag({ x: 312, y: 64, height: 34, scale: 1.3 }),
-      trails: drawStroke('M26 89H210M26 137H130', palette.white, 5),
+      trails: drawStroke('M26 89H155M26 137H179', palette.white, 5),
       snails: [
-        drawSnail({ x: 232, y: 91, scale: 1.1, color: palette.purple }),
-        drawSnail({ x: 150, y: 139, scale: 1.1, color: palette.brightOrange }),
+        drawSnail({ x: 177, y: 91, scale: 1.1, color: palette.purple }),
+        drawSnail({ x: 201, y: 139, scale: 1.1, color: palette.brightOrange }),
       ],
     },
   });

@@ -1,5 +1,5 @@
 import { drawDisc, drawShape, transformParts } from '../../../art/shapes.js';
-import { palette } from '../../../drawing/palette.js';
+import { SHAPE_COLORS } from '../../../figures/patternSequence/shapes.js';
 import { drawCloud, drawMeadow, drawTrail } from '../../kit/backdrops.js';
 import { drawChild } from '../../kit/children.js';
 import { detectiveHat } from '../../kit/clothing.js';
@@ -9,9 +9,9 @@ import { drawBush, drawPine, drawTree } from '../../kit/plants.js';
 import { createScene } from '../../kit/scene.js';
 
 const REPEATING_SHAPES = [
-  drawDisc({ radius: 12 }, palette.red),
-  drawShape('M-13 12L0-12L13 12Z', palette.yellow),
-  drawShape('M-12-12H12V12H-12Z', palette.blue),
+  drawDisc({ radius: 12 }, SHAPE_COLORS.circle),
+  drawShape('M-13 12L0-12L13 12Z', SHAPE_COLORS.triangle),
+  drawShape('M-12-12H12V12H-12Z', SHAPE_COLORS.square),
 ];
 
 export default function drawNumberShapePatternsScene() {
