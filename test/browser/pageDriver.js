@@ -26,9 +26,13 @@ export function tapDigits(page, digits) {
   );
 }
 
-export async function passGate(page) {
+export async function enterGateAnswer(page) {
   const factors = (await page.getByTestId('gate-question').innerText()).split(' × ');
   await tapDigits(page, factors[0] * factors[1]);
+}
+
+export async function passGate(page) {
+  await enterGateAnswer(page);
   await tapControl(page, 'Enter');
 }
 
