@@ -1,4 +1,5 @@
 // A need is a misconception that a player has shown. `player.needs` holds them between quizzes.
+import isEqual from 'fast-deep-equal';
 import { sortBySequence } from './attempts.js';
 import { indexById, sortBy } from './collections.js';
 import { getQuestionChapterId } from './contentLibrary.js';
@@ -24,20 +25,26 @@ export function getAffectedMisconceptionIds(player, attempts, library) {
 }
 
 /**
- * Returns `player` with its needs brought up to date.
+ * Returns `player` with its needs brought up to date, or the same object if they already are.
  * @param {string[]} [misconceptionIds] Limits the update, for when `historiesByChapterId` has only
  *   the chapters that test these misconceptions.
  */
 export function refreshNeeds(player, historiesByChapterId, library, misconceptionIds) {
   const histories = Object.values(historiesByChapterId);
-  const attempts = sortBySequence(histories.flatMap((history) => history.attempts));
-  const questions = attempts.flatMap((attempt) => library.getQuestion(attempt.questionId) ?? []);
-  const isInScope = (need) => misconceptionIds?.includes(need.misconceptionId) ?? true;
+  const isInScope = (entry) => misconceptionIds?.includes(entry.misconceptionId) ?? true;
+  const getQuestion = (attempt) => library.getQuestion(attempt.questionId);
+  const attempts = histories
+    .flatMap((history) => history.attempts)
+    .filter((attempt) => getQuestion(attempt)?.misconceptionResponses.some(isInScope));
+  const questionsById = indexById(attempts.map(getQuestion));
   const needs = [
     ...player.needs.filter((need) => !isInScope(need)),
-    ...detectMisconceptions(attempts, indexById(questions), player.needs).filter(isInScope),
+    ...detectMisconceptions(sortBySequence(attempts), questionsById, player.needs).filter(
+      isInScope,
+    ),
   ];
-  return { ...player, needs: sortBy(needs, (need) => need.misconceptionId) };
+  const sortedNeeds = sortBy(needs, (need) => need.misconceptionId);
+  return isEqual(sortedNeeds, player.needs) ? player : { ...player, needs: sortedNeeds };
 }
 
 /**

@@ -27,7 +27,7 @@ export function createQuizStore({
   playerStore,
   purchaseStore,
 }) {
-  // The open quiz's chapter histories, held so that an answer needs no read.
+  // The histories loaded since the quiz opened, by chapter id, so that none is read twice.
   let quizHistories = {};
 
   const getPlayer = () => selectActivePlayer(playerStore.getState());
@@ -39,13 +39,20 @@ export function createQuizStore({
     return { library, entitlements, now: getCurrentDate(), createId, getRandom };
   }
 
-  async function updateNeeds(player, attempts) {
+  /** Returns the available histories of `chapterIds`, adding to `cache` those that it lacks. */
+  async function loadCachedHistories(player, chapterIds, cache) {
+    const missingIds = chapterIds.filter((id) => !(id in cache));
+    Object.assign(cache, await loadAvailableHistories(database, player, missingIds));
+    return Object.fromEntries(Object.entries(cache).filter(([id]) => chapterIds.includes(id)));
+  }
+
+  async function updateNeeds(player, attempts, cache) {
     const misconceptionIds = getAffectedMisconceptionIds(player, attempts, library);
     if (misconceptionIds.length === 0) return;
     const chapterIds = library.chapters
       .filter((chapter) => chapter.misconceptionIds.some((id) => misconceptionIds.includes(id)))
       .map((chapter) => chapter.id);
-    const histories = await loadAvailableHistories(database, player, chapterIds);
+    const histories = await loadCachedHistories(player, chapterIds, cache);
     updatePlayer(player.id, (latestPlayer) =>
       refreshNeeds(latestPlayer, histories, library, misconceptionIds),
     );
@@ -61,11 +68,12 @@ export function createQuizStore({
     const changedHistories = Object.fromEntries(
       chapterIds.map((id) => [id, addQuizToHistory(quizHistories[id], quiz, id)]),
     );
-    quizHistories = { ...quizHistories, ...changedHistories };
+    // Another player's quiz may replace `quizHistories` during the flush.
+    const cache = Object.assign(quizHistories, changedHistories);
     updatePlayer(player.id, () => refreshChapterSummaries(player, changedHistories, library));
     queueSaveHistories(database, player.id, changedHistories);
     await database.flush();
-    await updateNeeds(player, [latestAttempt]);
+    await updateNeeds(player, [latestAttempt], cache);
   }
 
   /** The state changes at once. The promise resolves when the saves have been tried. */
@@ -81,14 +89,10 @@ export function createQuizStore({
   }
 
   // The app may have been stopped between the saves of the quiz's latest answer.
-  async function repeatQuizSaves(player) {
-    const histories = await loadAvailableHistories(
-      database,
-      player,
-      getAttemptedChapterIds(player.quiz),
-    );
+  async function repeatQuizSaves(player, cache) {
+    const histories = await loadCachedHistories(player, getAttemptedChapterIds(player.quiz), cache);
     queueSaveHistories(database, player.id, histories);
-    await updateNeeds(player, player.quiz?.attempts.slice(-1) ?? []);
+    await updateNeeds(player, player.quiz?.attempts.slice(-1) ?? [], cache);
   }
 
   async function loadQuiz(request) {
@@ -100,11 +104,12 @@ export function createQuizStore({
       : getRequestedChapterIds(player, request, context);
     if (chapterIds.length === 0) return false;
 
-    await repeatQuizSaves(player);
-    quizHistories = await loadHistories(database, player, chapterIds);
+    const histories = await loadHistories(database, player, chapterIds);
+    quizHistories = { ...histories };
+    await repeatQuizSaves(player, quizHistories);
     updatePlayer(player.id, (latestPlayer) => {
       if (isResuming) return transitions.resumeQuiz(latestPlayer, context);
-      const plan = createQuizPlan(latestPlayer, request, quizHistories, context);
+      const plan = createQuizPlan(latestPlayer, request, histories, context);
       return transitions.startQuiz(latestPlayer, plan, context);
     });
     return true;
