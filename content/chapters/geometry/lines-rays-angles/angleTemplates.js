@@ -2,7 +2,9 @@ import {
   addArticle,
   capitalizeText,
   createChoiceQuestion,
+  createNumericQuestion,
   createTapFigureQuestion,
+  formatCount,
   formatList,
 } from '../../../authoring/index.js';
 import {
@@ -11,9 +13,11 @@ import {
   drawAngleDiagramPanels,
 } from '../../../figures/angleDiagram/index.js';
 import { drawLineDiagram } from '../../../figures/lineDiagram/index.js';
+import { getLetter } from '../../../figures/parts/panels.js';
 import { classifyAngle } from '../../../geometry/angles.js';
 import { ANGLE_TYPES } from '../shared/angleTypes.js';
 import { createCornerCountQuestion } from '../shared/cornerCount.js';
+import { getMatchingLetters } from '../shared/shapeGallery.js';
 import { SHAPES } from '../shared/shapes.js';
 import { getTapResponses, shuffleCandidates } from '../shared/tapResponses.js';
 
@@ -24,6 +28,13 @@ const PANEL_SETS = [
   { targetType: 'right', measures: [90, 40, 65, 120] },
   { targetType: 'acute', measures: [60, 90, 115, 145] },
   { targetType: 'obtuse', measures: [120, 90, 35, 65] },
+];
+
+const ANGLE_COUNT_SETS = [
+  { targetType: 'acute', measures: [35, 50, 65, 130] },
+  { targetType: 'obtuse', measures: [45, 90, 120, 145] },
+  { targetType: 'acute', measures: [55, 115, 130, 150] },
+  { targetType: 'obtuse', measures: [40, 115, 125, 140] },
 ];
 
 const CORNER_COUNT_CASES = [
@@ -97,6 +108,33 @@ export function createAngleTypeQuestion(random) {
     steps: [
       `${capitalizeText(addArticle(targetType))} angle ${comparison}.`,
       `Only angle ${responses.answer} ${comparison}.`,
+    ],
+  });
+}
+
+export function createAngleCountQuestion(random) {
+  const { targetType, measures } = random.pickInRotation(ANGLE_COUNT_SETS);
+  const { comparison, swappedType } = ANGLE_TYPES[targetType];
+  const shuffledMeasures = random.shuffleItems(measures);
+  const listLetters = (type) =>
+    getMatchingLetters(shuffledMeasures, (degrees) => classifyAngle(degrees) === type);
+  const letters = listLetters(targetType);
+  const angles = shuffledMeasures.map((degrees, index) => ({
+    parts: [{ degrees }],
+    rayLength: 62,
+    caption: `Angle ${getLetter(index)}`,
+  }));
+  return createNumericQuestion({
+    prompt: `How many of these angles are **${targetType}**?`,
+    picture: drawAngleDiagramGallery(angles, { itemHeight: 76 }),
+    answer: letters.length,
+    distractors: [
+      { response: listLetters(swappedType).length, misconceptionId: 'acute-obtuse-swap' },
+    ],
+    clue: 'Hold the square corner of a page against each angle. Is the angle narrower, wider, or the same?',
+    steps: [
+      `${capitalizeText(addArticle(targetType))} angle ${comparison}.`,
+      `That is true of ${formatList(letters)}, which makes ${formatCount(letters.length, `${targetType} angle`)}.`,
     ],
   });
 }

@@ -1,4 +1,5 @@
 import {
+  createAngleCountQuestion,
   createAngleTypeQuestion,
   createAngleVertexQuestion,
   createRayLengthQuestion,
@@ -13,26 +14,27 @@ import {
 } from './lineTemplates.js';
 
 export default [
-  { id: 'figure-kind', difficulty: 1, questionCount: 5, createQuestion: createFigureKindQuestion },
+  { id: 'figure-kind', difficulty: 1, questionCount: 4, createQuestion: createFigureKindQuestion },
   { id: 'angle-type', difficulty: 1, questionCount: 5, createQuestion: createAngleTypeQuestion },
   {
     id: 'angle-vertex',
     difficulty: 1,
-    questionCount: 3,
+    questionCount: 2,
     createQuestion: createAngleVertexQuestion,
   },
-  { id: 'figure-name', difficulty: 2, questionCount: 4, createQuestion: createFigureNameQuestion },
+  { id: 'figure-name', difficulty: 2, questionCount: 3, createQuestion: createFigureNameQuestion },
   {
     id: 'everyday-model',
     difficulty: 1,
     questionCount: 4,
     createQuestion: createEverydayModelQuestion,
   },
+  { id: 'angle-count', difficulty: 1, questionCount: 4, createQuestion: createAngleCountQuestion },
   { id: 'shape-angle', difficulty: 2, questionCount: 7, createQuestion: createShapeAngleQuestion },
   {
     id: 'endpoint-count',
     difficulty: 3,
-    questionCount: 5,
+    questionCount: 4,
     createQuestion: createEndpointCountQuestion,
   },
   { id: 'ray-length', difficulty: 2, questionCount: 3, createQuestion: createRayLengthQuestion },

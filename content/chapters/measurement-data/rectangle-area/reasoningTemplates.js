@@ -1,9 +1,10 @@
 import { createClaimQuestion } from '../../../authoring/claimQuestion.js';
-import { BLANK, createNumericQuestion, pickChild } from '../../../authoring/index.js';
+import { BLANK, createNumericQuestion, formatCount, pickChild } from '../../../authoring/index.js';
+import { drawDataTable } from '../../../figures/dataTable/index.js';
 import { drawRectangle } from '../../../figures/rectangleGrid/index.js';
 import { applyMissingFactorBySubtraction } from '../../../misconceptions/rules/wordProblems.js';
 import { pickRectangle, SIDE_UNITS } from '../shared/rectangles.js';
-import { formatAmount, formatArea } from '../shared/units.js';
+import { FOOT, formatAmount, formatArea } from '../shared/units.js';
 import { explainArea } from './areaSteps.js';
 
 const TILING_SITUATIONS = [
@@ -11,6 +12,28 @@ const TILING_SITUATIONS = [
   { surface: 'quilt', pieces: 'square patches' },
   { surface: 'picture', pieces: 'square tiles' },
   { surface: 'play mat', pieces: 'foam squares' },
+];
+
+const LENGTH_NOTES = [
+  { label: 'Door height', value: 7 },
+  { label: 'Hose length', value: 25 },
+  { label: 'Desk width', value: 4 },
+  { label: 'Pool depth', value: 6 },
+];
+
+const AREA_NOTES = [
+  { label: 'Rug area', value: 24 },
+  { label: 'Patio area', value: 80 },
+  { label: 'Wall area', value: 96 },
+  { label: 'Quilt area', value: 42 },
+];
+
+// Each table has 5 rows, so the count of correct rows never equals the count of wrong rows.
+const NOTE_SETS = [
+  { lengthCount: 2, areaCount: 3, wrongAreaCount: 2 },
+  { lengthCount: 1, areaCount: 4, wrongAreaCount: 3 },
+  { lengthCount: 3, areaCount: 2, wrongAreaCount: 1 },
+  { lengthCount: 3, areaCount: 2, wrongAreaCount: 2 },
 ];
 
 export function createAreaClaimQuestion(random) {
@@ -59,6 +82,37 @@ export function createRowCountQuestion(random) {
     steps: [
       `The rows are equal, so ${BLANK} × ${rowLength} = ${area}.`,
       `Divide to find the missing factor: ${area} ÷ ${rowLength} = ${rowCount} rows.`,
+    ],
+  });
+}
+
+export function createUnitCheckQuestion(random) {
+  const { lengthCount, areaCount, wrongAreaCount } = random.pickInRotation(NOTE_SETS);
+  const lengthRows = random
+    .pickItems(LENGTH_NOTES, lengthCount)
+    .map(({ label, value }) => [label, formatAmount(value, FOOT)]);
+  const areaNotes = random.pickItems(AREA_NOTES, areaCount);
+  const areaRows = areaNotes.map(({ label, value }, index) => [
+    label,
+    index < wrongAreaCount ? formatAmount(value, FOOT) : formatArea(value, FOOT),
+  ]);
+  const rows = random.shuffleItems([...lengthRows, ...areaRows]);
+  const answer = rows.length - wrongAreaCount;
+  return createNumericQuestion({
+    prompt: `${pickChild(random).name} measured some things and made this table. How many rows use the **correct** kind of unit?`,
+    picture: drawDataTable({ headers: ['Measured', 'Result'], rows }),
+    answer,
+    unit: 'rows',
+    distractors: [{ response: rows.length, misconceptionId: 'area-unit-linear' }],
+    clue: 'Take one row at a time. Is it measured along a line, or does it cover a flat space?',
+    steps: [
+      'A distance along a line is measured in feet. An area is measured in square feet.',
+      ...areaNotes
+        .slice(0, wrongAreaCount)
+        .map(
+          ({ label, value }) => `The ${label.toLowerCase()} should be ${formatArea(value, FOOT)}.`,
+        ),
+      `That leaves ${formatCount(answer, 'correct row')}.`,
     ],
   });
 }
