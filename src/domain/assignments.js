@@ -9,26 +9,34 @@ export function getAssignmentStatus({ isCancelled, quizScores }) {
   return quizScores.length >= MAX_QUIZZES_BELOW_PASSING ? 'needsAdult' : 'open';
 }
 
-/** Lists the assignments that count toward the limit, oldest first. */
-export function getUnfinishedAssignments(player) {
-  return player.assignments.filter((assignment) =>
-    ['open', 'needsAdult'].includes(getAssignmentStatus(assignment)),
+function isUnfinished(assignment) {
+  return ['open', 'needsAdult'].includes(getAssignmentStatus(assignment));
+}
+
+/** A target is a need or, with a null `misconceptionId`, a chapter. */
+function isSameTarget(first, second) {
+  return (
+    first.misconceptionId === second.misconceptionId &&
+    (first.misconceptionId !== null || first.chapterId === second.chapterId)
   );
 }
 
-/** Finds the unfinished assignment of a need or, with a null `misconceptionId`, of a chapter. */
-export function findAssignment(player, { chapterId, misconceptionId }) {
-  return getUnfinishedAssignments(player).find(
-    (assignment) =>
-      assignment.misconceptionId === misconceptionId &&
-      (misconceptionId !== null || assignment.chapterId === chapterId),
+/**
+ * Lists the assignments that count toward the limit, oldest first. A target that was assigned on
+ * two devices and then merged is listed, scored and cancelled as one.
+ */
+export function getUnfinishedAssignments(player) {
+  const assignments = player.assignments.filter(isUnfinished);
+  return assignments.filter(
+    (assignment) => assignment === assignments.find((other) => isSameTarget(other, assignment)),
   );
 }
 
 /** @returns {'alreadyAssigned' | 'limitReached' | null} */
 export function getAssignmentObstacle(player, target) {
-  if (findAssignment(player, target)) return 'alreadyAssigned';
-  return getUnfinishedAssignments(player).length >= MAX_ASSIGNMENT_COUNT ? 'limitReached' : null;
+  const assignments = getUnfinishedAssignments(player);
+  if (assignments.some((assignment) => isSameTarget(assignment, target))) return 'alreadyAssigned';
+  return assignments.length >= MAX_ASSIGNMENT_COUNT ? 'limitReached' : null;
 }
 
 /** Returns `player` unchanged when `getAssignmentObstacle` finds an obstacle. */
@@ -45,21 +53,34 @@ export function addAssignment(player, { id, chapterId, misconceptionId, createdA
   return { ...player, assignments: [...player.assignments, assignment] };
 }
 
-function updateAssignment(player, assignmentId, getChanges) {
-  const assignments = player.assignments.map((assignment) =>
-    assignment.id === assignmentId ? { ...assignment, ...getChanges(assignment) } : assignment,
-  );
+function updateAssignments(player, targets, getChanges) {
+  const assignments = player.assignments.map((assignment) => {
+    const isAffected =
+      isUnfinished(assignment) && targets.some((target) => isSameTarget(assignment, target));
+    return isAffected ? { ...assignment, ...getChanges(assignment) } : assignment;
+  });
   return { ...player, assignments };
 }
 
 /** The record stays, so that importing an older backup does not bring the assignment back. */
 export function cancelAssignment(player, assignmentId) {
-  return updateAssignment(player, assignmentId, () => ({ isCancelled: true }));
+  const targets = player.assignments.filter(({ id }) => id === assignmentId);
+  return updateAssignments(player, targets, () => ({ isCancelled: true }));
 }
 
-/** @param {{ id: string, score: number }} quizScore `id` is the quiz's. */
-export function recordAssignmentScore(player, assignmentId, quizScore) {
-  return updateAssignment(player, assignmentId, ({ quizScores }) => ({
-    quizScores: [...quizScores, quizScore],
+/** A quiz counts for the assignment that it was drawn for, and for one of its whole chapter. */
+export function recordAssignmentScore(player, quiz, score) {
+  const targets = [
+    ...player.assignments.filter(({ id }) => id === quiz.assignmentId),
+    { chapterId: quiz.chapterId, misconceptionId: null },
+  ];
+  return updateAssignments(player, targets, ({ quizScores }) => ({
+    quizScores: [...quizScores, { id: quiz.id, score }],
   }));
+}
+
+export function hasCompletedAssignment(player, quizId) {
+  return player.assignments
+    .flatMap((assignment) => assignment.quizScores)
+    .some(({ id, score }) => id === quizId && score >= ASSIGNMENT_PASSING_SCORE);
 }

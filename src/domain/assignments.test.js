@@ -4,6 +4,7 @@ import {
   cancelAssignment,
   getAssignmentObstacle,
   getAssignmentStatus,
+  getUnfinishedAssignments,
   recordAssignmentScore,
 } from './assignments.js';
 
@@ -32,7 +33,7 @@ describe('with three unfinished assignments', () => {
   });
 
   it('allows another after one is done', () => {
-    const scoredPlayer = recordAssignmentScore(player, 'second', { id: 'quiz', score: 8 });
+    const scoredPlayer = recordAssignmentScore(player, { id: 'quiz', assignmentId: 'second' }, 8);
 
     expect(getAssignmentObstacle(scoredPlayer, fourthAssignment)).toBeNull();
   });
@@ -53,4 +54,25 @@ it.each([
   const player = { assignments: [buildAssignment({ misconceptionId: MISCONCEPTION_ID })] };
 
   expect(getAssignmentObstacle(player, target)).toBe(expected);
+});
+
+it('counts a quiz that began before its chapter was assigned', () => {
+  const player = buildPlayer({ assignments: [buildAssignment({ chapterId: 'place-value' })] });
+  const quiz = { id: 'quiz', chapterId: 'place-value', assignmentId: null };
+
+  expect(getUnfinishedAssignments(recordAssignmentScore(player, quiz, 9))).toEqual([]);
+});
+
+describe('one chapter assigned on two devices', () => {
+  const player = buildPlayer({
+    assignments: ['first', 'second'].map((id) => buildAssignment({ id })),
+  });
+
+  it('is listed once', () => {
+    expect(getUnfinishedAssignments(player)).toHaveLength(1);
+  });
+
+  it('is cancelled as one', () => {
+    expect(getUnfinishedAssignments(cancelAssignment(player, 'first'))).toEqual([]);
+  });
 });

@@ -13,7 +13,10 @@ const MIN_GROUP_SIZE = 2;
  *   `themePercentages` is keyed by theme id, and `lastPlayed` is an ISO timestamp.
  */
 export function getClassRow(player, library) {
-  const timestamps = Object.values(player.chapterSummaries).map((summary) => summary.lastPlayed);
+  const timestamps = [
+    ...Object.values(player.chapterSummaries).map((summary) => summary.lastPlayed),
+    ...player.diagnosticResults.map((result) => result.finishedAt),
+  ];
   const percentageEntries = library.themes.map(({ id }) => [
     id,
     getMasteryPercentage(player, library.getThemeChapters(id)),

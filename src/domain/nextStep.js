@@ -1,17 +1,18 @@
-import { getAssignmentStatus } from './assignments.js';
+import { getAssignmentStatus, getUnfinishedAssignments } from './assignments.js';
 import { sortBySequence } from './attempts.js';
 import { isChapterPlayable } from './entitlements.js';
 import { isQuizResumable } from './quiz/quizQueries.js';
 import { getDueChapters } from './reviewSchedule.js';
 
-function isStartChapterWaiting(player, { startChapterId, sequenceNumber }) {
+/** True until the player practices the chapter that a check-up result points to. */
+export function isStartChapterWaiting(player, { startChapterId, sequenceNumber }) {
   const summary = player.chapterSummaries[startChapterId];
   return !summary || summary.sequenceNumber < sequenceNumber;
 }
 
 /**
  * Chooses the one next step that Home offers.
- * @returns {{ type: 'resume' | 'assignment' | 'review' | 'startHere' | 'lastChapter' | 'firstChapter', chapterId: string | null }}
+ * @returns {{ type: 'resume' | 'assignment' | 'review' | 'startHere' | 'lastChapter' | 'firstChapter', chapterId: string | null, openCount?: number }}
  */
 export function getNextStep(player, { library, entitlements, now }) {
   const chapters = library.chapters.filter((chapter) => isChapterPlayable(chapter, entitlements));
@@ -20,10 +21,16 @@ export function getNextStep(player, { library, entitlements, now }) {
   if (isQuizResumable(player.quiz, { library, entitlements })) {
     return { type: 'resume', chapterId: player.quiz.chapterId };
   }
-  const assignment = player.assignments.find(
+  const assignments = getUnfinishedAssignments(player).filter(
     (candidate) => getAssignmentStatus(candidate) === 'open' && isPlayable(candidate.chapterId),
   );
-  if (assignment) return { type: 'assignment', chapterId: assignment.chapterId };
+  if (assignments.length > 0) {
+    return {
+      type: 'assignment',
+      chapterId: assignments[0].chapterId,
+      openCount: assignments.length,
+    };
+  }
 
   if (getDueChapters(player, chapters, now).length > 0) return { type: 'review', chapterId: null };
 

@@ -67,5 +67,6 @@ export function createPlayer(profile) {
     assignments: [],
     diagnosticResults: [],
     quiz: null,
+    previousQuiz: null,
   };
 }

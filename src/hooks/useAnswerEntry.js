@@ -37,6 +37,8 @@ export function useAnswerEntry(question, removedChoices) {
     if (verdict === 'invalid') setErrorMessage(message);
     else submitResponse(response);
     if (verdict === 'correct') celebrateAnswer();
+    // A second chance starts empty, so that Check cannot spend it on the same answer.
+    if (verdict === 'incorrect') setEntry(createAnswerEntry(question));
   }
 
   return { entry, errorMessage, pressKey, changeEntry, checkAnswer };

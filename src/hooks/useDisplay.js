@@ -3,7 +3,7 @@ import { createContext, useContext } from 'react';
 export const DisplayContext = createContext(null);
 
 /**
- * @returns {{ fontScale: number, textScale: number, isNarrow: boolean, isShort: boolean, isMotionReduced: boolean }}
+ * @returns {{ fontScale: number, textScale: number, isNarrow: boolean, isShort: boolean, isTall: boolean, isMotionReduced: boolean }}
  *   `fontScale` is the app's setting, and `textScale` includes the operating system's. `isNarrow`
  *   and `isShort` say that the window is small for its text, so a layout should stack or shrink.
  */

@@ -1,7 +1,8 @@
 import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import ParentalGate from '@/components/gate/ParentalGate';
+// A named import, so that Metro evaluates the gate on first use and not at launch.
+import { ParentalGate } from '@/components/gate/ParentalGate';
 import { useGateStore } from '@/hooks/useAppContext';
 import { ADULT_ROUTES } from './routes';
 

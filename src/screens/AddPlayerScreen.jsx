@@ -1,4 +1,5 @@
 import Button from '@/components/common/Button';
+import LinkRow from '@/components/common/LinkRow';
 import PlayerForm from '@/components/players/PlayerForm';
 import { getLeastUsedAvatarId } from '@/domain/players';
 import { usePlayerStore } from '@/hooks/useAppContext';
@@ -20,6 +21,13 @@ export default function AddPlayerScreen({ navigation }) {
           onPress={() => navigation.navigate('Backup', { isRestoreOnly: true })}
         />
       }
-    />
+    >
+      <LinkRow
+        icon="group-add"
+        label="Add several players"
+        description="For teachers: paste a class list"
+        onPress={() => navigation.navigate('AddSeveralPlayers')}
+      />
+    </PlayerForm>
   );
 }

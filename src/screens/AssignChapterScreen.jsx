@@ -10,11 +10,11 @@ import ThemeTabs from '@/components/progress/ThemeTabs';
 import { library } from '@/content/library';
 import { usePlayerStore } from '@/hooks/useAppContext';
 
-/** `route.params.playerIds` are the players who are selected at first. */
+/** `route.params` has the `playerIds`, and optionally the `themeId`, that are selected at first. */
 export default function AssignChapterScreen({ navigation, route }) {
   const players = usePlayerStore((state) => state.players);
   const [selectedIds, setSelectedIds] = useState(route.params.playerIds);
-  const [theme, setTheme] = useState(library.themes[0]);
+  const [theme, setTheme] = useState(library.getTheme(route.params.themeId) ?? library.themes[0]);
   const selectedPlayers = players.filter(({ id }) => selectedIds.includes(id));
 
   return (

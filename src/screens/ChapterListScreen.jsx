@@ -4,6 +4,7 @@ import ChapterRow from '@/components/lesson/ChapterRow';
 import ThemeBanner from '@/components/lesson/ThemeBanner';
 import { library } from '@/content/library';
 import { isChapterPlayable } from '@/domain/entitlements';
+import { isStartChapterWaiting } from '@/domain/nextStep';
 import { getChapterStars } from '@/domain/progress';
 import { useEntitlements } from '@/hooks/useAppContext';
 import { useActivePlayer } from '@/hooks/useFocusedPlayerStore';
@@ -15,7 +16,9 @@ export default function ChapterListScreen({ navigation, route }) {
   const entitlements = useEntitlements();
   const showQuiz = useOpenQuiz();
   const chapters = library.getThemeChapters(themeId);
-  const diagnosticResult = player.diagnosticResults.find((result) => result.themeId === themeId);
+  const diagnosticResult = player.diagnosticResults.find(
+    (result) => result.themeId === themeId && isStartChapterWaiting(player, result),
+  );
 
   function openChapter(chapter) {
     if (isChapterPlayable(chapter, entitlements)) {

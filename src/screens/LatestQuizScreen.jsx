@@ -9,10 +9,13 @@ import { selectPlayer } from '@/stores/playerStore';
 import { colors } from '@/theme/tokens';
 
 export default function LatestQuizScreen({ navigation, route }) {
-  const { name, quiz } = usePlayerStore((state) => selectPlayer(state, route.params.playerId));
+  const { playerId, quizId, title } = route.params;
+  const player = usePlayerStore((state) => selectPlayer(state, playerId));
+  const { name } = player;
+  const quiz = player.quiz.id === quizId ? player.quiz : player.previousQuiz;
   const status = quiz.finishedAt ? formatDate(quiz.finishedAt) : 'not finished';
   return (
-    <Screen title="Latest quiz" onBack={navigation.goBack}>
+    <Screen title={title} onBack={navigation.goBack}>
       <AppText
         color={colors.mutedText}
       >{`${name} · ${getQuizTitle(quiz, library)} · ${status}`}</AppText>

@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useCallback, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '@/components/common/AppText';
 import { Mascot } from '@/components/common/Artwork';
@@ -11,11 +11,17 @@ import { useDialogStore, useLaunchStore } from '@/hooks/useAppContext';
 import { useFocusedPlayerStore } from '@/hooks/useFocusedPlayerStore';
 import { colors, spacing } from '@/theme/tokens';
 
+const INITIAL_TILE_COUNT = 8;
+
 export default function PlayerPickerScreen({ navigation }) {
-  const { players, unavailableProfiles, activatePlayer } = useFocusedPlayerStore((state) => state);
+  const players = useFocusedPlayerStore((state) => state.players);
+  const unavailableProfiles = useFocusedPlayerStore((state) => state.unavailableProfiles);
+  const activatePlayer = useFocusedPlayerStore((state) => state.activatePlayer);
   const loadState = useLaunchStore((state) => state.loadState);
   const showMessage = useDialogStore((state) => state.showMessage);
   const profileCount = players.length + unavailableProfiles.length;
+  // The first render fills a phone's screen, and the rest follows in a background render.
+  const tileCount = useDeferredValue(MAX_PLAYER_COUNT, INITIAL_TILE_COUNT);
 
   const openPlayer = useCallback(
     (playerId) => {
@@ -43,7 +49,7 @@ export default function PlayerPickerScreen({ navigation }) {
         </AppText>
       </View>
       <View style={[styles.grid, profileCount === 0 && styles.emptyGrid]}>
-        {players.map((player) => (
+        {players.slice(0, tileCount).map((player) => (
           <PlayerTile
             key={player.id}
             id={player.id}

@@ -44,7 +44,7 @@ export default function ProgressScreen({ navigation }) {
       ) : (
         <>
           <PlayerSwitcher player={player} players={players} onSelect={setPlayerId} />
-          <PlayerTab key={player.id} player={player} />
+          <PlayerTab key={player.id} player={player} onShowNeeds={() => setTab('Needs')} />
         </>
       )}
     </Screen>

@@ -15,7 +15,8 @@ import { useResetToChapter } from '@/hooks/useResetToChapter';
 
 export default function ResultsScreen({ navigation }) {
   // A copy, because Retry replaces the player's quiz while this screen is still showing.
-  const [{ name, quiz, diagnosticResults }] = useState(useActivePlayer());
+  const [player] = useState(useActivePlayer());
+  const { name, quiz, diagnosticResults } = player;
   const { isShort } = useDisplay();
   const resetToChapter = useResetToChapter();
   const playSound = usePlaySound();
@@ -53,7 +54,7 @@ export default function ResultsScreen({ navigation }) {
       {diagnosticResult ? (
         <DiagnosticSummary result={diagnosticResult} playerName={name} />
       ) : (
-        <ScoreSummary quiz={quiz} playerName={name} />
+        <ScoreSummary player={player} />
       )}
       {isShort && otherActions}
       <LinkRow label="See my answers" onPress={() => navigation.navigate('Answers')} />

@@ -8,7 +8,8 @@ import { FONT_SCALES, MAX_SPEECH_RATE, MIN_SPEECH_RATE } from '../domain/setting
 
 /** Ids become parts of storage keys, so they exclude the key separator. */
 export const idSchema = z.string().regex(/^[a-zA-Z0-9-]{1,64}$/);
-export const timestampSchema = z.string().datetime();
+// `datetime()` would compile this same pattern again for every value.
+export const timestampSchema = z.string().regex(z.datetimeRegex({}), 'Invalid datetime');
 
 const countSchema = z.number().int().nonnegative().safe();
 const scoreSchema = countSchema.max(QUIZ_QUESTION_COUNT);
@@ -133,6 +134,7 @@ export const playerSchema = profileSchema.extend({
   assignments: z.array(assignmentSchema),
   diagnosticResults: z.array(diagnosticResultSchema),
   quiz: quizSchema.nullable(),
+  previousQuiz: quizSchema.nullable(),
   aliasIds: z.array(idSchema).optional(),
   needsBeforeMerge: z
     .object({ sequenceNumber: countSchema, needs: z.array(needSchema) })

@@ -8,6 +8,7 @@ import {
   createQuizPlan,
   getRequestedChapterIds,
   shouldResumeQuiz,
+  wouldAbandonQuiz,
 } from '../domain/quiz/quizPlans.js';
 import { getQuizChapterIds } from '../domain/quiz/quizQueries.js';
 import * as transitions from '../domain/quiz/quizTransitions.js';
@@ -131,6 +132,10 @@ export function createQuizStore({
         set({ isOpening: false });
       }
     },
+
+    /** Returns the unfinished quiz that `openQuiz(request)` would replace, or null. */
+    getAbandonedQuiz: (request) =>
+      wouldAbandonQuiz(getPlayer(), request, createContext()) ? getPlayer().quiz : null,
 
     /** Returns the grade that `response` gets on the current question, without recording it. */
     getGrade: (response) =>

@@ -59,7 +59,10 @@ describe('Needs', () => {
     await relaunchApp(services);
     await openPlayer('Sam');
     expect(screen.queryByText(misconception.title)).toBeNull();
-    await playNextStep(/^Picked for you: /);
+    await pressControl(/^Picked for you: /);
+    await finishQuiz();
+    expect(screen.getByText('You finished the work picked for you!')).toBeOnTheScreen();
+    await pressControl('Home');
 
     await openAdultScreen('Progress');
     expect(screen.getByText('Done, with 10 of 10.')).toBeOnTheScreen();

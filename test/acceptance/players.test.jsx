@@ -10,6 +10,7 @@ import {
   launchToHome,
   openAdultScreen,
   openEditPlayer,
+  openMenuItem,
   pressControl,
   relaunchApp,
   typeText,
@@ -112,6 +113,17 @@ describe('editing a player', () => {
     expect(getButtonNames()).toEqual(['Samira, 0%', 'Add player']);
   });
 
+  it('keeps the read-aloud option', async () => {
+    await launchApp();
+    await addPlayer('Sam');
+    await openEditPlayer('Sam');
+    await pressControl('Read each question aloud');
+    await pressControl('Save');
+    await openEditPlayer('Sam');
+
+    expect(screen.getByLabelText('Read each question aloud')).toBeChecked();
+  });
+
   it('saves a player under their own name', async () => {
     await launchApp();
     await addPlayer('Sam');
@@ -186,6 +198,13 @@ describe('deleting a player', () => {
 
     expect(screen.getByLabelText('Sam, 0%')).toBeOnTheScreen();
   });
+});
+
+it('switches player from the drawer', async () => {
+  await launchToHome();
+  await openMenuItem('Switch player');
+
+  expect(screen.getByText('Who is playing?')).toBeOnTheScreen();
 });
 
 it('switches player from the avatar on Home', async () => {

@@ -53,6 +53,13 @@ describe('Second chance', () => {
     expect(screen.getByText('Answer')).toBeOnTheScreen();
   });
 
+  it('clears the first try, so that Check cannot repeat it', async () => {
+    await pressControl('Second chance');
+    await pressControl('Check');
+
+    expect(screen.getByText('Pick an answer first.')).toBeOnTheScreen();
+  });
+
   it('grades the second try', async () => {
     await pressControl('Second chance');
     await submitResponse(choiceQuestion.answer);

@@ -2,7 +2,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import seedrandom from 'seedrandom';
-import { pickRandomItem } from '@/domain/collections';
+import { pickRandomItem, shuffleItems, sortBy } from '@/domain/collections';
 import { createFakeServices } from '../../dev/fakes/fakeServices';
 import { getWrongResponse } from '../../dev/simulation/responses';
 import {
@@ -36,12 +36,25 @@ const getRandom = seedrandom.alea(SEED);
 const pickItem = (items) => pickRandomItem(items, getRandom);
 const backHandlers = new Set();
 
+const pressCounts = new Map();
+
+/** Favoring untried controls takes the walk to every screen. */
+function pickLeastPressedControl(controls) {
+  const getPressCount = ({ props }) => pressCounts.get(props.accessibilityLabel) ?? 0;
+  const [control] = sortBy(shuffleItems(controls, getRandom), getPressCount);
+  pressCounts.set(control.props.accessibilityLabel, getPressCount(control) + 1);
+  return control;
+}
+
 function pressRandomControl({ tapCount = 1, isForward = false } = {}) {
   const controls = getVisibleControls();
   const forwardControls = controls.filter(({ props }) =>
     FORWARD_CONTROL_PATTERN.test(props.accessibilityLabel),
   );
-  const control = pickItem(isForward && forwardControls.length > 0 ? forwardControls : controls);
+  const control =
+    isForward && forwardControls.length > 0
+      ? pickItem(forwardControls)
+      : pickLeastPressedControl(controls);
   // One batch, so that the later taps arrive before the next render and bypass the tap guard.
   return act(async () => {
     for (let index = 0; index < tapCount; index += 1) fireEvent.press(control);
@@ -50,12 +63,17 @@ function pressRandomControl({ tapCount = 1, isForward = false } = {}) {
 
 function moveForward() {
   const controlNames = getVisibleControls().map((control) => control.props.accessibilityLabel);
-  if (controlNames.includes('Enter') && screen.queryByTestId('gate-question')) return passGate();
+
   if (!controlNames.includes('Check')) return pressRandomControl({ isForward: true });
   const question = getShownQuestion();
   const hasAllChoices = !question.choices || screen.getAllByRole('radio').length === 4;
   const wrongResponse = question.misconceptionResponses[0]?.response ?? getWrongResponse(question);
   return submitResponse(hasAllChoices && getRandom() < 0.2 ? wrongResponse : question.answer);
+}
+
+function exploreScreen() {
+  const isAtGate = screen.queryByTestId('gate-question') && !screen.queryByTestId('dialog');
+  return isAtGate ? passGate() : pressRandomControl();
 }
 
 function pressSystemBack() {
@@ -79,12 +97,12 @@ async function changeClockInBackground({ clock }) {
 }
 
 const WEIGHTED_ACTIONS = [
-  { weight: 25, performAction: moveForward },
-  { weight: 12, performAction: () => pressRandomControl() },
+  { weight: 18, performAction: moveForward },
+  { weight: 18, performAction: exploreScreen },
   { weight: 3, performAction: () => pressRandomControl({ tapCount: 2 }) },
   { weight: 3, performAction: () => pressRandomControl({ tapCount: 2, isForward: true }) },
   { weight: 3, performAction: typeRandomText },
-  { weight: 2, performAction: pressSystemBack },
+  { weight: 5, performAction: pressSystemBack },
   { weight: 1, performAction: changeClockInBackground },
   { weight: 1, performAction: relaunchApp },
 ].flatMap(({ weight, performAction }) => Array(weight).fill(performAction));

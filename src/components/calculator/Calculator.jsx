@@ -1,4 +1,4 @@
-import { useReducer } from 'react';
+import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import IconButton from '@/components/common/IconButton';
 import { applyCalculatorKey, createCalculatorState } from '@/domain/calculator';
@@ -12,13 +12,19 @@ import CalculatorKeypad from './CalculatorKeypad';
 const MIN_DISPLAY_HEIGHT = 86;
 const SHORT_MIN_DISPLAY_HEIGHT = 64;
 
+const INITIAL_STATE = createCalculatorState();
+
 /**
  * Fills its parent, up to the height of a large phone.
+ * @param {object} [props.state] Held by the parent, whose `useState` setter is `onStateChange`.
  * @param {Function} [props.onClose] Shows a Close control.
  */
-export default function Calculator({ onClose }) {
+export default function Calculator({ state = INITIAL_STATE, onStateChange, onClose }) {
   const { textScale, isShort } = useDisplay();
-  const [state, pressKey] = useReducer(applyCalculatorKey, undefined, createCalculatorState);
+  const pressKey = useCallback(
+    (key) => onStateChange((current = INITIAL_STATE) => applyCalculatorKey(current, key)),
+    [onStateChange],
+  );
   const minHeight = (isShort ? SHORT_MIN_DISPLAY_HEIGHT : MIN_DISPLAY_HEIGHT) * textScale;
 
   return (

@@ -29,6 +29,12 @@ export default function ClassTab({ players, onSelectPlayer }) {
           label="Add several players"
           onPress={() => navigation.navigate('AddSeveralPlayers')}
         />
+        <Button
+          variant="secondary"
+          isSmall
+          label="Reports and gradebook"
+          onPress={() => navigation.navigate('Report')}
+        />
       </WrappingRow>
       <Section title="Class mastery by theme">
         <ClassTable players={shownPlayers} onSelectPlayer={onSelectPlayer} />

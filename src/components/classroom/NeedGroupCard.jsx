@@ -44,7 +44,9 @@ export default function NeedGroupCard({ group, allPlayers, isInitiallyExpanded }
         variant="tonal"
         isSmall
         label="Pick a chapter for this group"
-        onPress={() => navigation.navigate('AssignChapter', { playerIds })}
+        onPress={() =>
+          navigation.navigate('AssignChapter', { playerIds, themeId: chapter.themeId })
+        }
       />
     </ExpandableCard>
   );

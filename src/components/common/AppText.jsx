@@ -37,6 +37,6 @@ export default function AppText({
 
 const styles = StyleSheet.create({
   // Text in a row wraps only if it may shrink.
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, minWidth: 0 },
   centered: { textAlign: 'center' },
 });

@@ -9,6 +9,7 @@ import { MAX_TEXT_SCALE } from '@/theme/typography';
 // In points at a text scale of 1.
 const NARROW_WIDTH = 300;
 const SHORT_HEIGHT = 720;
+const TALL_HEIGHT = 920;
 
 export default function DisplayProvider({ children }) {
   const { width, height, fontScale: systemFontScale } = useWindowDimensions();
@@ -18,9 +19,10 @@ export default function DisplayProvider({ children }) {
   const textScale = Math.min(fontScale * systemFontScale, MAX_TEXT_SCALE);
   const isNarrow = Math.min(width, MAX_CONTENT_WIDTH) / textScale < NARROW_WIDTH;
   const isShort = height / Math.max(textScale, 1) < SHORT_HEIGHT;
+  const isTall = height / Math.max(textScale, 1) >= TALL_HEIGHT;
   const display = useMemo(
-    () => ({ fontScale, textScale, isNarrow, isShort, isMotionReduced }),
-    [fontScale, textScale, isNarrow, isShort, isMotionReduced],
+    () => ({ fontScale, textScale, isNarrow, isShort, isTall, isMotionReduced }),
+    [fontScale, textScale, isNarrow, isShort, isTall, isMotionReduced],
   );
 
   return <DisplayContext value={display}>{children}</DisplayContext>;

@@ -9,7 +9,7 @@ import MultiplicationStep from './MultiplicationStep';
 import PinStep from './PinStep';
 
 /** Asks for a multiplication, and then for the adult PIN unless it is known that there is none. */
-export default function ParentalGate({ onPass, onClose }) {
+export function ParentalGate({ onPass, onClose }) {
   const { status: pinStatus, loadPin } = usePinStore((state) => state);
   const [isProductCorrect, setProductCorrect] = useState(false);
 

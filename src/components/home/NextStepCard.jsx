@@ -15,7 +15,7 @@ import { useOpenQuiz } from '@/hooks/useOpenQuiz';
 import { colors, spacing } from '@/theme/tokens';
 
 /** A step with a `quizRequest` opens a quiz, and any other opens its chapter's lesson. */
-function describeStep({ type, chapterId }, quiz) {
+function describeStep({ type, chapterId, openCount }, quiz) {
   const title = library.getChapter(chapterId)?.title;
   switch (type) {
     case 'resume':
@@ -25,7 +25,11 @@ function describeStep({ type, chapterId }, quiz) {
         quizRequest: quiz,
       };
     case 'assignment':
-      return { overline: 'Picked for you', title, quizRequest: { mode: 'practice', chapterId } };
+      return {
+        overline: openCount > 1 ? `Picked for you (${openCount} to go)` : 'Picked for you',
+        title,
+        quizRequest: { mode: 'practice', chapterId },
+      };
     case 'review':
       return {
         overline: 'Time to review',

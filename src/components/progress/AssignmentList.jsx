@@ -11,7 +11,7 @@ import {
   getUnfinishedAssignments,
 } from '@/domain/assignments';
 import { QUIZ_QUESTION_COUNT } from '@/domain/quizStars';
-import { usePlayerStore } from '@/hooks/useAppContext';
+import { useDialogStore, usePlayerStore } from '@/hooks/useAppContext';
 
 const SHOWN_DONE_COUNT = 2;
 const CARD_TONES = { done: 'success', needsAdult: 'clue' };
@@ -29,11 +29,24 @@ function describeAssignment(assignment, playerName) {
 
 function AssignmentCard({ player, assignment }) {
   const cancelAssignment = usePlayerStore((state) => state.cancelAssignment);
+  const showDialog = useDialogStore((state) => state.showDialog);
   const status = getAssignmentStatus(assignment);
   const subject =
     library.getMisconception(assignment.misconceptionId) ??
     library.getChapter(assignment.chapterId);
   const title = subject?.title ?? 'A chapter that is no longer in the app';
+
+  async function confirmRemoval() {
+    const isConfirmed = await showDialog({
+      title: 'Remove this assignment?',
+      message: title,
+      actions: [
+        { label: 'Keep it', variant: 'secondary' },
+        { label: 'Remove', variant: 'danger', value: true },
+      ],
+    });
+    if (isConfirmed) cancelAssignment(player.id, assignment.id);
+  }
 
   return (
     <Card tone={CARD_TONES[status]}>
@@ -45,7 +58,7 @@ function AssignmentCard({ player, assignment }) {
           <IconButton
             icon="delete-outline"
             label={`Remove assignment: ${title}`}
-            onPress={() => cancelAssignment(player.id, assignment.id)}
+            onPress={confirmRemoval}
           />
         )}
       </Row>

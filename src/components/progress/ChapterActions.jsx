@@ -17,7 +17,17 @@ export default function ChapterActions({
   const navigation = useNavigation();
   const entitlements = useEntitlements();
   if (!isChapterPlayable(library.getChapter(chapterId), entitlements)) {
-    return <StatusMessage tone="info" message="This chapter is locked." />;
+    return (
+      <>
+        <StatusMessage tone="info" message="This chapter is locked." />
+        <Button
+          variant="secondary"
+          isSmall
+          label="Open the Store"
+          onPress={() => navigation.navigate('Store')}
+        />
+      </>
+    );
   }
 
   const target = { chapterId, misconceptionId };

@@ -74,10 +74,12 @@ export default function NeedCard({ player, need, isInitiallyExpanded }) {
       <AppText variant="caption" color={colors.mutedText}>
         {describeNeedFrequency(need)}
       </AppText>
-      <NeedExamples need={need} playerName={player.name} />
+
       <Overline text="Try this · 5 minutes" color={colors.success} />
       <MathText variant="caption" text={remediationActivity} />
       <ChapterActions players={[player]} chapterId={chapter.id} misconceptionId={id} />
+      <Overline text="Recent answers" />
+      <NeedExamples need={need} playerName={player.name} />
     </ExpandableCard>
   );
 }

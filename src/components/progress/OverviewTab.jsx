@@ -2,16 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import LinkRow from '@/components/common/LinkRow';
 import Section from '@/components/common/Section';
 import { library } from '@/content/library';
-import { isAnswered } from '@/domain/attempts';
 import { formatDate } from '@/domain/dateFormat';
+import { getNeeds } from '@/domain/needs';
 import { formatCount } from '@/domain/numberFormat';
 import { getNeedsPracticeChapters } from '@/domain/progress';
-import { getQuizScore } from '@/domain/quiz/quizQueries';
-import { getQuizTitle } from '@/domain/quiz/quizText';
 import { useEntitlements } from '@/hooks/useAppContext';
 import AssignmentList from './AssignmentList';
 import ChapterAccuracyCard from './ChapterAccuracyCard';
 import MasteryChart from './MasteryChart';
+import QuizLinks from './QuizLinks';
 
 function StartChapters({ player }) {
   const results = player.diagnosticResults.filter((result) =>
@@ -20,43 +19,38 @@ function StartChapters({ player }) {
   if (results.length === 0) return null;
   return (
     <Section title="Start here">
-      {results.map(({ id, startChapterId, finishedAt, knownChapterIds }) => (
+      {results.map(({ id, startChapterId, finishedAt }) => (
         <ChapterAccuracyCard
           key={id}
           player={player}
           chapter={library.getChapter(startChapterId)}
-          note={`From the check-up on ${formatDate(finishedAt)}, which cleared ${formatCount(knownChapterIds.length, 'chapter')}.`}
+          note={`From the check-up on ${formatDate(finishedAt)}.`}
         />
       ))}
     </Section>
   );
 }
 
-function LatestQuizLink({ player: { id, quiz } }) {
-  const navigation = useNavigation();
-  const answeredCount = quiz?.attempts.filter(isAnswered).length;
-  if (!answeredCount) return null;
-  return (
-    <LinkRow
-      icon="fact-check"
-      label="Latest quiz"
-      description={`${getQuizTitle(quiz, library)}: ${getQuizScore(quiz)} of ${answeredCount} right`}
-      onPress={() => navigation.navigate('LatestQuiz', { playerId: id })}
-    />
-  );
-}
-
-export default function OverviewTab({ player }) {
+export default function OverviewTab({ player, onShowNeeds }) {
   const navigation = useNavigation();
   const chapters = getNeedsPracticeChapters(player, library.chapters, useEntitlements());
+  const needCount = getNeeds(player, 'active', library).length;
 
   return (
     <>
+      {needCount > 0 && (
+        <LinkRow
+          icon="lightbulb-outline"
+          label={`${formatCount(needCount, 'need')} found`}
+          description="See the mistake and what to do about it"
+          onPress={onShowNeeds}
+        />
+      )}
+      <AssignmentList player={player} />
       <Section title="Mastery by theme">
         <MasteryChart player={player} />
       </Section>
-      <LatestQuizLink player={player} />
-      <AssignmentList player={player} />
+      <QuizLinks player={player} />
       <StartChapters player={player} />
       {chapters.length > 0 && (
         <Section title="Needs practice">

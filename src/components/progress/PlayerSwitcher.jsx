@@ -3,6 +3,7 @@ import AppText from '@/components/common/AppText';
 import { Avatar } from '@/components/common/Artwork';
 import Icon from '@/components/common/Icon';
 import PressableSurface from '@/components/common/PressableSurface';
+import Row from '@/components/common/Row';
 import { useDialogStore } from '@/hooks/useAppContext';
 import { spacing } from '@/theme/tokens';
 
@@ -18,6 +19,16 @@ export default function PlayerSwitcher({ player, players, onSelect }) {
     onSelect((await showDialog({ title: 'Whose progress?', actions })) ?? player.id);
   }
 
+  const profile = (
+    <>
+      <Avatar avatarId={player.avatarId} size={36} />
+      <AppText variant="label" style={styles.name}>
+        {player.name}
+      </AppText>
+    </>
+  );
+  if (players.length === 1) return <Row>{profile}</Row>;
+
   return (
     <PressableSurface
       variant="tonal"
@@ -25,10 +36,7 @@ export default function PlayerSwitcher({ player, players, onSelect }) {
       onPress={choosePlayer}
       style={styles.switcher}
     >
-      <Avatar avatarId={player.avatarId} size={36} />
-      <AppText variant="label" style={styles.name}>
-        {player.name}
-      </AppText>
+      {profile}
       <Icon name="expand-more" />
     </PressableSurface>
   );

@@ -6,30 +6,22 @@ import StatusMessage from '@/components/common/StatusMessage';
 import { useDisplay } from '@/hooks/useDisplay';
 import { ANSWER_INPUTS } from './answerInputs';
 
-const MAX_PROMPT_LENGTH_FOR_FULL_KEYPAD = 140;
-
 /**
  * The fixed controls below a question. A typed answer's field stays here, beside its keypad, so it
  * is visible however far the question is scrolled.
  * @param {object} props.answer The result of `useAnswerEntry`.
  */
-export default function AnswerControls({ question, answer, helpBar }) {
+export default function AnswerControls({ question, answer, isKeypadCompact, helpBar }) {
   const { isShort } = useDisplay();
   const { Input, extraKey } = ANSWER_INPUTS[question.kind];
   const isTyped = extraKey !== undefined;
-  const isQuestionTall =
-    question.imageId !== null || question.prompt.length > MAX_PROMPT_LENGTH_FOR_FULL_KEYPAD;
 
   const message = answer.errorMessage && <StatusMessage message={answer.errorMessage} />;
   const field = isTyped && (
     <Input question={question} entry={answer.entry} onChange={answer.changeEntry} />
   );
   const keypad = isTyped && (
-    <Keypad
-      extraKey={extraKey}
-      isCompact={isShort || isQuestionTall}
-      onKeyPress={answer.pressKey}
-    />
+    <Keypad extraKey={extraKey} isCompact={isKeypadCompact} onKeyPress={answer.pressKey} />
   );
   const checkButton = <Button label="Check" onPress={answer.checkAnswer} />;
 

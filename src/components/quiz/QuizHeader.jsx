@@ -6,7 +6,7 @@ import Row from '@/components/common/Row';
 import { getQuizPosition } from '@/domain/quiz/quizQueries';
 import { useDisplay } from '@/hooks/useDisplay';
 
-export default function QuizHeader({ quiz, onLeave, onToggleTool }) {
+export default function QuizHeader({ quiz, onLeave, onOpenTool }) {
   const { isNarrow } = useDisplay();
   const { number, total } = getQuizPosition(quiz);
   const isDiagnostic = quiz.mode === 'diagnostic';
@@ -29,13 +29,9 @@ export default function QuizHeader({ quiz, onLeave, onToggleTool }) {
         </AppText>
       </Row>
       {!isDiagnostic && (
-        <IconButton
-          icon="calculate"
-          label="Calculator"
-          onPress={() => onToggleTool('calculator')}
-        />
+        <IconButton icon="calculate" label="Calculator" onPress={() => onOpenTool('calculator')} />
       )}
-      <IconButton icon="gesture" label="Blackboard" onPress={() => onToggleTool('blackboard')} />
+      <IconButton icon="gesture" label="Blackboard" onPress={() => onOpenTool('blackboard')} />
     </Row>
   );
 }

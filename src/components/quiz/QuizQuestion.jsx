@@ -2,7 +2,7 @@ import { useState } from 'react';
 import Screen from '@/components/common/Screen';
 import { library } from '@/content/library';
 import { isTypedQuestion } from '@/domain/grading';
-import { getVisibleChoices } from '@/domain/quiz/quizQueries';
+import { getCurrentAttempt, getVisibleChoices } from '@/domain/quiz/quizQueries';
 import { useAnswerEntry } from '@/hooks/useAnswerEntry';
 import { useDisplay } from '@/hooks/useDisplay';
 import { useScrollIntoView } from '@/hooks/useScrollIntoView';
@@ -13,10 +13,19 @@ import ClueCard from './ClueCard';
 import FeedbackControls from './FeedbackControls';
 import HelpBar from './HelpBar';
 import QuestionCard from './QuestionCard';
-import QuizToolOverlay from './QuizToolOverlay';
+// A named import, so that Metro evaluates the tools and react-native-svg only on first use.
+import { QuizToolOverlay } from './QuizToolOverlay';
+import ResponseCard from './ResponseCard';
 
-/** One question of the quiz. It is keyed by question, so its answer and drawing last until Next. */
-export default function QuizQuestion({ player, header, tool, onCloseTool, onFinish }) {
+/** One question of the quiz. It is keyed by question, so its answer and tools last until Next. */
+export default function QuizQuestion({
+  player,
+  header,
+  isKeypadCompact,
+  tool,
+  onCloseTool,
+  onFinish,
+}) {
   const { quiz } = player;
   const { current } = quiz;
   const question = library.getQuestion(current.questionId);
@@ -26,16 +35,18 @@ export default function QuizQuestion({ player, header, tool, onCloseTool, onFini
   const { scrollRef, scrollIntoView } = useScrollIntoView();
   const answer = useAnswerEntry(question, current.removedChoices);
   const [drawing, setDrawing] = useState();
+  const [calculation, setCalculation] = useState();
 
   if (tool) {
     return (
       <QuizToolOverlay
         tool={tool}
-        header={header}
         question={question}
         choices={choices}
         drawing={drawing}
         onDrawingChange={setDrawing}
+        calculation={calculation}
+        onCalculationChange={setCalculation}
         onClose={onCloseTool}
       />
     );
@@ -43,10 +54,16 @@ export default function QuizQuestion({ player, header, tool, onCloseTool, onFini
 
   const { Input } = ANSWER_INPUTS[question.kind];
   const isAnswering = current.phase === 'answering';
+  const firstTry = current.phase !== 'answered' && getCurrentAttempt(quiz);
   // A short screen has no room for the help bar among the fixed controls.
   const helpBar = <HelpBar player={player} question={question} />;
   const footer = isAnswering ? (
-    <AnswerControls question={question} answer={answer} helpBar={!isShort && helpBar} />
+    <AnswerControls
+      question={question}
+      answer={answer}
+      isKeypadCompact={isKeypadCompact}
+      helpBar={!isShort && helpBar}
+    />
   ) : (
     <FeedbackControls quiz={quiz} onFinish={onFinish} />
   );
@@ -58,6 +75,9 @@ export default function QuizQuestion({ player, header, tool, onCloseTool, onFini
         speechText={[question.spokenPrompt ?? question.prompt, ...choices].join('\n')}
         isReadAutomatically={player.autoReadOn && isAnswering}
       />
+      {firstTry && (
+        <ResponseCard label="First try" question={question} response={firstTry.response} />
+      )}
       {isAnswering ? (
         <>
           {current.clued && <ClueCard clue={question.clue} onLayout={scrollIntoView} />}

@@ -18,15 +18,22 @@ function getOutcomeText(attempt) {
   return attempt.clued ? 'Right with a clue' : 'Right';
 }
 
+function getOutcomeMark(attempt) {
+  if (attempt.response === null) return { icon: 'menu-book', color: colors.mutedText };
+  return attempt.correct
+    ? { icon: 'check-circle', color: colors.success }
+    : { icon: 'cancel', color: colors.error };
+}
+
 function AnswerItem({ attempt, number, speakerName }) {
   const question = library.getQuestion(attempt.questionId);
   const prompt = question?.prompt ?? 'This question is no longer in the app.';
-  const color = attempt.correct ? colors.success : colors.error;
+  const { icon, color } = getOutcomeMark(attempt);
   const heading = `${number}. ${getOutcomeText(attempt)}`;
   const header = (
     <>
       <Row>
-        <Icon name={attempt.correct ? 'check-circle' : 'cancel'} size={20} color={color} />
+        <Icon name={icon} size={20} color={color} />
         <AppText variant="smallLabel" color={color}>
           {heading}
         </AppText>

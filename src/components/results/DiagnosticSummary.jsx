@@ -10,7 +10,7 @@ import { colors } from '@/theme/tokens';
 export default function DiagnosticSummary({ result, playerName }) {
   const { knownChapterIds, startChapterId } = result;
   const message = knownChapterIds.includes(startChapterId)
-    ? `You knew all of it, ${playerName}! Now go and collect the stars.`
+    ? `You knew everything we asked, ${playerName}! Now go and collect the stars.`
     : `We found a good place for you to start, ${playerName}.`;
 
   return (

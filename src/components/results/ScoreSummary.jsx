@@ -4,7 +4,9 @@ import { Mascot } from '@/components/common/Artwork';
 import Card from '@/components/common/Card';
 import ScaleIn from '@/components/common/ScaleIn';
 import StarRating from '@/components/common/StarRating';
+import StatusMessage from '@/components/common/StatusMessage';
 import AwardRow from '@/components/quiz/AwardRow';
+import { hasCompletedAssignment } from '@/domain/assignments';
 import { getQuizScore } from '@/domain/quiz/quizQueries';
 import { getQuizStars, QUIZ_QUESTION_COUNT } from '@/domain/quizStars';
 import { useDisplay } from '@/hooks/useDisplay';
@@ -20,7 +22,8 @@ function getEncouragement(starCount, playerName) {
   return messagesByStarCount[starCount];
 }
 
-export default function ScoreSummary({ quiz, playerName }) {
+export default function ScoreSummary({ player }) {
+  const { quiz } = player;
   const { isShort } = useDisplay();
   const score = getQuizScore(quiz);
   const starCount = getQuizStars(score);
@@ -45,9 +48,14 @@ export default function ScoreSummary({ quiz, playerName }) {
           {`${score} / ${QUIZ_QUESTION_COUNT}`}
         </AppText>
         <AppText color={colors.mutedText} isCentered>
-          {getEncouragement(starCount, playerName)}
+          {getEncouragement(starCount, player.name)}
         </AppText>
       </View>
+      {hasCompletedAssignment(player, quiz.id) && (
+        <Card tone="success">
+          <StatusMessage tone="success" message="You finished the work picked for you!" />
+        </Card>
+      )}
       {quiz.awards.length > 0 && (
         <Card>
           {starAward && (

@@ -94,10 +94,11 @@ export function mergeProgress(local, imported, library) {
   const histories = mergeAllHistories([local, imported]);
   const observedNeeds = mergeObservedNeeds(players);
   // The sort is stable, so a tie keeps the local quiz.
-  const { quiz, lastChapterId } = sortBy(players, getQuizSequenceNumber).at(-1);
+  const { quiz, previousQuiz, lastChapterId } = sortBy(players, getQuizSequenceNumber).at(-1);
   const unitedPlayer = {
     ...addAliases(local.player, imported.player),
     quiz,
+    previousQuiz,
     lastChapterId,
     lastSequenceNumber: Math.max(...players.map((player) => player.lastSequenceNumber)),
     chapterSummaries: mergeByKey(

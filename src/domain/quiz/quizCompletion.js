@@ -28,13 +28,11 @@ function recordDiagnosticResult(player, library) {
 
 function finishQuiz(player, { library, now, getRandom }) {
   const quiz = { ...player.quiz, finishedAt: now.toISOString() };
-  if (quiz.mode === 'diagnostic') return recordDiagnosticResult({ ...player, quiz }, library);
+  const finishedPlayer = { ...player, quiz, previousQuiz: null };
+  if (quiz.mode === 'diagnostic') return recordDiagnosticResult(finishedPlayer, library);
 
   const score = getQuizScore(quiz);
-  const scoredPlayer = recordAssignmentScore({ ...player, quiz }, quiz.assignmentId, {
-    id: quiz.id,
-    score,
-  });
+  const scoredPlayer = recordAssignmentScore(finishedPlayer, quiz, score);
   const hasThreeStars = quiz.mode === 'practice' && getQuizStars(score) === MAX_STAR_COUNT;
   return hasThreeStars ? grantAward(scoredPlayer, 'threeStars', getRandom) : scoredPlayer;
 }

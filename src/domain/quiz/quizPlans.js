@@ -27,7 +27,7 @@ function getReviewChapters(player, playableChapters, { library, now }) {
   return sortBy(dueChapters, getRank).slice(0, MAX_REVIEW_CHAPTER_COUNT);
 }
 
-/** Any practice in an assigned chapter counts toward its assignment, open ones first. */
+/** Finds the assignment that a practice quiz in the chapter is drawn for, open ones first. */
 function findChapterAssignment(player, chapterId) {
   const assignments = getUnfinishedAssignments(player).filter(
     (assignment) => assignment.chapterId === chapterId,
@@ -40,6 +40,15 @@ export function shouldResumeQuiz({ quiz }, { mode, chapterId = null, themeId = n
   const isSameQuiz =
     quiz?.mode === mode && quiz.chapterId === chapterId && quiz.themeId === themeId;
   return isSameQuiz && isQuizResumable(quiz, context);
+}
+
+/** True when `request` would replace an unfinished quiz that the player has worked on. */
+export function wouldAbandonQuiz(player, request, context) {
+  return (
+    player.quiz?.attempts.length > 0 &&
+    isQuizResumable(player.quiz, context) &&
+    !shouldResumeQuiz(player, request, context)
+  );
 }
 
 /** Returns the ids of the playable chapters that `request` draws from. */

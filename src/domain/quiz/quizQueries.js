@@ -10,6 +10,11 @@ export function getQuizScore(quiz) {
   return countCorrect(quiz.attempts);
 }
 
+/** Returns the quiz that the player finished last, or null. */
+export function getLastFinishedQuiz({ quiz, previousQuiz }) {
+  return quiz?.finishedAt ? quiz : previousQuiz;
+}
+
 /** Returns the attempt at the current question, or undefined before its first Check. */
 export function getCurrentAttempt(quiz) {
   return quiz.attempts.find((attempt) => attempt.questionId === quiz.current.questionId);
@@ -35,10 +40,14 @@ export function getQuizPosition(quiz) {
   };
 }
 
-/** Returns the ids of the chapters that the quiz has asked about or still may. */
-export function getQuizChapterIds(quiz) {
+/** Returns the ids of the questions that the quiz has asked or still may. */
+export function getQuizQuestionIds(quiz) {
   const askedIds = [...quiz.attempts, quiz.current].flatMap((entry) => entry?.questionId ?? []);
-  return [...new Set([...askedIds, ...quiz.queuedQuestionIds].map(getQuestionChapterId))];
+  return [...askedIds, ...quiz.queuedQuestionIds];
+}
+
+export function getQuizChapterIds(quiz) {
+  return [...new Set(getQuizQuestionIds(quiz).map(getQuestionChapterId))];
 }
 
 export function getDiagnosticState(quiz, library) {

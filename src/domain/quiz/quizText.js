@@ -2,6 +2,7 @@ import { formatTypedNumber } from '../answerEntry.js';
 import { gradeAnswer } from '../grading.js';
 import { formatCount } from '../numberFormat.js';
 import { getQuizStars, QUIZ_QUESTION_COUNT } from '../quizStars.js';
+import { parseFractionResponse } from '../responseParsing.js';
 import { getQuizScore } from './quizQueries.js';
 
 export function getQuizTitle({ mode, chapterId, themeId }, library) {
@@ -22,8 +23,9 @@ function attachUnit(amount, unit) {
   if (unit === null) return amount;
   if (unit === '$') return `$${amount}`;
   if (/^[°¢]$/.test(unit)) return amount + unit;
-  // The bank has no singular for `unit`, and "1 inches" would be wrong.
-  return amount === '1' ? amount : `${amount} ${unit}`;
+  // The bank has no singular for `unit`, and "1 inches" or "3/4 inches" would be wrong.
+  const { value } = parseFractionResponse(amount);
+  return value?.gt(0) && value.lte(1) ? amount : `${amount} ${unit}`;
 }
 
 /** Converts a response or an answer key to math text, with its unit or its region's label. */

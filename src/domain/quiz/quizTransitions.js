@@ -10,7 +10,12 @@ import { createRange, shuffleItems } from '../collections.js';
 import { gradeAnswer } from '../grading.js';
 import { addPowerUps } from '../powerUps.js';
 import { completeQuestion } from './quizCompletion.js';
-import { canUsePowerUp, getCurrentAttempt, getNextQuestionId } from './quizQueries.js';
+import {
+  canUsePowerUp,
+  getCurrentAttempt,
+  getLastFinishedQuiz,
+  getNextQuestionId,
+} from './quizQueries.js';
 
 const NO_ANSWER = { response: null, correct: false, misconceptionId: null };
 
@@ -78,7 +83,8 @@ export function startQuiz(player, plan, context) {
     current: null,
   };
   const lastChapterId = chapterId ?? player.lastChapterId;
-  return presentNextQuestion({ ...player, lastChapterId, quiz }, context);
+  const previousQuiz = getLastFinishedQuiz(player);
+  return presentNextQuestion({ ...player, lastChapterId, quiz, previousQuiz }, context);
 }
 
 /** @param {'clued' | 'calculatorUsed'} aid */
