@@ -1,3 +1,5 @@
+import { areItemsDistinct } from './lists.js';
+
 // Names have at most six letters, so that they fit figure labels. Both pronoun sets take singular
 // verbs, so a story needs no verb agreement logic.
 const SHE_PRONOUNS = { subject: 'she', object: 'her', possessive: 'her' };
@@ -31,6 +33,6 @@ export function pickChild(random) {
 export function pickChildren(random, count) {
   return random.drawUntil(
     () => random.pickItems(CHILDREN, count),
-    (children) => new Set(children.map(({ name }) => name[0])).size === count,
+    (children) => areItemsDistinct(children.map(({ name }) => name[0])),
   );
 }

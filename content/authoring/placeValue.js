@@ -3,7 +3,7 @@ import { formatCount } from '../../src/domain/numberFormat.js';
 
 export const NONZERO_DIGITS = [1, 2, 3, 4, 5, 6, 7, 8, 9];
 
-const UNIT_NAMES = new Map([
+const SINGULAR_PLACE_NAMES = new Map([
   [1, 'one'],
   [10, 'ten'],
   [100, 'hundred'],
@@ -13,21 +13,21 @@ const UNIT_NAMES = new Map([
   [1_000_000, 'million'],
 ]);
 
-function getUnitName(placeValue) {
-  if (!UNIT_NAMES.has(placeValue)) {
+function getSingularPlaceName(placeValue) {
+  if (!SINGULAR_PLACE_NAMES.has(placeValue)) {
     throw new RangeError(`placeValue must be a power of ten up to 1000000, received ${placeValue}`);
   }
-  return UNIT_NAMES.get(placeValue);
+  return SINGULAR_PLACE_NAMES.get(placeValue);
 }
 
 /** Gives "ten thousands" for 10,000. */
 export function getPlaceName(placeValue) {
-  return `${getUnitName(placeValue)}s`;
+  return `${getSingularPlaceName(placeValue)}s`;
 }
 
 /** Gives unit form: "1 hundred", "4 ten thousands". */
 export function formatPlaceCount(count, placeValue) {
-  return formatCount(count, getUnitName(placeValue));
+  return formatCount(count, getSingularPlaceName(placeValue));
 }
 
 export function getDigit(value, placeValue) {
@@ -69,4 +69,9 @@ export function drawNumberWithDigit(random, { digitCount, digit, placeValue }) {
     () => drawDistinctDigitNumber(random, digitCount),
     (value) => getDigit(value, placeValue) === digit,
   );
+}
+
+/** Gives 4 for 400: the part of a number with its place value lost. */
+export function getLeadingDigit(value) {
+  return splitIntoPlaces(value)[0].digit;
 }

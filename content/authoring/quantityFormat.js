@@ -5,11 +5,17 @@ import {
   formatNumber,
 } from '../../src/domain/numberFormat.js';
 
-const MINUTES_PER_HOUR = 60;
+export const MINUTES_PER_HOUR = 60;
 
 /** Gives "3/4", without simplifying. Either term may be `BLANK`. */
 export function formatFraction(numerator, denominator) {
   return `${numerator}/${denominator}`;
+}
+
+/** Formats the terms as a child would enter them, without regrouping: "5/16", "2 9/8". */
+export function formatFractionTerms({ whole = 0, numerator, denominator }) {
+  const fractionText = formatFraction(numerator, denominator);
+  return whole === 0 ? fractionText : `${whole} ${fractionText}`;
 }
 
 /** Takes out the wholes, without simplifying: 6/4 gives "1 2/4", 8/4 "2" and 3/4 "3/4". */
@@ -17,8 +23,7 @@ export function formatMixedNumber(numerator, denominator) {
   const wholeCount = Math.floor(numerator / denominator);
   const remainder = numerator % denominator;
   if (remainder === 0) return String(wholeCount);
-  const fraction = formatFraction(remainder, denominator);
-  return wholeCount === 0 ? fraction : `${wholeCount} ${fraction}`;
+  return formatFractionTerms({ whole: wholeCount, numerator: remainder, denominator });
 }
 
 /** Gives a fraction in unit form: "1 half", "3 fourths". */

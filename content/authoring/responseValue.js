@@ -1,6 +1,13 @@
-import { parseFractionResponse, parseNumberResponse } from '../../src/domain/responseParsing.js';
+import { Fraction } from 'fraction.js';
 
-const QUANTITY_PATTERN = /^(\$?)([\d.,/ ]*\d)( [a-z ]+)?$/;
+export const WHOLE_NUMBER = String.raw`\d+(?:,\d{3})*`;
+export const NUMBER = String.raw`(?:(?:\d+ )?\d+/[1-9]\d*(?:,\d{3})*|${WHOLE_NUMBER}(?:\.\d+)?)`;
+const QUANTITY_PATTERN = new RegExp(String.raw`^(\$?)(${NUMBER})( [a-z ]+)?$`);
+
+/** Returns the exact value of "1,250", "0.5", "3/4" or "2 3/4". */
+export function parseNumber(text) {
+  return new Fraction(text.replaceAll(',', ''));
+}
 
 /**
  * Returns a string that responses of equal value and unit share: "1/2 cup" and "2/4 cup", or "0.5"
@@ -10,7 +17,5 @@ export function getValueKey(response) {
   const match = QUANTITY_PATTERN.exec(response);
   if (!match) return response;
   const [, currencySymbol, numberText, unit = ''] = match;
-  const parseResponse = numberText.includes('/') ? parseFractionResponse : parseNumberResponse;
-  const { value } = parseResponse(numberText);
-  return value ? `${currencySymbol}${value.toFraction()}${unit}` : response;
+  return `${currencySymbol}${parseNumber(numberText).toFraction()}${unit}`;
 }

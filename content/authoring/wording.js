@@ -1,6 +1,8 @@
 import { formatNumber, formatNumberWords } from '../../src/domain/numberFormat.js';
 
 const VOWEL_SOUND_PATTERN = /^(?!one|uni|use)([aeiou]|hour)/i;
+const ORDINAL_RULES = new Intl.PluralRules('en-US', { type: 'ordinal' });
+const ORDINAL_SUFFIXES = { one: 'st', two: 'nd', few: 'rd', other: 'th' };
 
 /** A template tag that adds thousands commas to every interpolated number. */
 export function formatText(strings, ...values) {
@@ -34,4 +36,9 @@ export function formatList(items, conjunction = 'and') {
 /** Gives "4,000 + 60 + 2". An addend is a number or math text. */
 export function formatSum(addends) {
   return addends.map((addend) => formatText`${addend}`).join(' + ');
+}
+
+/** Gives "1st", "12th" or "23rd". */
+export function formatOrdinal(position) {
+  return `${position}${ORDINAL_SUFFIXES[ORDINAL_RULES.select(position)]}`;
 }

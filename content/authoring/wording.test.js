@@ -1,4 +1,11 @@
-import { addArticle, capitalizeText, formatList, formatSum, formatText } from './wording.js';
+import {
+  addArticle,
+  capitalizeText,
+  formatList,
+  formatOrdinal,
+  formatSum,
+  formatText,
+} from './wording.js';
 
 describe('wording', () => {
   it('adds commas to interpolated numbers but not to strings', () => {
@@ -31,5 +38,16 @@ describe('wording', () => {
 
   it('joins addends with plus signs', () => {
     expect(formatSum([4000, '1/2'])).toBe('4,000 + 1/2');
+  });
+});
+
+describe('formatOrdinal', () => {
+  it.each([
+    { position: 1, expectedText: '1st' },
+    { position: 12, expectedText: '12th' },
+    { position: 22, expectedText: '22nd' },
+    { position: 23, expectedText: '23rd' },
+  ])('formats $position as $expectedText', ({ position, expectedText }) => {
+    expect(formatOrdinal(position)).toBe(expectedText);
   });
 });

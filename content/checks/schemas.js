@@ -1,4 +1,5 @@
 import { z } from 'zod/v3';
+import { CHOICE_COUNT } from '../authoring/questions.js';
 import { standards } from '../curriculum/standards.js';
 import { FIGURE_WIDTH, MIN_REGION_SIZE } from '../figures/parts/figure.js';
 
@@ -26,8 +27,6 @@ export const FIGURE_TYPES = [
   'rectangleGrid',
   'tapeDiagram',
 ];
-
-const CHOICE_COUNT = 4;
 
 const textSchema = z.string().min(1);
 const countSchema = z.number().int().positive();

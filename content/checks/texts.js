@@ -1,7 +1,5 @@
 const QUESTION_TEXT_FIELDS = ['prompt', 'spokenPrompt', 'clue', 'explanation'];
 
-export const WATCH_OUT_PREFIX = '**Watch out!** ';
-
 function collectQuestionTexts(question) {
   const { id, kind, choices, figure } = question;
   return [

@@ -19,7 +19,6 @@ export function createElement(tag, attributes, children = []) {
 
 export const createRect = (attributes) => createElement('rect', attributes);
 export const createCircle = (attributes) => createElement('circle', attributes);
-export const createEllipse = (attributes) => createElement('ellipse', attributes);
 export const createGroup = (children, attributes = {}) => createElement('g', attributes, children);
 
 export function createPath(pathData, attributes) {

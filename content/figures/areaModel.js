@@ -1,10 +1,11 @@
 import { sumBy } from '../../src/domain/collections.js';
+import { getExpandedAddends } from '../authoring/placeValue.js';
+import { getLetter } from '../authoring/tapOptions.js';
 import { palette } from '../drawing/palette.js';
 import { createRect } from '../drawing/svg.js';
 import { createFigure, FIGURE_WIDTH } from './parts/figure.js';
 import { createLabel } from './parts/label.js';
 import { formatLabelText } from './parts/labelText.js';
-import { getLetter } from './parts/panels.js';
 
 const MODEL_LEFT = 30;
 const MODEL_TOP = 24;
@@ -113,5 +114,14 @@ export function drawAreaModel({ rowParts, columnParts, cellLabels, tapTarget }) 
     regions: cells
       .filter((cell) => cell.letter)
       .map(({ letter, box }) => ({ id: letter, label: `Box ${letter}`, ...box })),
+  });
+}
+
+/** Splits both factors by place. `parameters` are passed on to `drawAreaModel`. */
+export function drawProductModel([rowFactor, columnFactor], parameters) {
+  return drawAreaModel({
+    rowParts: getExpandedAddends(rowFactor),
+    columnParts: getExpandedAddends(columnFactor),
+    ...parameters,
   });
 }

@@ -1,10 +1,11 @@
 import { createRange, sumBy } from '../../src/domain/collections.js';
 import { formatCount } from '../../src/domain/numberFormat.js';
+import { getLetter } from '../authoring/tapOptions.js';
 import { palette } from '../drawing/palette.js';
 import { createCircle, createGroup, createRect } from '../drawing/svg.js';
 import { createFigure, FIGURE_WIDTH } from './parts/figure.js';
 import { createLabel, measureLabel } from './parts/label.js';
-import { createPanelFigure, getLetter } from './parts/panels.js';
+import { createPanelFigure } from './parts/panels.js';
 
 const TYPE = 'dotArray';
 const MAX_PITCH = 20;
@@ -75,10 +76,10 @@ function wrapIntoLines(items, maxLineLength = Infinity) {
   const lines = [];
   for (const item of items) {
     const line = lines.at(-1);
-    const hasRoom =
+    const fitsOnLine =
       line?.length < maxLineLength &&
       sumBy(line, ({ width }) => width + ITEM_GAP) + item.width < FIGURE_WIDTH;
-    if (hasRoom) line.push(item);
+    if (fitsOnLine) line.push(item);
     else lines.push([item]);
   }
   return lines;

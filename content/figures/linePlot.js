@@ -1,13 +1,13 @@
 import { createRange } from '../../src/domain/collections.js';
 import { formatCount } from '../../src/domain/numberFormat.js';
 import { formatMixedNumber } from '../authoring/quantityFormat.js';
+import { getLetter } from '../authoring/tapOptions.js';
 import { palette } from '../drawing/palette.js';
 import { createLines, createPath, createRect } from '../drawing/svg.js';
 import { createFigure, FIGURE_WIDTH } from './parts/figure.js';
 import { createGraphTitle, GRAPH_TITLE_HEIGHT } from './parts/graphTitle.js';
 import { createLabel } from './parts/label.js';
 import { createArrowhead } from './parts/marks.js';
-import { getLetter } from './parts/panels.js';
 
 // Nine ticks then line up with those of a ruler that has eight spaces.
 const SIDE_MARGIN = 2.25;

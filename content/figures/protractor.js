@@ -1,4 +1,5 @@
 import { createRange, groupBy } from '../../src/domain/collections.js';
+import { getLetter } from '../authoring/tapOptions.js';
 import { getPolarPoint } from '../drawing/geometry.js';
 import { palette } from '../drawing/palette.js';
 import { createCircle, createLine, createLines, createPath, createRect } from '../drawing/svg.js';
@@ -12,7 +13,6 @@ import {
   getArcPathData,
 } from './parts/geometryMarks.js';
 import { createLabel } from './parts/label.js';
-import { getLetter } from './parts/panels.js';
 
 const RADIUS = 128;
 const RAY_LENGTH = 142;

@@ -1,5 +1,5 @@
-import { isTypedQuestion } from '../../../src/domain/grading.js';
 import { canEnterOnKeypad } from '../../../src/domain/answerEntry.js';
+import { isTypedQuestion } from '../../../src/domain/grading.js';
 import { getDistractors } from '../questions.js';
 import { createQuestionRule } from '../rule.js';
 

@@ -1,6 +1,6 @@
+import { getWatchOutText } from '../../../src/domain/lesson.js';
 import { splitLines } from '../../../src/domain/mathText.js';
 import { createChapterRule } from '../rule.js';
-import { WATCH_OUT_PREFIX } from '../texts.js';
 
 const MIN_FIGURE_COUNT = 2;
 const MIN_EXAMPLE_COUNT = 2;
@@ -15,7 +15,7 @@ export default createChapterRule('lesson-structure', ({ lessonBlocks }, { pictur
     .filter((block) => block.type === 'example')
     .map((block) => splitLines(block.body));
   const hasWatchOut = lessonBlocks.some(
-    ({ type, body }) => type === 'text' && body.startsWith(WATCH_OUT_PREFIX),
+    (block) => block.type === 'text' && getWatchOutText(block) !== null,
   );
   return [
     pictureTypes[0] !== 'illustration' && "lesson must open with the chapter's illustration",
@@ -28,6 +28,6 @@ export default createChapterRule('lesson-structure', ({ lessonBlocks }, { pictur
         steps.length < MIN_EXAMPLE_STEP_COUNT &&
         `example "${problem}" needs at least ${MIN_EXAMPLE_STEP_COUNT} steps`,
     ),
-    !hasWatchOut && `lesson needs a text block that starts with "${WATCH_OUT_PREFIX}"`,
+    !hasWatchOut && 'lesson needs a "Watch out!" block (createWatchOutBlock)',
   ];
 });

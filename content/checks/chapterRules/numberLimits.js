@@ -1,11 +1,13 @@
 import { isTypedQuestion } from '../../../src/domain/grading.js';
+import { getWatchOutText } from '../../../src/domain/lesson.js';
 import { formatNumber } from '../../../src/domain/numberFormat.js';
+import { parseNumber } from '../../authoring/responseValue.js';
 import { getStandard } from '../../curriculum/standards.js';
 import { isQuantity } from '../math/expressions.js';
-import { findNumbers, parseNumber } from '../math/numbers.js';
+import { findNumbers } from '../math/numbers.js';
 import { getAnswerText, getDistractors, getGivenText, getOptionTexts } from '../questions.js';
 import { createRule } from '../rule.js';
-import { removeQuotations, WATCH_OUT_PREFIX } from '../texts.js';
+import { removeQuotations } from '../texts.js';
 
 function findUnquotedNumbers(texts) {
   return findNumbers(removeQuotations(texts.join('\n'))).map((number) =>
@@ -28,8 +30,8 @@ function collectQuestionNumbers(question, pictures) {
 
 function selectItems({ chapter, pictures }) {
   const lessonTexts = chapter.lessonBlocks
-    .map((block) => block.body)
-    .filter((body) => !body.startsWith(WATCH_OUT_PREFIX));
+    .filter((block) => getWatchOutText(block) === null)
+    .map((block) => block.body);
   return [
     { id: chapter.id, numbers: findUnquotedNumbers([...lessonTexts, chapter.summary]) },
     ...chapter.questions.map((question) => ({

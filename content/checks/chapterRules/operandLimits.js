@@ -1,5 +1,5 @@
+import { WHOLE_NUMBER } from '../../authoring/responseValue.js';
 import { getStandard } from '../../curriculum/standards.js';
-import { WHOLE_NUMBER } from '../math/numbers.js';
 import { createQuestionRule } from '../rule.js';
 import { removeQuotations } from '../texts.js';
 

@@ -1,6 +1,6 @@
 import { Fraction } from 'fraction.js';
 import { sortBy } from '../../../src/domain/collections.js';
-import { NUMBER, parseNumber } from './numbers.js';
+import { NUMBER, parseNumber } from '../../authoring/responseValue.js';
 import { UNITS_BY_NAME } from './units.js';
 
 // Longest first, so that "ten thousands" is not read as "ten".

@@ -1,8 +1,8 @@
 import { Fraction } from 'fraction.js';
 import { splitLines } from '../../../src/domain/mathText.js';
+import { parseNumber, WHOLE_NUMBER } from '../../authoring/responseValue.js';
 import { removeBoldMarkup, removeQuotations } from '../texts.js';
 import { compareExpressions, EXPRESSION, findUnits } from './expressions.js';
-import { parseNumber, WHOLE_NUMBER } from './numbers.js';
 
 const RELATIONS = {
   '=': (order) => order === 0,

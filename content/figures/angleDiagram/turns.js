@@ -1,5 +1,6 @@
 import { createRange } from '../../../src/domain/collections.js';
 import { formatCount } from '../../../src/domain/numberFormat.js';
+import { getLetter } from '../../authoring/tapOptions.js';
 import { getPolarPoint } from '../../drawing/geometry.js';
 import { palette } from '../../drawing/palette.js';
 import { createCircle, createLines } from '../../drawing/svg.js';
@@ -8,7 +9,6 @@ import { getBoxCenter } from '../../geometry/points.js';
 import { createFigure, FIGURE_WIDTH } from '../parts/figure.js';
 import { createGalleryFigure } from '../parts/gallery.js';
 import { createArrow, createDot, createHandle, createSector } from '../parts/geometryMarks.js';
-import { getLetter } from '../parts/panels.js';
 
 /**
  * An angle at the center of a circle that is cut into equal sectors.

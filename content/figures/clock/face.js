@@ -1,5 +1,6 @@
 import { createRange } from '../../../src/domain/collections.js';
 import { formatCount } from '../../../src/domain/numberFormat.js';
+import { listIntegers } from '../../authoring/lists.js';
 import { getPolarPoint } from '../../drawing/geometry.js';
 import { palette } from '../../drawing/palette.js';
 import { createCircle, createLine, createLines } from '../../drawing/svg.js';
@@ -71,7 +72,7 @@ function drawMarks({ center, radius, hasMinuteMarks }) {
 }
 
 function drawNumerals({ center, radius }) {
-  const numerals = createRange(12).map((index) => index + 1);
+  const numerals = listIntegers(1, 12);
   return numerals.map((numeral) => {
     const getInsetPoint = (inset) =>
       getDialPoint(center, radius - inset, numeral * MARKS_PER_NUMERAL);

@@ -1,11 +1,11 @@
 import { sumBy } from '../../../src/domain/collections.js';
 import { formatNumber } from '../../../src/domain/numberFormat.js';
+import { getLetter } from '../../authoring/tapOptions.js';
 import { palette } from '../../drawing/palette.js';
 import { createPath, createRect } from '../../drawing/svg.js';
 import { createFigure, FIGURE_WIDTH } from '../parts/figure.js';
 import { createLabel } from '../parts/label.js';
 import { formatLabelText } from '../parts/labelText.js';
-import { getLetter } from '../parts/panels.js';
 import { drawNumberRow, drawRule, FIGURE_TYPE, getGridLeft } from './digitGrid.js';
 
 const COLUMN_WIDTH = 19;

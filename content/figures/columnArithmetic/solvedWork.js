@@ -1,6 +1,7 @@
-// Correct, finished calculations, for explanations and worked examples.
+// Correct calculations, for explanations and worked examples.
 import { sumBy } from '../../../src/domain/collections.js';
 import { getExpandedAddends } from '../../authoring/placeValue.js';
+import { multiplyFactors } from '../../authoring/products.js';
 import { drawPartialQuotients } from './partialLayouts.js';
 import { drawColumnArithmetic } from './standardLayout.js';
 
@@ -14,6 +15,11 @@ export function drawAdditionWork(addends) {
 
 export function drawSubtractionWork([minuend, subtrahend]) {
   return drawRegroupedWork('−', [minuend, subtrahend], minuend - subtrahend);
+}
+
+/** The second factor has one digit. Pass `result` to hide digits of the product. */
+export function drawMultiplicationWork(factors, result = multiplyFactors(factors)) {
+  return drawRegroupedWork('×', factors, result);
 }
 
 /** Draws one step for each nonzero place of `quotient`. */

@@ -5,12 +5,12 @@ import {
   getSubtractionColumns,
 } from '../../authoring/columnWork.js';
 import { getPlaceName } from '../../authoring/placeValue.js';
+import { getLetter } from '../../authoring/tapOptions.js';
 import { palette } from '../../drawing/palette.js';
 import { createLine, createRect } from '../../drawing/svg.js';
 import { createFigure, FIGURE_WIDTH, MIN_REGION_SIZE } from '../parts/figure.js';
 import { createLabel } from '../parts/label.js';
 import { formatLabelText } from '../parts/labelText.js';
-import { getLetter } from '../parts/panels.js';
 import {
   drawNumberRow,
   drawRule,

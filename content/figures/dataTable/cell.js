@@ -31,12 +31,12 @@ function getTallyMark(index, left, y) {
 
 function layOutTally(count) {
   const width = Math.ceil(count / BUNDLE_SIZE) * BUNDLE_PITCH;
-  const draw = ({ x, y }) =>
+  const drawContent = ({ x, y }) =>
     createLines(
       createRange(count).map((index) => getTallyMark(index, Math.round(x), y)),
       { strokeWidth: 1.6 },
     );
-  return { width, height: MARK_HEIGHT, draw };
+  return { width, height: MARK_HEIGHT, drawContent };
 }
 
 function layOutText(text, maxWidth) {
@@ -46,14 +46,14 @@ function layOutText(text, maxWidth) {
   }));
   const getOffset = (index) => sumBy(lines.slice(0, index), (line) => line.height + LINE_GAP);
   const height = getOffset(lines.length) - LINE_GAP;
-  const draw = ({ x, y, anchor }) =>
+  const drawContent = ({ x, y, anchor }) =>
     lines.map((line, index) =>
       createLabel(line.text, { x, y: y + getOffset(index) + (line.height - height) / 2, anchor }),
     );
-  return { width: Math.max(...lines.map((line) => line.width)), height, draw };
+  return { width: Math.max(...lines.map((line) => line.width)), height, drawContent };
 }
 
-/** Returns `{ width, height, draw }`, where `draw({ x, y, anchor })` centers the cell on `y`. */
+/** Returns `{ width, height, drawContent }`, where `drawContent({ x, y, anchor })` centers the cell on `y`. */
 export function layOutCell(cell, maxWidth) {
   return isTally(cell) ? layOutTally(cell.tally) : layOutText(formatLabelText(cell), maxWidth);
 }

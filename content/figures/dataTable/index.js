@@ -1,8 +1,8 @@
 import { sumBy } from '../../../src/domain/collections.js';
+import { getLetter } from '../../authoring/tapOptions.js';
 import { palette } from '../../drawing/palette.js';
 import { createLines, createRect } from '../../drawing/svg.js';
 import { createFigure, FIGURE_WIDTH, MIN_REGION_SIZE } from '../parts/figure.js';
-import { getLetter } from '../parts/panels.js';
 import { describeCell, getColumnAnchor, layOutCell } from './cell.js';
 
 const TABLE_LEFT = 1;
@@ -67,7 +67,7 @@ function drawColumn({ x, width, layouts, anchor }, rowBoxes) {
   return layouts.map((layout, index) => {
     const cellAnchor = index === 0 ? 'middle' : anchor;
     const y = rowBoxes[index].y + rowBoxes[index].height / 2;
-    return layout.draw({ x: anchorXs[cellAnchor], y, anchor: cellAnchor });
+    return layout.drawContent({ x: anchorXs[cellAnchor], y, anchor: cellAnchor });
   });
 }
 
@@ -160,7 +160,7 @@ export function drawDataTable({ title, headers, rows, hasTotalRow, tapTarget }) 
     type: 'dataTable',
     height: top + sumBy(rowBoxes, (box) => box.height) + 1,
     elements: [
-      title && titleLayout.draw({ x: FIGURE_WIDTH / 2, y: top / 2 - 2 }),
+      title && titleLayout.drawContent({ x: FIGURE_WIDTH / 2, y: top / 2 - 2 }),
       drawGrid(columns, rowBoxes, hasTotalRow),
       columns.map((column) => drawColumn(column, rowBoxes)),
     ],

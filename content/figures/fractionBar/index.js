@@ -1,7 +1,7 @@
+import { getLetter } from '../../authoring/tapOptions.js';
 import { capitalizeText } from '../../authoring/wording.js';
 import { createFigure, FIGURE_WIDTH } from '../parts/figure.js';
 import { createLabel, measureLabel } from '../parts/label.js';
-import { getLetter } from '../parts/panels.js';
 import { describeBar } from './altText.js';
 import { drawWhole } from './wholeDrawing.js';
 import { splitIntoWholes } from './wholes.js';

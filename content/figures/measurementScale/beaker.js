@@ -1,4 +1,5 @@
 import { sortBy } from '../../../src/domain/collections.js';
+import { getLetter } from '../../authoring/tapOptions.js';
 import { palette } from '../../drawing/palette.js';
 import {
   createCircle,
@@ -10,7 +11,6 @@ import {
 import { createFigure, FIGURE_WIDTH, MIN_REGION_SIZE } from '../parts/figure.js';
 import { createLabel } from '../parts/label.js';
 import { createArrowhead } from '../parts/marks.js';
-import { getLetter } from '../parts/panels.js';
 import { createTicks, describePosition, describeScale, findTick } from './scale.js';
 
 const BEAKER_WIDTH = 104;

@@ -1,10 +1,10 @@
 import { formatMixedNumber } from '../../authoring/quantityFormat.js';
+import { getLetter } from '../../authoring/tapOptions.js';
 import { capitalizeText } from '../../authoring/wording.js';
 import { palette } from '../../drawing/palette.js';
 import { createGroup, createLines, createPath, createRect } from '../../drawing/svg.js';
 import { createFigure, FIGURE_WIDTH, MIN_REGION_SIZE } from '../parts/figure.js';
 import { createLabel } from '../parts/label.js';
-import { getLetter } from '../parts/panels.js';
 import { RULER_OBJECT_RENDERERS } from './rulerObjects.js';
 import { createTicks, describePosition, describeScale, findTick } from './scale.js';
 

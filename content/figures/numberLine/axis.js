@@ -1,12 +1,12 @@
 // One line is a stack of bands. From the top: title, point labels, candidate letters, jumps, the
 // axis, tick labels. A band with no content has no height.
+import { getLetter } from '../../authoring/tapOptions.js';
 import { palette } from '../../drawing/palette.js';
 import { createCircle, createLine, createLines } from '../../drawing/svg.js';
 import { createCurvedArrow } from '../parts/curvedArrow.js';
 import { FIGURE_WIDTH, MIN_REGION_SIZE } from '../parts/figure.js';
 import { createLabel, measureLabel } from '../parts/label.js';
 import { createArrowhead } from '../parts/marks.js';
-import { getLetter } from '../parts/panels.js';
 
 const TITLE_HEIGHT = 20;
 const TICK_REACH = 5;
@@ -41,16 +41,16 @@ function stackLabels(marks) {
 }
 
 function layOutTitle({ title }) {
-  const draw = (topY) =>
+  const drawBand = (topY) =>
     title && createLabel(title, { x: 2, y: topY + 8, anchor: 'start', color: palette.darkTeal });
-  return { height: title ? TITLE_HEIGHT : 0, draw };
+  return { height: title ? TITLE_HEIGHT : 0, drawBand };
 }
 
 function layOutPoints({ points }, getX) {
   const color = palette.darkPurple;
   const positionedPoints = points.map((point) => ({ ...point, x: getX(point.value) }));
   const labels = stackLabels(positionedPoints);
-  const draw = (topY, axisY) => [
+  const drawBand = (topY, axisY) => [
     labels.marks.map(({ label, x, level }) => {
       const bottomY = topY + labels.height - level * labels.levelHeight;
       return [
@@ -62,12 +62,12 @@ function layOutPoints({ points }, getX) {
       createCircle({ cx: x, cy: axisY, r: 5.5, fill: palette.purple }),
     ),
   ];
-  return { height: labels.height > 0 ? labels.height + LABEL_GAP : 0, draw };
+  return { height: labels.height > 0 ? labels.height + LABEL_GAP : 0, drawBand };
 }
 
 function layOutCandidates({ candidateValues }, getX) {
   const centerXs = candidateValues.map(getX);
-  const draw = (topY, axisY) => {
+  const drawBand = (topY, axisY) => {
     const y = topY + LETTER_RADIUS + 2;
     const stems = centerXs.map((x) => createVerticalSegment(x, y, axisY));
     return [
@@ -85,7 +85,7 @@ function layOutCandidates({ candidateValues }, getX) {
       ]),
     ];
   };
-  return { height: centerXs.length > 0 ? 2 * (LETTER_RADIUS + LABEL_GAP) : 0, draw };
+  return { height: centerXs.length > 0 ? 2 * (LETTER_RADIUS + LABEL_GAP) : 0, drawBand };
 }
 
 function layOutJumps({ jumps }, getX) {
@@ -95,7 +95,7 @@ function layOutJumps({ jumps }, getX) {
     return { startX, endX, rise, label, x: (startX + endX) / 2 };
   });
   const labels = stackLabels(arcs);
-  const draw = (topY, axisY) => [
+  const drawBand = (topY, axisY) => [
     arcs.map((arc) => createCurvedArrow({ ...arc, y: axisY - TICK_REACH - 1 })),
     labels.marks.map(({ label, x, level }) =>
       createLabel(label, {
@@ -105,7 +105,7 @@ function layOutJumps({ jumps }, getX) {
       }),
     ),
   ];
-  return { height: labels.height + Math.max(0, ...arcs.map((arc) => arc.rise)), draw };
+  return { height: labels.height + Math.max(0, ...arcs.map((arc) => arc.rise)), drawBand };
 }
 
 function drawAxis({ ticks }, { getX, axisY }) {
@@ -158,7 +158,7 @@ export function drawScale(scale, { getX, topY }) {
   const elements = [
     drawAxis(scale, { getX, axisY }),
     drawTickLabels(tickLabels, tickLabelY),
-    bands.map((band) => band.draw(band.y, axisY)),
+    bands.map((band) => band.drawBand(band.y, axisY)),
   ];
   return { elements, regions, axisY, bottomY };
 }

@@ -1,5 +1,5 @@
 import { formatCount } from '../../../src/domain/numberFormat.js';
-import { getLetter } from '../parts/panels.js';
+import { getLetter } from '../../authoring/tapOptions.js';
 import { areValuesEqual } from './scale.js';
 
 /** Names a tick by its label or, so that its value stays hidden, by its distance from a label. */

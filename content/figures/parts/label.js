@@ -1,3 +1,4 @@
+import { sumBy } from '../../../src/domain/collections.js';
 import { BLANK, parseMathText } from '../../../src/domain/mathText.js';
 import { measureText } from '../../drawing/font.js';
 import { palette } from '../../drawing/palette.js';
@@ -8,13 +9,13 @@ export const MIN_FONT_SIZE = 14;
 
 const ANCHOR_OFFSETS = { start: 0, middle: 0.5, end: 1 };
 
-// A layout is `{ width, height, draw }`, where `draw(x, y)` returns elements centered on a point.
+// A layout is `{ width, height, drawToken }`, where `drawToken(x, y)` returns elements centered on a point.
 
 function layOutText(text, { fontSize, color }) {
   // SVG collapses outer spaces, so they shift the visible text instead.
   const leadingWidth = measureText(text.match(/^ */)[0], fontSize);
   const trailingWidth = measureText(text.match(/ *$/)[0], fontSize);
-  const draw = (x, y) =>
+  const drawToken = (x, y) =>
     createElement(
       'text',
       {
@@ -27,14 +28,14 @@ function layOutText(text, { fontSize, color }) {
       },
       [text.trim()],
     );
-  return { width: measureText(text, fontSize), height: fontSize, draw };
+  return { width: measureText(text, fontSize), height: fontSize, drawToken };
 }
 
 function layOutBlank({ fontSize, color }) {
   const size = fontSize * 0.85;
   const style = { width: size, height: size, rx: 2, stroke: color, strokeWidth: 1.5 };
-  const draw = (x, y) => createRect({ x: x - size / 2, y: y - size / 2, ...style });
-  return { width: fontSize, height: fontSize, draw };
+  const drawToken = (x, y) => createRect({ x: x - size / 2, y: y - size / 2, ...style });
+  return { width: fontSize, height: fontSize, drawToken };
 }
 
 function layOutFraction({ numerator, denominator }, style) {
@@ -43,8 +44,8 @@ function layOutFraction({ numerator, denominator }, style) {
   );
   const barWidth = Math.max(top.width, bottom.width) + 1;
   const termOffset = style.fontSize * 0.62;
-  const draw = (x, y) => [
-    top.draw(x, y - termOffset),
+  const drawToken = (x, y) => [
+    top.drawToken(x, y - termOffset),
     createLine(
       [
         { x: x - barWidth / 2, y },
@@ -52,9 +53,9 @@ function layOutFraction({ numerator, denominator }, style) {
       ],
       { stroke: style.color, strokeWidth: 1.3 },
     ),
-    bottom.draw(x, y + termOffset),
+    bottom.drawToken(x, y + termOffset),
   ];
-  return { width: barWidth + 3, height: style.fontSize * 2.15, draw };
+  return { width: barWidth + 3, height: style.fontSize * 2.15, drawToken };
 }
 
 function layOutToken(token, style) {
@@ -78,14 +79,14 @@ export function createLabel(text, options) {
   const layouts = parseMathText(String(text)).flatMap((token) =>
     layOutToken(token, { fontSize, color }),
   );
-  const width = layouts.reduce((sum, layout) => sum + layout.width, 0);
+  const width = sumBy(layouts, (layout) => layout.width);
   const height = Math.max(0, ...layouts.map((layout) => layout.height));
   const left = x - width * ANCHOR_OFFSETS[anchor];
 
   let cursorX = left;
   const elements = layouts.map((layout) => {
     cursorX += layout.width;
-    return layout.draw(cursorX - layout.width / 2, y);
+    return layout.drawToken(cursorX - layout.width / 2, y);
   });
   const group = createGroup(elements);
   const element = group.children.length === 1 ? group.children[0] : group;

@@ -1,14 +1,10 @@
+import { getLetter } from '../../authoring/tapOptions.js';
 import { palette } from '../../drawing/palette.js';
 import { createRect } from '../../drawing/svg.js';
 import { createFigure, FIGURE_WIDTH } from './figure.js';
 import { createLabel } from './label.js';
 
 const PANEL_GAP = 8;
-
-/** Gives "A" for index 0. Letters name tap targets that have no name of their own. */
-export function getLetter(index) {
-  return String.fromCharCode('A'.charCodeAt(0) + index);
-}
 
 /**
  * Lays out lettered panels in a grid. Each panel is a tap region whose id is its letter.

@@ -1,10 +1,10 @@
 // A square grid whose origin is its center. Coordinates run from -6 to 6 in x and -4 to 4 in y.
 import { createRange } from '../../../src/domain/collections.js';
+import { getLetter } from '../../authoring/tapOptions.js';
 import { palette } from '../../drawing/palette.js';
 import { createLines } from '../../drawing/svg.js';
 import { createFigure, FIGURE_WIDTH } from './figure.js';
 import { createHandle } from './geometryMarks.js';
-import { getLetter } from './panels.js';
 
 export const GRID_EXTENT = { x: 6, y: 4 };
 

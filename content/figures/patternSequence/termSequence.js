@@ -1,6 +1,5 @@
 import { formatNumber } from '../../../src/domain/numberFormat.js';
-import { formatOrdinal } from '../../authoring/ordinalFormat.js';
-import { capitalizeText } from '../../authoring/wording.js';
+import { capitalizeText, formatOrdinal } from '../../authoring/wording.js';
 import { palette } from '../../drawing/palette.js';
 import { createRect } from '../../drawing/svg.js';
 import { createCurvedArrow } from '../parts/curvedArrow.js';

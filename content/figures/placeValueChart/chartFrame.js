@@ -1,9 +1,9 @@
 import { groupBy, sumBy } from '../../../src/domain/collections.js';
+import { getLetter } from '../../authoring/tapOptions.js';
 import { palette } from '../../drawing/palette.js';
 import { createGroup, createLines, createRect, roundCoordinate } from '../../drawing/svg.js';
 import { FIGURE_WIDTH } from '../parts/figure.js';
 import { createLabel, measureLabel } from '../parts/label.js';
-import { getLetter } from '../parts/panels.js';
 
 const MILLIONS = { name: 'Millions', tint: palette.lightPurple, fill: palette.purple };
 const THOUSANDS = { name: 'Thousands', tint: palette.lightOrange, fill: palette.brightOrange };

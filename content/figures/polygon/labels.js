@@ -1,7 +1,7 @@
+import { getLetter } from '../../authoring/tapOptions.js';
 import { getPolarPoint } from '../../drawing/geometry.js';
 import { getCorners, getSides, isCounterclockwise } from '../../geometry/polygons.js';
 import { createHandle, createOffsetLabel } from '../parts/geometryMarks.js';
-import { getLetter } from '../parts/panels.js';
 
 const HANDLE_OFFSET = 16;
 

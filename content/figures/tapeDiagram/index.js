@@ -1,9 +1,10 @@
-import { createRange, sumBy } from '../../../src/domain/collections.js';
+import { sumBy } from '../../../src/domain/collections.js';
+import { repeatItem } from '../../authoring/lists.js';
+import { getLetter } from '../../authoring/tapOptions.js';
 import { palette } from '../../drawing/palette.js';
 import { createFigure, FIGURE_WIDTH, MIN_REGION_SIZE } from '../parts/figure.js';
 import { createLabel, measureLabel } from '../parts/label.js';
 import { formatLabelText } from '../parts/labelText.js';
-import { getLetter } from '../parts/panels.js';
 import { describeTapeDiagram } from './altText.js';
 import { BRACE_DEPTH, createBrace } from './brace.js';
 import { BRACE_FONT_SIZE, BRACE_GAP, layOutTape } from './tape.js';
@@ -15,7 +16,7 @@ const TAPE_FILLS = [palette.lightOrange, palette.lightBlue, palette.lightGreen, 
 
 /** Returns `count` copies of `segment`, for a tape's `segments`. */
 export function createEqualSegments(count, segment = {}) {
-  return createRange(count).map(() => segment);
+  return repeatItem(segment, count);
 }
 
 function normalizeTapes(tapes, tapTarget) {

@@ -16,16 +16,10 @@ export function applyAdditionCarryOmitted(addends) {
   return { response, misconceptionId: 'addition-carry-omitted' };
 }
 
-/**
- * Pads the shorter `operands` with zeros on the right. A difference can be negative.
- * @param {'+' | '−'} [operator]
- */
-export function applyOperandsLeftAligned(operands, operator = '+') {
-  const digitCount = String(Math.max(...operands)).length;
-  const [first, ...others] = operands.map((operand) =>
-    Number(String(operand).padEnd(digitCount, '0')),
-  );
-  const response = operator === '+' ? first + sumBy(others) : first - sumBy(others);
+/** Pads the shorter `addends` with zeros on the right. */
+export function applyOperandsLeftAligned(addends) {
+  const digitCount = String(Math.max(...addends)).length;
+  const response = sumBy(addends, (addend) => Number(String(addend).padEnd(digitCount, '0')));
   return { response, misconceptionId: 'operands-left-aligned' };
 }
 

@@ -1,3 +1,4 @@
+import { propagateErrors } from '../../authoring/distractors.js';
 import { STRAIGHT_ANGLE_DEGREES } from '../../geometry/angles.js';
 
 /** Reads the scale whose zero is not on a ray. `degrees` is not 90. */
@@ -13,8 +14,9 @@ export function applyProtractorOppositeScale(degrees) {
  * @param {(totalDegrees: number) => number} computeAnswer
  */
 export function applyBenchmarkAngleSubstituted(wrongTotals, computeAnswer) {
-  return wrongTotals
-    .map(computeAnswer)
-    .filter((response) => Number.isInteger(response) && response > 0)
-    .map((response) => ({ response, misconceptionId: 'benchmark-angle-substituted' }));
+  const distractors = wrongTotals.map((response) => ({
+    response,
+    misconceptionId: 'benchmark-angle-substituted',
+  }));
+  return propagateErrors(distractors, computeAnswer);
 }

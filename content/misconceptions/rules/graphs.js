@@ -1,5 +1,5 @@
 import { sumBy } from '../../../src/domain/collections.js';
-import { formatFractionResponse } from './fractionResponse.js';
+import { formatFractionTerms } from '../../authoring/quantityFormat.js';
 
 /** Counts each scale step, symbol or wedge as 1, starting from `axisMin`. */
 export function applyScaleIntervalAsOne(answer, scaleStep, axisMin = 0) {
@@ -18,7 +18,7 @@ export function applyPartialSymbolMiscounted(symbolCount, symbolValue, roundCoun
 
 /** Counts the ticks of one whole, both ends included: 3/4 gives 4/5, and 2 3/4 gives 2 4/5. */
 export function applyTickCountAsIntervalCount({ whole, numerator, denominator }) {
-  const response = formatFractionResponse({
+  const response = formatFractionTerms({
     whole,
     numerator: numerator + 1,
     denominator: denominator + 1,
@@ -34,7 +34,7 @@ export function applyFrequencyIgnoredToCount(frequencies) {
 
 /** Adds each distinct measurement once. `numerators` has one entry for each X mark. */
 export function applyFrequencyIgnoredToTotal(numerators, denominator) {
-  const response = formatFractionResponse({
+  const response = formatFractionTerms({
     numerator: sumBy([...new Set(numerators)]),
     denominator,
   });

@@ -1,6 +1,5 @@
 import { sumBy } from '../../../src/domain/collections.js';
-
-const MINUTES_PER_HOUR = 60;
+import { MINUTES_PER_HOUR } from '../../authoring/quantityFormat.js';
 
 function splitMinutes(totalMinutes) {
   return {

@@ -1,18 +1,12 @@
 import { sumBy } from '../../../src/domain/collections.js';
-import { formatNumber } from '../../../src/domain/numberFormat.js';
+import { divideWithRemainder, formatDivisionResult } from '../../authoring/division.js';
 import { getColumnDigits, joinColumnDigits, joinColumnsWithoutCarries } from './columnDigits.js';
 import { removeInteriorZeros } from './placeValue.js';
 
 /** @typedef {'quotient' | 'remainder' | 'both'} AskedPart 'both' gives text such as "7 R 3". */
 
-function divideWithRemainder(dividend, divisor) {
-  return { quotient: Math.floor(dividend / divisor), remainder: dividend % divisor };
-}
-
 function selectDivisionPart(result, askedPart) {
-  if (askedPart === 'both')
-    return `${formatNumber(result.quotient)} R ${formatNumber(result.remainder)}`;
-  return result[askedPart];
+  return askedPart === 'both' ? formatDivisionResult(result) : result[askedPart];
 }
 
 /** `answer` is a multiple of 10. */

@@ -1,7 +1,6 @@
 const INVERSE_OPERATIONS = {
   '+': (first, second) => Math.abs(first - second),
   '−': (first, second) => first + second,
-  '×': (first, second) => Math.max(first, second) / Math.min(first, second),
   '÷': (first, second) => first * second,
 };
 
@@ -19,8 +18,7 @@ export function applySubtractiveComparisonSubstituted(largerAmount, multiplier) 
 
 /**
  * Applies the inverse of the correct operation, with the greater operand first.
- * @param {'+' | '−' | '×' | '÷'} correctOperator With '×', the response is a whole number only
- *   when one operand divides the other.
+ * @param {'+' | '−' | '÷'} correctOperator
  */
 export function applyKeywordOperationInverted(first, correctOperator, second) {
   const response = INVERSE_OPERATIONS[correctOperator](first, second);

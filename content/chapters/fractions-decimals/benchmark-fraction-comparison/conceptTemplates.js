@@ -1,16 +1,19 @@
 import {
+  assignLetters,
   BLANK,
+  createFraction,
   createNumericQuestion,
   createTapFigureQuestion,
   formatFraction,
   formatPartCount,
+  getLetter,
+  scaleFraction,
+  shuffleOptions,
 } from '../../../authoring/index.js';
 import { drawFractionBar } from '../../../figures/fractionBar/index.js';
 import { drawNumberLine } from '../../../figures/numberLine/index.js';
-import { getLetter } from '../../../figures/parts/panels.js';
-import { applyEquivalenceRules, scaleFraction } from '../shared/equivalence.js';
-import { createFraction, ONE_HALF } from '../shared/fraction.js';
-import { assignLetters, shuffleOptions } from '../shared/tapOptions.js';
+import { applyEquivalenceRules } from '../shared/equivalence.js';
+import { ONE_HALF } from '../shared/fraction.js';
 import { explainHalfComparison } from './halfBenchmark.js';
 
 // Fractions of adjacent zones are far enough apart for their points to be separate regions.

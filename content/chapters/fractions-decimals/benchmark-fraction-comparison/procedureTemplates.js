@@ -1,9 +1,12 @@
 import {
   BLANK,
   createChoiceQuestion,
+  createFraction,
   createNumericQuestion,
   formatFraction,
   formatList,
+  getComplement,
+  scaleFraction,
 } from '../../../authoring/index.js';
 import {
   applyFractionOrderRules,
@@ -17,8 +20,7 @@ import {
   hasMisleadingNumerators,
   includesMisconceptions,
 } from '../shared/comparison.js';
-import { scaleFraction } from '../shared/equivalence.js';
-import { createFraction, getComplement, ONE_HALF } from '../shared/fraction.js';
+import { ONE_HALF } from '../shared/fraction.js';
 import { drawBelowHalfOptions, explainHalfComparison } from './halfBenchmark.js';
 
 // Each is above 1/2, with terms small enough for a fraction below 1/2 to have greater ones.

@@ -1,7 +1,13 @@
-import { createChoiceQuestion, pickChild, pickChildren } from '../../../authoring/index.js';
+import {
+  createChoiceQuestion,
+  createClaimChoices,
+  createFraction,
+  formatVerdict,
+  pickChild,
+  pickChildren,
+} from '../../../authoring/index.js';
 import { drawFractionCircle } from '../../../figures/fractionCircle.js';
-import { createClaimChoices, formatVerdict } from '../shared/claimChoices.js';
-import { createFraction, drawLabeledBars } from '../shared/fraction.js';
+import { drawLabeledBars } from '../shared/fraction.js';
 
 const ROUND_FOODS = ['pizza', 'pancake', 'tortilla', 'waffle'];
 const SMALL_WHOLE_SCALE = 0.6;

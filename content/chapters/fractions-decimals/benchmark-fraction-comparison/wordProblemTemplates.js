@@ -1,11 +1,12 @@
 import {
   createChoiceQuestion,
+  createFraction,
   createNumericQuestion,
   formatList,
+  mapResponses,
   pickChildren,
 } from '../../../authoring/index.js';
 import { drawDataTable } from '../../../figures/dataTable/index.js';
-import { createFraction } from '../shared/fraction.js';
 import { drawBelowHalfOptions, explainHalfComparison } from './halfBenchmark.js';
 
 // `requiredFractions` keep the greatest numerator from identifying the answer.
@@ -61,10 +62,7 @@ export function createPastHalfwayQuestion(random) {
       rows: fractions.map((fraction) => [getName(fraction), String(fraction)]),
     }),
     answer: getName(aboveHalf),
-    distractors: distractors.map((distractor) => ({
-      ...distractor,
-      response: getName(distractor.response),
-    })),
+    distractors: mapResponses(distractors, getName),
     wrongChoices: belowHalf.map(getName),
     clue: `Start with the top row. Is ${fractions[0].numerator} more than half of ${fractions[0].denominator}? Test each row that way.`,
     steps: [

@@ -4,12 +4,12 @@ import {
   createTapFigureQuestion,
   formatDecimal,
   formatList,
+  getOptionLetter,
   pickChildren,
   sortBy,
 } from '../../../authoring/index.js';
 import { drawDataTable } from '../../../figures/dataTable/index.js';
 import { drawNumberLine } from '../../../figures/numberLine/index.js';
-import { getLetter } from '../../../figures/parts/panels.js';
 import { drawCloseDecimals, explainOrder, solveByOrdering } from './comparisons.js';
 
 const GREATEST = { index: -1, key: 'greatest' };
@@ -97,7 +97,7 @@ export function createContestTableQuestion(random) {
     prompt: `Tap the row with the **${superlative}** ${attempt}.`,
     figure: drawDataTable({ title, headers: ['Name', 'Meters'], rows, tapTarget: 'row' }),
     ...solveByOrdering(decimals, (ascending) =>
-      getLetter(decimals.indexOf(ascending.at(extreme.index))),
+      getOptionLetter(decimals, ascending.at(extreme.index)),
     ),
     clue: `Every ${attempt} has ${whole} whole meters. Think of each extra part in hundredths.`,
     steps: [
@@ -130,7 +130,7 @@ export function createBetweenPointQuestion(random) {
     value,
     value + random.drawInteger(1, 9),
   ].map(formatDecimal);
-  const answer = getLetter(values.indexOf(value));
+  const answer = getOptionLetter(values, value);
   return createTapFigureQuestion({
     prompt: `Tap the point that is **greater than ${lower}** but **less than ${upper}**.`,
     figure: drawNumberLine({

@@ -1,4 +1,11 @@
-import { createChoiceQuestion, pickChild, pickChildren, sortBy } from '../../../authoring/index.js';
+import {
+  createChoiceQuestion,
+  formatClaimConclusion,
+  formatYesNoChoice,
+  pickChild,
+  pickChildren,
+  sortBy,
+} from '../../../authoring/index.js';
 import { drawDecimalGrid } from '../../../figures/decimalGrid.js';
 import { drawPlaceValueChart } from '../../../figures/placeValueChart/index.js';
 import {
@@ -43,7 +50,10 @@ export function createDigitCountClaimQuestion(random) {
   const claimedGreater = random.pickInRotation([lesser, lesser, greater]);
   const claimedLesser = claimedGreater === greater ? lesser : greater;
   const formatChoice = (decimal, reason) =>
-    `${decimal === claimedGreater ? 'Yes' : 'No'}. ${decimal} is greater because it has ${reason}.`;
+    formatYesNoChoice(
+      decimal === claimedGreater,
+      `${decimal} is greater because it has ${reason}.`,
+    );
   return createChoiceQuestion({
     prompt: `${child.name} says, “${claimedGreater} is greater than ${claimedLesser}.” Is ${child.subject} right, and why?`,
     answer: formatChoice(greater, 'more tenths'),
@@ -61,7 +71,7 @@ export function createDigitCountClaimQuestion(random) {
     clue: 'Line up the decimal points. What is the first place where the digits are different?',
     steps: [
       explainTenthsComparison(lesser, greater),
-      `The number of digits does not matter. ${greater} is greater, so ${child.name} is ${claimedGreater === greater ? 'right' : 'not right'}.`,
+      `The number of digits does not matter. ${greater} is greater, so ${formatClaimConclusion(child, claimedGreater === greater)}`,
     ],
     explanationPicture: drawPlaceValueChart({
       values: [greater, lesser],

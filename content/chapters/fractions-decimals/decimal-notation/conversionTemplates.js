@@ -3,19 +3,19 @@ import {
   createFractionQuestion,
   createNumericQuestion,
   formatDenominatorWords,
+  formatFractionTerms,
   formatNumberWords,
   pickChild,
 } from '../../../authoring/index.js';
 import { drawDecimalGrid } from '../../../figures/decimalGrid.js';
 import { applyDecimalPointAsFractionBar } from '../../../misconceptions/rules/decimals.js';
-import { formatFractionResponse } from '../../../misconceptions/rules/fractionResponse.js';
 import {
-  createPlacementError,
+  createPlaceValueDistractor,
   drawDecimal,
   explainPlaces,
   FEW_HUNDREDTHS,
   formatUnitForm,
-  listConversionErrors,
+  listConversionDistractors,
   MANY_HUNDREDTHS,
   TENTHS,
 } from './decimals.js';
@@ -57,7 +57,7 @@ export function createFractionToDecimalQuestion(random) {
   return createNumericQuestion({
     prompt: `Write ${fractionText} as a decimal.`,
     answer: decimalText,
-    distractors: listConversionErrors(decimal),
+    distractors: listConversionDistractors(decimal),
     clue: `How many places after the decimal point do ${formatDenominatorWords(decimal.denominator, decimal.numerator)} need?`,
     steps: [
       whole === 0
@@ -86,7 +86,7 @@ export function createDecimalToFractionQuestion(random) {
     answer: fractionText,
     distractors: [
       {
-        response: formatFractionResponse({ ...decimal, denominator: otherDenominator }),
+        response: formatFractionTerms({ ...decimal, denominator: otherDenominator }),
         misconceptionId: 'place-value-off-by-one',
       },
       whole > 0 && applyDecimalPointAsFractionBar(decimalText),
@@ -107,7 +107,7 @@ export function createWordsToDecimalQuestion(random) {
   return createNumericQuestion({
     prompt: `Write **${words}** as a decimal.`,
     answer: decimalText,
-    distractors: [createPlacementError(decimal)],
+    distractors: [createPlaceValueDistractor(decimal)],
     clue: 'The word “and” marks the decimal point. The last word names the place of the last digit.',
     steps: [
       `The words before “and” name the wholes. Write ${whole} and then a decimal point.`,
@@ -126,7 +126,7 @@ export function createStoryDecimalQuestion(random) {
     prompt: `${opening} Write this measurement as a decimal.`,
     answer: decimalText,
     unit,
-    distractors: listConversionErrors(decimal),
+    distractors: listConversionDistractors(decimal),
     clue: `${fractionText} is less than one whole ${unit}. Which digit belongs before the decimal point?`,
     steps: [
       `There is no whole ${unit}, so the ones digit is 0.`,

@@ -1,9 +1,13 @@
-import { formatCount, formatDecimal, formatPartCount } from '../../../authoring/index.js';
+import {
+  formatCount,
+  formatDecimal,
+  formatFractionTerms,
+  formatPartCount,
+} from '../../../authoring/index.js';
 import {
   applyDecimalPlaceholderOmitted,
   applyFractionBarAsDecimalPoint,
 } from '../../../misconceptions/rules/decimals.js';
-import { formatFractionResponse } from '../../../misconceptions/rules/fractionResponse.js';
 
 // The three forms of a fractional part, each with its own typical errors.
 export const TENTHS = { denominator: 10, numerators: [3, 8, 4, 9, 6, 2, 7] };
@@ -18,7 +22,7 @@ export function drawDecimal(random, { denominator, numerators }, whole = 0) {
     ...terms,
     hundredths,
     decimalText: formatDecimal(hundredths),
-    fractionText: formatFractionResponse(terms),
+    fractionText: formatFractionTerms(terms),
   };
 }
 
@@ -27,7 +31,7 @@ export function needsPlaceholder({ numerator, denominator }) {
 }
 
 /** Returns the distractor that writes the digits of the fractional part one place away. */
-export function createPlacementError(decimal) {
+export function createPlaceValueDistractor(decimal) {
   if (needsPlaceholder(decimal)) return applyDecimalPlaceholderOmitted(decimal);
   const { whole, numerator, denominator } = decimal;
   const response =
@@ -36,9 +40,9 @@ export function createPlacementError(decimal) {
 }
 
 /** Returns the distractors for a fraction that is shown and must be written as a decimal. */
-export function listConversionErrors(decimal) {
+export function listConversionDistractors(decimal) {
   return [
-    createPlacementError(decimal),
+    createPlaceValueDistractor(decimal),
     decimal.whole === 0 && applyFractionBarAsDecimalPoint(decimal),
   ];
 }

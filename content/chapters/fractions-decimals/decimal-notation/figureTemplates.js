@@ -5,16 +5,19 @@ import {
   formatDecimal,
   formatPartCount,
   getDigit,
+  getLetter,
+  getOptionLetter,
+  mapResponse,
   pickChild,
+  repeatItem,
 } from '../../../authoring/index.js';
 import { drawDecimalGrid } from '../../../figures/decimalGrid.js';
 import { drawRuler } from '../../../figures/measurementScale/index.js';
 import { drawNumberLine } from '../../../figures/numberLine/index.js';
-import { getLetter } from '../../../figures/parts/panels.js';
 import { drawPlaceValueChart } from '../../../figures/placeValueChart/index.js';
 import { applyPlaceValueOffByOne } from '../../../misconceptions/rules/placeValue.js';
 import {
-  createPlacementError,
+  createPlaceValueDistractor,
   drawDecimal,
   explainPlaces,
   FEW_HUNDREDTHS,
@@ -33,14 +36,14 @@ export function createGridDecimalQuestion(random) {
   const form = random.pickInRotation([FEW_HUNDREDTHS, TENTHS, FEW_HUNDREDTHS, MANY_HUNDREDTHS]);
   const decimal = drawDecimal(random, form, random.pickInRotation([0, 1, 2]));
   const { whole, numerator, denominator, decimalText } = decimal;
-  const shadedCounts = [...Array(whole).fill(denominator), numerator];
+  const shadedCounts = [...repeatItem(denominator, whole), numerator];
   return createNumericQuestion({
     prompt: 'A big square is one whole. What decimal names the shaded amount?',
     picture: drawDecimalGrid({
       grids: shadedCounts.map((shadedCount) => ({ partCount: denominator, shadedCount })),
     }),
     answer: decimalText,
-    distractors: [createPlacementError(decimal)],
+    distractors: [createPlaceValueDistractor(decimal)],
     clue: 'Count any full wholes first. Then decide if the small parts are tenths or hundredths.',
     steps: [
       `A whole has ${denominator} equal parts, so the shading shows ${formatUnitForm(decimal)}.`,
@@ -63,8 +66,8 @@ export function createLinePointQuestion(random) {
   const tenthsOffsets = digit % 2 === 0 ? [40, 60, 80] : [30, 50, 70];
   const offsets = [digit, ...tenthsOffsets];
   const candidateValues = offsets.map((offset) => (whole * 100 + offset) / 100);
-  const getRegionId = (value) => getLetter(candidateValues.indexOf(Number(value)));
-  const error = createPlacementError(decimal);
+  const getRegionId = (value) => getOptionLetter(candidateValues, Number(value));
+  const distractor = createPlaceValueDistractor(decimal);
   const answer = getRegionId(hundredths / 100);
   return createTapFigureQuestion({
     prompt: `Tap the point that shows **${decimalText}**.`,
@@ -77,7 +80,7 @@ export function createLinePointQuestion(random) {
       candidateValues,
     }),
     answer,
-    distractors: [{ ...error, response: getRegionId(error.response) }],
+    distractors: [mapResponse(distractor, getRegionId)],
     clue: `Each space on the line is one tenth. Is the ${digit} in ${decimalText} counting tenths or hundredths?`,
     steps: [
       `${decimalText} is ${formatUnitForm(decimal)}.`,
@@ -140,7 +143,7 @@ export function createTapeReadingQuestion(random) {
     answer: decimalText,
     unit: 'meters',
     distractors: [
-      createPlacementError(decimal),
+      createPlaceValueDistractor(decimal),
       {
         response: formatDecimal(hundredths + spaceHundredths),
         misconceptionId: 'tick-count-as-interval-count',

@@ -1,17 +1,21 @@
 import {
   BLANK,
   createChoiceQuestion,
+  createFraction,
   createFractionQuestion,
   createNumericQuestion,
   formatFraction,
+  mapResponse,
+  scaleFraction,
 } from '../../../authoring/index.js';
 import {
   applyEquivalenceAdditive,
+  applyEquivalenceOneTermScaled,
   applyNumeratorDenominatorSwap,
 } from '../../../misconceptions/rules/fractions.js';
 import { applyIntermediateResultAsAnswer } from '../../../misconceptions/rules/wordProblems.js';
-import { applyEquivalenceRules, scaleFraction } from '../shared/equivalence.js';
-import { createFraction, drawLabeledBars } from '../shared/fraction.js';
+import { applyEquivalenceRules } from '../shared/equivalence.js';
+import { drawLabeledBars } from '../shared/fraction.js';
 import { explainNumeratorScaling } from './scalingSteps.js';
 
 const SYMBOLIC_SCALINGS = [
@@ -81,25 +85,25 @@ export function createMissingDenominatorQuestion(random) {
   });
 }
 
+/** Joins `knownTerm` and the missing term that `applyRule` gives into a fraction response. */
+function applyRenamingRule(applyRule, fraction, knownTerm) {
+  return mapResponse(applyRule(fraction, knownTerm), (missingTerm) =>
+    formatFraction(knownTerm.numerator ?? missingTerm, knownTerm.denominator ?? missingTerm),
+  );
+}
+
 export function createSimplestFormQuestion(random) {
   const { base, factor } = random.pickInRotation(SIMPLIFICATIONS);
   const scaled = scaleFraction(base, factor);
   const { numerator, denominator } = scaled;
-  const additiveTerm = applyEquivalenceAdditive(scaled, { numerator: 1 });
   return createFractionQuestion({
     prompt: `Write ${scaled} in **simplest form**.`,
     answer: base,
     answerForm: 'simplest',
     distractors: [
-      {
-        response: formatFraction(base.numerator, denominator),
-        misconceptionId: 'equivalence-one-term-scaled',
-      },
-      {
-        response: formatFraction(numerator, base.denominator),
-        misconceptionId: 'equivalence-one-term-scaled',
-      },
-      { ...additiveTerm, response: formatFraction(1, additiveTerm.response) },
+      applyRenamingRule(applyEquivalenceOneTermScaled, scaled, { numerator: base.numerator }),
+      applyRenamingRule(applyEquivalenceOneTermScaled, scaled, { denominator: base.denominator }),
+      applyRenamingRule(applyEquivalenceAdditive, scaled, { numerator: 1 }),
     ],
     clue: `What is the greatest number that divides both ${numerator} and ${denominator} with nothing left over?`,
     steps: [
@@ -114,16 +118,12 @@ export function createSimplestFormQuestion(random) {
 export function createEquivalentChoiceQuestion(random) {
   const pair = drawSymbolicPair(random);
   const { base, scaled, factor } = pair;
-  const additiveTerm = applyEquivalenceAdditive(base, { numerator: scaled.numerator });
   return createChoiceQuestion({
     prompt: `Which fraction is equivalent to ${base}?`,
     answer: scaled,
     distractors: [
-      { ...additiveTerm, response: formatFraction(scaled.numerator, additiveTerm.response) },
-      {
-        response: formatFraction(base.numerator, scaled.denominator),
-        misconceptionId: 'equivalence-one-term-scaled',
-      },
+      applyRenamingRule(applyEquivalenceAdditive, base, { numerator: scaled.numerator }),
+      applyRenamingRule(applyEquivalenceOneTermScaled, base, { denominator: scaled.denominator }),
       applyNumeratorDenominatorSwap(scaled),
     ],
     clue: `Test each fraction. Were ${base.numerator} and ${base.denominator} both multiplied by the same number?`,

@@ -1,13 +1,17 @@
 import {
   createChoiceQuestion,
+  createClaimChoices,
+  createFraction,
   createTapFigureQuestion,
+  createWrongArgument,
   formatList,
+  formatVerdict,
   pickChild,
+  scaleFraction,
 } from '../../../authoring/index.js';
 import { drawNumberGrid } from '../../../figures/numberGrid.js';
-import { createClaimChoices, createWrongArgument, formatVerdict } from '../shared/claimChoices.js';
-import { createWrongRenamings, drawEquivalentPair, scaleFraction } from '../shared/equivalence.js';
-import { createFraction, drawLabeledBars } from '../shared/fraction.js';
+import { createWrongRenamings, drawEquivalentPair } from '../shared/equivalence.js';
+import { drawLabeledBars } from '../shared/fraction.js';
 import { explainNumeratorScaling } from './scalingSteps.js';
 
 // Every multiple has a grade 4 denominator.

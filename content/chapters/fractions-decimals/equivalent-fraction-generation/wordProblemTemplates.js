@@ -1,11 +1,12 @@
 import {
   BLANK,
+  createFraction,
   createNumericQuestion,
   formatFraction,
   pickChild,
+  scaleFraction,
 } from '../../../authoring/index.js';
-import { applyEquivalenceRules, scaleFraction } from '../shared/equivalence.js';
-import { createFraction } from '../shared/fraction.js';
+import { applyEquivalenceRules } from '../shared/equivalence.js';
 import { explainNumeratorScaling } from './scalingSteps.js';
 
 const SITUATIONS = [

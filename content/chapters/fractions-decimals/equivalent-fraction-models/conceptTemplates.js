@@ -1,13 +1,13 @@
-import { createTapFigureQuestion } from '../../../authoring/index.js';
+import { createTapFigureQuestion, shuffleOptions } from '../../../authoring/index.js';
 import { drawFractionBar } from '../../../figures/fractionBar/index.js';
 import { drawNumberLine } from '../../../figures/numberLine/index.js';
+import { pickCandidatePoints } from '../shared/candidatePoints.js';
 import {
   applyEquivalenceRules,
   createWrongRenamings,
   drawEquivalentPair,
   drawUnrelatedRenaming,
 } from '../shared/equivalence.js';
-import { placeCandidatePoints, shuffleOptions } from '../shared/tapOptions.js';
 import { explainPieceMatch } from './pieceSteps.js';
 
 export function createSameAmountBarQuestion(random) {
@@ -33,7 +33,7 @@ export function createEqualPointQuestion(random) {
   const pair = drawEquivalentPair(random);
   const { base, scaled } = pair;
   const { denominator } = scaled;
-  const { candidateValues, answer, distractors } = placeCandidatePoints(random, {
+  const { candidateValues, answer, distractors } = pickCandidatePoints(random, {
     denominator,
     maxNumerator: denominator,
     answer: scaled.numerator,

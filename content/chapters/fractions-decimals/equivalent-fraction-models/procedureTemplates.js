@@ -4,6 +4,7 @@ import {
   createNumericQuestion,
   formatDenominatorWords,
   formatFraction,
+  mapResponses,
 } from '../../../authoring/index.js';
 import { drawFractionBar } from '../../../figures/fractionBar/index.js';
 import { drawFractionCircle } from '../../../figures/fractionCircle.js';
@@ -43,10 +44,7 @@ export function createCutEquationQuestion(random) {
       'The dashed lines cut this bar into smaller pieces. Which equation does the picture show?',
     picture: drawSubdividedBar(base, factor),
     answer: formatEquation(scaled),
-    distractors: createWrongRenamings(base, scaled.denominator).map((distractor) => ({
-      ...distractor,
-      response: formatEquation(distractor.response),
-    })),
+    distractors: mapResponses(createWrongRenamings(base, scaled.denominator), formatEquation),
     wrongChoices: [formatEquation(drawUnrelatedRenaming(random, pair))],
     clue: `The solid lines show ${base}. Now use the dashed lines too, and count the small shaded pieces.`,
     steps: explainCut(pair),

@@ -1,13 +1,15 @@
 import {
   createChoiceQuestion,
+  createFraction,
   createTapFigureQuestion,
   formatList,
   pickChild,
+  scaleFraction,
+  shuffleOptions,
 } from '../../../authoring/index.js';
 import { drawFractionCirclePanels } from '../../../figures/fractionCircle.js';
-import { drawEquivalentPair, scaleFraction } from '../shared/equivalence.js';
-import { createFraction, PROPER_FRACTIONS } from '../shared/fraction.js';
-import { shuffleOptions } from '../shared/tapOptions.js';
+import { drawEquivalentPair } from '../shared/equivalence.js';
+import { PROPER_FRACTIONS } from '../shared/fraction.js';
 
 const CUT_FOODS = ['chocolate bar', 'quesadilla', 'sandwich', 'peach'];
 

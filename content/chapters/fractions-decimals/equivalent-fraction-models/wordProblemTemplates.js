@@ -1,11 +1,12 @@
 import {
+  createFraction,
   createNumericQuestion,
   formatPartCount,
   pickChild,
   pickChildren,
+  scaleFraction,
 } from '../../../authoring/index.js';
-import { applyEquivalenceRules, scaleFraction } from '../shared/equivalence.js';
-import { createFraction } from '../shared/fraction.js';
+import { applyEquivalenceRules } from '../shared/equivalence.js';
 import { explainPieceMatch } from './pieceSteps.js';
 
 const SPLITTING_SITUATIONS = [

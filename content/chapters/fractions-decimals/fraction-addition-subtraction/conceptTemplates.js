@@ -1,22 +1,20 @@
 import {
   createChoiceQuestion,
+  createFraction,
   createTapFigureQuestion,
   formatCount,
   formatSum,
+  getComplement,
+  mapResponse,
+  subtractFractions,
+  sumFractions,
 } from '../../../authoring/index.js';
 import { drawFractionBar } from '../../../figures/fractionBar/index.js';
 import { drawNumberLine } from '../../../figures/numberLine/index.js';
 import { applyDenominatorsAdded } from '../../../misconceptions/rules/fractions.js';
 import { applyKeywordOperationInverted } from '../../../misconceptions/rules/wordProblems.js';
-import {
-  createFraction,
-  createSumBar,
-  drawAddends,
-  getComplement,
-  subtractFractions,
-  sumFractions,
-} from '../shared/fraction.js';
-import { placeCandidatePoints } from '../shared/tapOptions.js';
+import { pickCandidatePoints } from '../shared/candidatePoints.js';
+import { createSumBar, drawAddends } from '../shared/fraction.js';
 
 // The landing point and the point of a forward jump both fit the line as separate regions.
 const BACKWARD_JUMPS = [
@@ -38,7 +36,7 @@ export function createBarEquationQuestion(random) {
     prompt: 'Which equation shows the shaded parts plus the striped parts?',
     picture: drawFractionBar({ bars: [createSumBar(addends)] }),
     answer: formatEquation(sum),
-    distractors: [{ ...addedDenominators, response: formatEquation(addedDenominators.response) }],
+    distractors: [mapResponse(addedDenominators, formatEquation)],
     wrongChoices: [sumFractions(otherAddends), applyDenominatorsAdded(otherAddends).response].map(
       (result) => `${formatSum(otherAddends)} = ${result}`,
     ),
@@ -54,7 +52,7 @@ export function createBackwardJumpQuestion(random) {
   const { animal, start, jump } = random.pickInRotation(BACKWARD_JUMPS);
   const { denominator } = start;
   const end = subtractFractions(start, jump);
-  const { candidateValues, answer, distractors } = placeCandidatePoints(random, {
+  const { candidateValues, answer, distractors } = pickCandidatePoints(random, {
     denominator,
     maxNumerator: denominator,
     answer: end.numerator,

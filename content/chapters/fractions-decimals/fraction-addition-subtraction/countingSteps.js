@@ -1,5 +1,5 @@
-import { formatSum } from '../../../authoring/index.js';
-import { getNumerators, sumFractions } from '../shared/fraction.js';
+import { formatSum, sumFractions } from '../../../authoring/index.js';
+import { getNumerators } from '../shared/fraction.js';
 
 export function explainPartCountSum(addends) {
   const sum = sumFractions(addends);

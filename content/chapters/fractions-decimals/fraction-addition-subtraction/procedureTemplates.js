@@ -1,24 +1,20 @@
 import {
   BLANK,
+  createFraction,
   createFractionQuestion,
   createNumericQuestion,
   formatFraction,
   formatSum,
+  getComplement,
+  subtractFractions,
+  sumFractions,
 } from '../../../authoring/index.js';
 import {
   applyDenominatorsAdded,
   applyWholeAsNumeratorUnitsToDifference,
 } from '../../../misconceptions/rules/fractions.js';
 import { applyKeywordOperationInverted } from '../../../misconceptions/rules/wordProblems.js';
-import {
-  createFraction,
-  drawAddends,
-  drawDifferenceBar,
-  drawProperFraction,
-  getComplement,
-  subtractFractions,
-  sumFractions,
-} from '../shared/fraction.js';
+import { drawAddends, drawDifferenceBar, drawProperFraction } from '../shared/fraction.js';
 import { explainPartCountSum } from './countingSteps.js';
 
 export function createLikeSumQuestion(random) {

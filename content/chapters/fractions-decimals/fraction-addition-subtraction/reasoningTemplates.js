@@ -1,18 +1,21 @@
 import {
   capitalizeText,
   createChoiceQuestion,
+  createClaimChoices,
+  createWrongArgument,
   formatFraction,
   formatSum,
+  formatVerdict,
   pickChild,
   pickChildren,
+  sumFractions,
 } from '../../../authoring/index.js';
 import {
   applyDenominatorsAdded,
   applyPartToPartFraction,
 } from '../../../misconceptions/rules/fractions.js';
-import { createClaimChoices, createWrongArgument, formatVerdict } from '../shared/claimChoices.js';
 import { sortByValue } from '../shared/comparison.js';
-import { drawAddends, sumFractions } from '../shared/fraction.js';
+import { drawAddends } from '../shared/fraction.js';
 import { explainPartCountSum } from './countingSteps.js';
 
 const FOODS = ['pizza', 'quesadilla', 'sandwich', 'pancake'];

@@ -1,7 +1,12 @@
-import { createFractionQuestion, formatSum, pickChildren } from '../../../authoring/index.js';
+import {
+  createFractionQuestion,
+  formatSum,
+  pickChildren,
+  sumFractions,
+} from '../../../authoring/index.js';
 import { drawFractionBar } from '../../../figures/fractionBar/index.js';
 import { applyDenominatorsAdded } from '../../../misconceptions/rules/fractions.js';
-import { createSumBar, drawAddends, sumFractions } from '../shared/fraction.js';
+import { createSumBar, drawAddends } from '../shared/fraction.js';
 import { explainPartCountSum } from './countingSteps.js';
 
 const SITUATIONS = [

@@ -1,12 +1,13 @@
 import {
   createChoiceQuestion,
-  createRange,
+  createFraction,
   createTapFigureQuestion,
   formatSum,
+  repeatItem,
+  shuffleOptions,
 } from '../../../authoring/index.js';
 import { drawFractionBar } from '../../../figures/fractionBar/index.js';
-import { createFraction, createSumBar } from '../shared/fraction.js';
-import { shuffleOptions } from '../shared/tapOptions.js';
+import { createSumBar } from '../shared/fraction.js';
 import { adjustGreatestAddend, splitDenominator } from './splits.js';
 
 // A bar can also show twice each denominator.
@@ -57,15 +58,14 @@ export function createSumBarQuestion(random) {
 export function createUnitSumQuestion(random) {
   const fraction = random.pickInRotation(UNIT_SUM_FRACTIONS);
   const { numerator, denominator } = fraction;
-  const repeatFraction = (addend, count) => createRange(count).map(() => addend);
-  const addends = repeatFraction(createFraction(1, denominator), numerator);
+  const addends = repeatItem(createFraction(1, denominator), numerator);
   return createChoiceQuestion({
     prompt: `Which sum is equal to ${fraction}?`,
     answer: formatSum(addends),
     distractors: [
       { response: formatSum(splitDenominator(addends)), misconceptionId: 'denominators-added' },
       {
-        response: formatSum(repeatFraction(createFraction(denominator, 1), numerator)),
+        response: formatSum(repeatItem(createFraction(denominator, 1), numerator)),
         misconceptionId: 'numerator-denominator-swap',
       },
     ],

@@ -1,21 +1,21 @@
 import {
   BLANK,
+  createFraction,
   createFractionQuestion,
   createNumericQuestion,
   formatFraction,
   formatSum,
+  mapResponse,
+  subtractFractions,
+  sumFractions,
 } from '../../../authoring/index.js';
 import { drawFractionBar } from '../../../figures/fractionBar/index.js';
 import { applyWholeAsNumeratorUnitsToDifference } from '../../../misconceptions/rules/fractions.js';
-import { applyIntermediateResultAsAnswer } from '../../../misconceptions/rules/wordProblems.js';
 import {
-  createFraction,
-  createSumBar,
-  drawProperFraction,
-  getNumerators,
-  subtractFractions,
-  sumFractions,
-} from '../shared/fraction.js';
+  applyIntermediateResultAsAnswer,
+  applyKeywordOperationInverted,
+} from '../../../misconceptions/rules/wordProblems.js';
+import { createSumBar, drawProperFraction, getNumerators } from '../shared/fraction.js';
 import { drawSplit } from './splits.js';
 
 export function createMissingPartQuestion(random) {
@@ -33,7 +33,10 @@ export function createMissingPartQuestion(random) {
     prompt: `What fraction is missing?\n${total} = ${formatSum(knownAddends)} + ${BLANK}`,
     answer: missing,
     distractors: [
-      { response: sumFractions([total, known]), misconceptionId: 'keyword-operation-inverted' },
+      mapResponse(
+        applyKeywordOperationInverted(total.numerator, '−', known.numerator),
+        (partCount) => formatFraction(partCount, total.denominator),
+      ),
       hasSeveralKnownAddends && applyIntermediateResultAsAnswer(known),
     ],
     clue: `You are breaking up ${total.unitForm}. How many of them are used so far?`,

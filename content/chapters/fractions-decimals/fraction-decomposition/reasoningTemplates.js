@@ -1,6 +1,14 @@
-import { createChoiceQuestion, formatSum, pickChild, sumBy } from '../../../authoring/index.js';
-import { createClaimChoices, formatVerdict } from '../shared/claimChoices.js';
-import { createFraction, drawProperFraction, sumFractions } from '../shared/fraction.js';
+import {
+  createChoiceQuestion,
+  createClaimChoices,
+  createFraction,
+  formatSum,
+  formatVerdict,
+  pickChild,
+  sumBy,
+  sumFractions,
+} from '../../../authoring/index.js';
+import { drawProperFraction } from '../shared/fraction.js';
 import { adjustGreatestAddend, drawSmallSplit, splitDenominator } from './splits.js';
 
 export function createUnequalSumQuestion(random) {

@@ -1,10 +1,5 @@
-import {
-  createFraction,
-  drawAddends,
-  getNumerators,
-  ONE_HALF,
-  sumFractions,
-} from '../shared/fraction.js';
+import { createFraction, sumFractions } from '../../../authoring/index.js';
+import { drawAddends, getNumerators, ONE_HALF } from '../shared/fraction.js';
 
 /** Draws addends that total at least 4 parts, so that their sum can be split in several ways. */
 export function drawSplit(random, { denominators, addendCount }) {

@@ -1,14 +1,15 @@
 import {
   capitalizeText,
   createChoiceQuestion,
+  createFraction,
   createFractionQuestion,
   createRange,
   formatList,
   formatSum,
   pickChild,
+  sumFractions,
 } from '../../../authoring/index.js';
 import { applyNumeratorDenominatorSwap } from '../../../misconceptions/rules/fractions.js';
-import { createFraction, sumFractions } from '../shared/fraction.js';
 import { adjustGreatestAddend, drawSmallSplit, splitDenominator } from './splits.js';
 
 const SITUATIONS = [

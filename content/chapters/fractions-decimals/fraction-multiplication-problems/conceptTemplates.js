@@ -2,7 +2,9 @@ import {
   createChoiceQuestion,
   createFractionQuestion,
   createTapFigureQuestion,
+  mapResponse,
   pickChild,
+  shuffleOptions,
 } from '../../../authoring/index.js';
 import { createEqualSegments, drawTapeDiagram } from '../../../figures/tapeDiagram/index.js';
 import {
@@ -10,8 +12,7 @@ import {
   applyProductAsMixedNumber,
   applyWholeAsNumeratorUnits,
 } from '../../../misconceptions/rules/fractions.js';
-import { createProduct, explainPieceCount } from '../fraction-multiplication/fractionProducts.js';
-import { shuffleOptions } from '../shared/tapOptions.js';
+import { createProduct, explainPieceCount } from '../shared/fractionProducts.js';
 import {
   createGroupSegments,
   drawGroupTape,
@@ -115,10 +116,8 @@ export function createStoryExpressionQuestion(random) {
   const product = pickStoryProduct(random, limits);
   const { multiplier, numerator, denominator, fractionText, expression, resultText } = product;
   const answer = `${expression} = ${resultText}`;
-  const formatEquation = (leftSide, distractor) => ({
-    ...distractor,
-    response: `${leftSide} = ${distractor.response}`,
-  });
+  const formatEquation = (leftSide, distractor) =>
+    mapResponse(distractor, (response) => `${leftSide} = ${response}`);
   return createChoiceQuestion({
     prompt: `${pickChild(random).name} ${action} ${formatGroupAmount(product, unit)} ${ending} for ${multiplier} days. Which equation shows the total number of ${unit}s?`,
     answer,

@@ -4,7 +4,7 @@ import {
   createTextBlock,
   createWatchOutBlock,
 } from '../../../authoring/index.js';
-import { createProduct, drawProductJumps } from '../fraction-multiplication/fractionProducts.js';
+import { createProduct, drawProductJumps } from '../shared/fractionProducts.js';
 import { drawGroupTape, drawTimesAsLongTapes } from './productWork.js';
 
 const RIBBON_PRODUCT = createProduct(3, { numerator: 5, denominator: 8 });

@@ -1,12 +1,15 @@
-import { addArticle } from '../../../authoring/index.js';
+import {
+  addArticle,
+  convertToMixedNumber,
+  formatFractionAmount,
+  getUnitName,
+} from '../../../authoring/index.js';
 import { createEqualSegments, drawTapeDiagram } from '../../../figures/tapeDiagram/index.js';
 import {
   drawProduct,
   explainPieceCount,
   listProductDistractors,
-} from '../fraction-multiplication/fractionProducts.js';
-import { formatMeasure, getUnitName } from '../shared/fraction.js';
-import { convertToMixedNumber } from '../shared/mixedArithmetic.js';
+} from '../shared/fractionProducts.js';
 
 /** Picks a product that lies between two whole numbers and is greater than 1. */
 export function pickStoryProduct(random, { denominators, maxMultiplier }) {
@@ -29,7 +32,7 @@ export function getProductTotal({ pieceCount, denominator }) {
 export function explainProduct(product, unit) {
   return [
     explainPieceCount(product),
-    `${product.expression} = ${product.resultText}, or ${formatMeasure(getProductTotal(product), unit)}.`,
+    `${product.expression} = ${product.resultText}, or ${formatFractionAmount(getProductTotal(product), unit)}.`,
   ];
 }
 

@@ -4,12 +4,12 @@ import {
   createChoiceQuestion,
   createNumericQuestion,
   formatCount,
+  getUnitName,
   pickChild,
 } from '../../../authoring/index.js';
 import { applyRemainderRoundingReversed } from '../../../misconceptions/rules/multiplicationDivision.js';
 import { applyIntermediateResultAsAnswer } from '../../../misconceptions/rules/wordProblems.js';
-import { drawProductJumps } from '../fraction-multiplication/fractionProducts.js';
-import { getUnitName } from '../shared/fraction.js';
+import { drawProductJumps } from '../shared/fractionProducts.js';
 import {
   explainProduct,
   formatGroupAmount,

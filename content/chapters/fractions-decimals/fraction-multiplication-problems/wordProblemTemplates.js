@@ -1,13 +1,15 @@
-import { capitalizeText, createFractionQuestion, pickChild } from '../../../authoring/index.js';
-import { applyIntermediateResultAsAnswer } from '../../../misconceptions/rules/wordProblems.js';
-import { createProduct } from '../fraction-multiplication/fractionProducts.js';
 import {
+  capitalizeText,
+  convertToMixedNumber,
   createFraction,
-  formatMeasure,
+  createFractionQuestion,
+  formatFractionAmount,
   getUnitName,
+  pickChild,
   subtractFractions,
-} from '../shared/fraction.js';
-import { convertToMixedNumber } from '../shared/mixedArithmetic.js';
+} from '../../../authoring/index.js';
+import { applyIntermediateResultAsAnswer } from '../../../misconceptions/rules/wordProblems.js';
+import { createProduct } from '../shared/fractionProducts.js';
 import {
   drawTimesAsLongTapes,
   explainProduct,
@@ -97,7 +99,7 @@ export function createTimesAsLongQuestion(random) {
     ],
     explanationPicture: drawTimesAsLongTapes(product, {
       names: [shorter, longer].map(capitalizeText),
-      totalLabel: formatMeasure(getProductTotal(product), unit),
+      totalLabel: formatFractionAmount(getProductTotal(product), unit),
     }),
   });
 }
@@ -118,9 +120,9 @@ export function createSupplyLeftQuestion(random) {
     distractors: [applyIntermediateResultAsAnswer(product.resultText)],
     clue: `First find how much ${material} all ${product.multiplier} ${uses} take.`,
     steps: [
-      `The ${uses} take ${product.expression} = ${formatMeasure(used.improper, unit)}.`,
+      `The ${uses} take ${product.expression} = ${formatFractionAmount(used.improper, unit)}.`,
       `Write the starting amount in ${product.pieceName}: ${supply} = ${supplyParts}.`,
-      `That leaves ${supplyParts} − ${used.improper} = ${remainder}, or ${formatMeasure(convertToMixedNumber(remainder), unit)}.`,
+      `That leaves ${supplyParts} − ${used.improper} = ${remainder}, or ${formatFractionAmount(convertToMixedNumber(remainder), unit)}.`,
     ],
   });
 }

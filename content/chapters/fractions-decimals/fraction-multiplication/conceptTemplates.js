@@ -1,4 +1,5 @@
 import {
+  assignLetters,
   createChoiceQuestion,
   createFractionQuestion,
   createRange,
@@ -9,7 +10,6 @@ import {
   sortBy,
 } from '../../../authoring/index.js';
 import { drawNumberLine } from '../../../figures/numberLine/index.js';
-import { getLetter } from '../../../figures/parts/panels.js';
 import {
   createFractionLine,
   createProduct,
@@ -17,8 +17,9 @@ import {
   drawProductBars,
   drawProductJumps,
   explainPieceCount,
+  listPartCountDistractors,
   listProductDistractors,
-} from './fractionProducts.js';
+} from '../shared/fractionProducts.js';
 
 // `otherTicks` are wrong candidates, as counts of unit fractions, spaced to fit their tap regions.
 // No case is 2 groups of 2 pieces, where adding the two numbers also gives the answer.
@@ -55,11 +56,13 @@ export function createMatchingProductQuestion(random) {
 export function createJumpLandingQuestion(random) {
   const { animal, multiplier, otherTicks, ...fraction } = random.pickInRotation(JUMP_CASES);
   const product = createProduct(multiplier, fraction);
-  const { numerator, denominator, pieceCount, fractionText, resultText } = product;
-  const mixedNumberTick = multiplier * denominator + numerator;
-  const sumTick = multiplier + numerator;
-  const ticks = sortBy([pieceCount, mixedNumberTick, ...otherTicks], Number);
-  const getPointLetter = (tick) => getLetter(ticks.indexOf(tick));
+  const { denominator, pieceCount, fractionText, resultText } = product;
+  const [sum, mixedNumber] = listPartCountDistractors(product);
+  const ticks = sortBy([pieceCount, mixedNumber.response, ...otherTicks], Number);
+  const { answer, distractors } = assignLetters(ticks, {
+    answer: pieceCount,
+    distractors: [mixedNumber, sum],
+  });
   const mixedForm =
     pieceCount > denominator ? `, or ${formatMixedNumber(pieceCount, denominator)}` : '';
   return createTapFigureQuestion({
@@ -69,19 +72,13 @@ export function createJumpLandingQuestion(random) {
       title: 'Meters',
       candidateValues: ticks.map((tick) => tick / denominator),
     }),
-    answer: getPointLetter(pieceCount),
-    distractors: [
-      { response: getPointLetter(mixedNumberTick), misconceptionId: 'product-as-mixed-number' },
-      otherTicks.includes(sumTick) && {
-        response: getPointLetter(sumTick),
-        misconceptionId: 'whole-as-numerator-units',
-      },
-    ],
+    answer,
+    distractors,
     clue: `Each small space is 1/${denominator} of a meter. How many spaces does one jump cover?`,
     steps: [
       explainPieceCount(product),
       `Count ${pieceCount} spaces from 0 to reach ${resultText}${mixedForm}.`,
-      `The ${animal} lands on Point ${getPointLetter(pieceCount)}.`,
+      `The ${animal} lands on Point ${answer}.`,
     ],
   });
 }

@@ -5,7 +5,7 @@ import {
   createWatchOutBlock,
 } from '../../../authoring/index.js';
 import { drawFractionBar } from '../../../figures/fractionBar/index.js';
-import { createProduct, drawProductBars, drawProductJumps } from './fractionProducts.js';
+import { createProduct, drawProductBars, drawProductJumps } from '../shared/fractionProducts.js';
 
 const FROG_PRODUCT = createProduct(3, { numerator: 2, denominator: 5 });
 

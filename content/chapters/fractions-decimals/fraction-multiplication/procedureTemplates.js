@@ -7,23 +7,21 @@ import {
   formatPartCount,
 } from '../../../authoring/index.js';
 import { applyMissingFactorBySubtraction } from '../../../misconceptions/rules/wordProblems.js';
-import { drawProduct, explainPieceCount, listProductDistractors } from './fractionProducts.js';
+import {
+  drawProduct,
+  explainPieceCount,
+  listPartCountDistractors,
+  listProductDistractors,
+} from '../shared/fractionProducts.js';
 
 export function createUnitFractionCountQuestion(random) {
   const product = drawProduct(random, { maxMultiplier: 9 });
-  const { multiplier, numerator, denominator, pieceCount, pieceName, fractionText, expression } =
-    product;
+  const { numerator, denominator, pieceCount, pieceName, fractionText, expression } = product;
   const unitFraction = formatFraction(1, denominator);
   return createNumericQuestion({
     prompt: `What number goes in the box?\n${expression} = ${BLANK} × ${unitFraction}`,
     answer: pieceCount,
-    distractors: [
-      { response: multiplier + numerator, misconceptionId: 'whole-as-numerator-units' },
-      {
-        response: multiplier * denominator + numerator,
-        misconceptionId: 'product-as-mixed-number',
-      },
-    ],
+    distractors: listPartCountDistractors(product),
     clue: `The box counts ${pieceName}. How many ${pieceName} are in just one group of ${fractionText}?`,
     steps: [
       `One group is ${fractionText} = ${numerator} × ${unitFraction}.`,

@@ -1,10 +1,15 @@
-import { createChoiceQuestion, pickChild } from '../../../authoring/index.js';
+import {
+  createChoiceQuestion,
+  formatYesNoChoice,
+  mapResponse,
+  pickChild,
+} from '../../../authoring/index.js';
 import {
   applyBothTermsMultiplied,
   applyProductAsMixedNumber,
   applyWholeAsNumeratorUnits,
 } from '../../../misconceptions/rules/fractions.js';
-import { createProduct, drawProduct, explainPieceCount } from './fractionProducts.js';
+import { createProduct, drawProduct, explainPieceCount } from '../shared/fractionProducts.js';
 
 export function createEqualProductQuestion(random) {
   const product = drawProduct(random, {
@@ -50,13 +55,11 @@ export function createProductClaimQuestion(random) {
     mixedNumber.response,
     bothTerms.response,
   ]);
-  const formatVerdict = (result, reason) =>
-    `${result === claim ? 'Yes' : 'No'}. ${reason}, so it is ${result}.`;
-  const addReason = (distractor, reason) => ({
-    ...distractor,
-    response: formatVerdict(distractor.response, reason),
-  });
-  const answer = formatVerdict(resultText, `The pieces stay ${pieceName}`);
+  const formatChoice = (result, reason) =>
+    formatYesNoChoice(result === claim, `${reason}, so it is ${result}.`);
+  const addReason = (distractor, reason) =>
+    mapResponse(distractor, (response) => formatChoice(response, reason));
+  const answer = formatChoice(resultText, `The pieces stay ${pieceName}`);
   return createChoiceQuestion({
     prompt: `${child.name} writes “${expression} = ${claim}.” Is ${child.subject} right?`,
     answer,

@@ -8,7 +8,11 @@ import {
   pickChild,
 } from '../../../authoring/index.js';
 import { drawFractionBar } from '../../../figures/fractionBar/index.js';
-import { drawProduct, explainPieceCount, listProductDistractors } from './fractionProducts.js';
+import {
+  drawProduct,
+  explainPieceCount,
+  listProductDistractors,
+} from '../shared/fractionProducts.js';
 
 const SITUATIONS = [
   {

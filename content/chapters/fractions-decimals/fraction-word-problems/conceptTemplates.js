@@ -1,19 +1,17 @@
 import {
   createChoiceQuestion,
+  createFraction,
   createRange,
   createTapFigureQuestion,
   formatSum,
+  getLetter,
   pickChild,
   pickChildren,
-} from '../../../authoring/index.js';
-import { getLetter } from '../../../figures/parts/panels.js';
-import { applyDenominatorsAdded } from '../../../misconceptions/rules/fractions.js';
-import {
-  createFraction,
-  drawAddends,
   subtractFractions,
   sumFractions,
-} from '../shared/fraction.js';
+} from '../../../authoring/index.js';
+import { applyDenominatorsAdded } from '../../../misconceptions/rules/fractions.js';
+import { drawAddends } from '../shared/fraction.js';
 import { drawComparisonTapes } from './diagrams.js';
 
 // A total story gives both parts. A part story gives the total and the first part.

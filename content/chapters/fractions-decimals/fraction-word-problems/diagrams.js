@@ -1,5 +1,5 @@
+import { subtractFractions } from '../../../authoring/index.js';
 import { drawTapeDiagram } from '../../../figures/tapeDiagram/index.js';
-import { subtractFractions } from '../shared/fraction.js';
 
 const UNKNOWN_LABEL = '?';
 

@@ -1,10 +1,10 @@
-import { createFractionQuestion } from '../../../authoring/index.js';
-import { applyMixedSmallerFromLarger } from '../../../misconceptions/rules/fractions.js';
 import {
-  explainMixedDifference,
+  createFractionQuestion,
   subtractMixedNumbers,
   sumMixedNumbers,
-} from '../shared/mixedArithmetic.js';
+} from '../../../authoring/index.js';
+import { applyMixedSmallerFromLarger } from '../../../misconceptions/rules/fractions.js';
+import { explainMixedDifference } from '../shared/mixedArithmetic.js';
 import { drawPartWholeTape } from './diagrams.js';
 import { drawTotalAndPart } from './operands.js';
 

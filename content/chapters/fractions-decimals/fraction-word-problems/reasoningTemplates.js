@@ -1,18 +1,18 @@
 import {
   capitalizeText,
   createChoiceQuestion,
-  formatList,
-  pickChild,
-} from '../../../authoring/index.js';
-import { sortByValue } from '../shared/comparison.js';
-import { createFraction, formatMeasure, getUnitName } from '../shared/fraction.js';
-import {
+  createFraction,
   createMixedNumber,
-  drawRegroupingAddends,
-  explainRegroupedSum,
+  formatFractionAmount,
+  formatList,
+  formatYesNoChoice,
+  getUnitName,
+  pickChild,
   subtractMixedNumbers,
   sumMixedNumbers,
-} from '../shared/mixedArithmetic.js';
+} from '../../../authoring/index.js';
+import { sortByValue } from '../shared/comparison.js';
+import { drawRegroupingAddends, explainRegroupedSum } from '../shared/mixedArithmetic.js';
 
 const SITUATIONS = [
   {
@@ -55,13 +55,16 @@ export function createEnoughMaterialQuestion(random) {
   const supply = isEnough ? total.whole + 1 : total.whole;
   const pluralUnit = getUnitName(total, unit);
   const formatChoice = (amount) =>
-    `${amount.value <= supply ? 'Yes' : 'No'}. ${capitalizeText(child.subject)} needs ${formatMeasure(amount, unit)} in all.`;
+    formatYesNoChoice(
+      amount.value <= supply,
+      `${capitalizeText(child.subject)} needs ${formatFractionAmount(amount, unit)} in all.`,
+    );
   const addedDenominators = createMixedNumber(
     smaller.whole + larger.whole,
     createFraction(smaller.numerator + larger.numerator, 2 * denominator),
   );
   return createChoiceQuestion({
-    prompt: `${child.name} has ${supply} ${pluralUnit} of ${material}. ${capitalizeText(child.subject)} needs ${formatMeasure(parts[0], unit)} ${firstUse} and ${formatMeasure(parts[1], unit)} ${secondUse}. Does ${child.subject} have enough ${material} for both?`,
+    prompt: `${child.name} has ${supply} ${pluralUnit} of ${material}. ${capitalizeText(child.subject)} needs ${formatFractionAmount(parts[0], unit)} ${firstUse} and ${formatFractionAmount(parts[1], unit)} ${secondUse}. Does ${child.subject} have enough ${material} for both?`,
     answer: formatChoice(total),
     distractors: [
       { response: formatChoice(addedDenominators), misconceptionId: 'denominators-added' },

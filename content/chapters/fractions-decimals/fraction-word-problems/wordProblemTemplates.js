@@ -2,29 +2,27 @@ import {
   capitalizeText,
   createFractionQuestion,
   formatFraction,
+  formatFractionAmount,
   formatList,
   formatSum,
+  getComplement,
+  getUnitName,
   pickChild,
   pickChildren,
+  subtractFractions,
+  subtractMixedNumbers,
+  sumFractions,
+  sumMixedNumbers,
 } from '../../../authoring/index.js';
 import { applyDenominatorsAdded } from '../../../misconceptions/rules/fractions.js';
 import { applyIntermediateResultAsAnswer } from '../../../misconceptions/rules/wordProblems.js';
 import { sortByValue } from '../shared/comparison.js';
-import {
-  drawAddends,
-  formatMeasure,
-  getComplement,
-  getUnitName,
-  subtractFractions,
-  sumFractions,
-} from '../shared/fraction.js';
+import { drawAddends } from '../shared/fraction.js';
 import {
   applyRegroupingRules,
   drawRegroupingAddends,
   explainMixedDifference,
   explainRegroupedSum,
-  subtractMixedNumbers,
-  sumMixedNumbers,
 } from '../shared/mixedArithmetic.js';
 import { drawPartWholeTape } from './diagrams.js';
 import { drawTotalAndPart } from './operands.js';
@@ -98,7 +96,10 @@ export function createTotalStoryQuestion(random) {
   const parts = drawRegroupingAddends(random, { denominator, maxWhole: 3 });
   const total = sumMixedNumbers(parts);
   return createFractionQuestion({
-    prompt: formatStory(pickChild(random).name, ...parts.map((part) => formatMeasure(part, unit))),
+    prompt: formatStory(
+      pickChild(random).name,
+      ...parts.map((part) => formatFractionAmount(part, unit)),
+    ),
     answer: total,
     unit: getUnitName(total, unit),
     distractors: [applyDenominatorsAdded(parts)],
@@ -106,7 +107,7 @@ export function createTotalStoryQuestion(random) {
     steps: [
       'The total is missing, so add.',
       ...explainRegroupedSum(parts),
-      `The total is ${formatMeasure(total, unit)}.`,
+      `The total is ${formatFractionAmount(total, unit)}.`,
     ],
   });
 }
@@ -119,7 +120,7 @@ export function createComparisonStoryQuestion(random) {
   const gap = subtractMixedNumbers(larger, smaller);
   const pluralUnit = getUnitName(gap, unit);
   return createFractionQuestion({
-    prompt: `${first.name} ${pastVerb} ${formatMeasure(larger, unit)} ${object}. ${second.name} ${pastVerb} ${formatMeasure(smaller, unit)}. How many more ${pluralUnit} did ${first.name} ${verb} than ${second.name}?`,
+    prompt: `${first.name} ${pastVerb} ${formatFractionAmount(larger, unit)} ${object}. ${second.name} ${pastVerb} ${formatFractionAmount(smaller, unit)}. How many more ${pluralUnit} did ${first.name} ${verb} than ${second.name}?`,
     answer: gap,
     unit: pluralUnit,
     distractors: [

@@ -1,20 +1,18 @@
 import {
   BLANK,
+  createFraction,
+  createMixedNumber,
   createNumericQuestion,
   createRange,
   createTapFigureQuestion,
   formatFraction,
+  sumMixedNumbers,
 } from '../../../authoring/index.js';
 import { drawNumberLine } from '../../../figures/numberLine/index.js';
 import { applyIntermediateResultAsAnswer } from '../../../misconceptions/rules/wordProblems.js';
-import { createFraction, drawProperFraction } from '../shared/fraction.js';
-import {
-  applyPartCountRules,
-  createMixedNumber,
-  regroupOneWhole,
-  sumMixedNumbers,
-} from '../shared/mixedArithmetic.js';
-import { placeCandidatePoints } from '../shared/tapOptions.js';
+import { pickCandidatePoints } from '../shared/candidatePoints.js';
+import { drawProperFraction } from '../shared/fraction.js';
+import { applyPartCountRules, regroupOneWhole } from '../shared/mixedArithmetic.js';
 
 const LINE_WHOLE_COUNT = 3;
 
@@ -60,7 +58,7 @@ export function createTwoJumpsQuestion(random) {
     intervalCount: LINE_WHOLE_COUNT * denominator,
     labeledTicks: wholes,
   };
-  const { candidateValues, answer, distractors } = placeCandidatePoints(random, {
+  const { candidateValues, answer, distractors } = pickCandidatePoints(random, {
     denominator,
     minNumerator: line.min * denominator,
     maxNumerator: line.max * denominator,

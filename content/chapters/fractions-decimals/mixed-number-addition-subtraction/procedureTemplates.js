@@ -1,24 +1,22 @@
-import { createFractionQuestion } from '../../../authoring/index.js';
+import {
+  createFraction,
+  createFractionQuestion,
+  createMixedNumber,
+  subtractMixedNumbers,
+  sumFractions,
+  sumMixedNumbers,
+} from '../../../authoring/index.js';
 import {
   applyDenominatorsAdded,
   applyMixedRegroupBaseTenToParts,
 } from '../../../misconceptions/rules/fractions.js';
-import {
-  createFraction,
-  drawAddends,
-  drawDifferenceBar,
-  drawProperFraction,
-  sumFractions,
-} from '../shared/fraction.js';
+import { drawAddends, drawDifferenceBar, drawProperFraction } from '../shared/fraction.js';
 import {
   applyRegroupingRules,
-  createMixedNumber,
   drawRegroupingAddends,
   drawRegroupingOperands,
   explainMixedDifference,
   explainRegroupedSum,
-  subtractMixedNumbers,
-  sumMixedNumbers,
 } from '../shared/mixedArithmetic.js';
 
 export function createMixedSumQuestion(random) {

@@ -1,19 +1,27 @@
-import { createChoiceQuestion, formatSum, pickChild } from '../../../authoring/index.js';
+import {
+  createChoiceQuestion,
+  createClaimChoices,
+  createFraction,
+  createMixedNumber,
+  createWrongArgument,
+  formatSum,
+  formatVerdict,
+  pickChild,
+  subtractMixedNumbers,
+  sumFractions,
+  sumMixedNumbers,
+} from '../../../authoring/index.js';
 import {
   applyMixedBorrowNoDecrement,
   applyMixedRegroupBaseTenToDifference,
   applyMixedSmallerFromLarger,
 } from '../../../misconceptions/rules/fractions.js';
-import { createClaimChoices, createWrongArgument, formatVerdict } from '../shared/claimChoices.js';
-import { createFraction, drawAddends, sumFractions } from '../shared/fraction.js';
+import { drawAddends } from '../shared/fraction.js';
 import {
-  createMixedNumber,
   drawRegroupingOperands,
   drawRegroupingParts,
   explainMixedDifference,
   regroupOneWhole,
-  subtractMixedNumbers,
-  sumMixedNumbers,
 } from '../shared/mixedArithmetic.js';
 
 const ESTIMATE_DENOMINATORS = [4, 5, 6, 8, 10];

@@ -1,10 +1,16 @@
-import { capitalizeText, createFractionQuestion, pickChild } from '../../../authoring/index.js';
-import { drawDifferenceBar, formatMeasure, getUnitName } from '../shared/fraction.js';
+import {
+  capitalizeText,
+  createFractionQuestion,
+  formatFractionAmount,
+  getUnitName,
+  pickChild,
+  subtractMixedNumbers,
+} from '../../../authoring/index.js';
+import { drawDifferenceBar } from '../shared/fraction.js';
 import {
   applyRegroupingRules,
   drawRegroupingOperands,
   explainMixedDifference,
-  subtractMixedNumbers,
 } from '../shared/mixedArithmetic.js';
 
 const SITUATIONS = [
@@ -26,14 +32,14 @@ export function createAmountLeftQuestion(random) {
   const remaining = subtractMixedNumbers(start, used);
   const pluralUnit = getUnitName(remaining, unit);
   return createFractionQuestion({
-    prompt: `${child.name} has ${formatMeasure(start, unit)} of ${material}. ${capitalizeText(child.subject)} uses ${formatMeasure(used, unit)} ${use}. How many ${pluralUnit} of ${material} are left?`,
+    prompt: `${child.name} has ${formatFractionAmount(start, unit)} of ${material}. ${capitalizeText(child.subject)} uses ${formatFractionAmount(used, unit)} ${use}. How many ${pluralUnit} of ${material} are left?`,
     answer: remaining,
     unit: pluralUnit,
     distractors: applyRegroupingRules(start, used),
     clue: `Find ${start} − ${used}. Does ${start} have enough ${start.fraction.partsName}, or do you need to rename?`,
     steps: [
       ...explainMixedDifference(start, used),
-      `${child.name} has ${formatMeasure(remaining, unit)} of ${material} left.`,
+      `${child.name} has ${formatFractionAmount(remaining, unit)} of ${material} left.`,
     ],
     explanationPicture: drawDifferenceBar(start.improper, used.improper),
   });

@@ -1,7 +1,10 @@
 import {
+  createFraction,
   createFractionQuestion,
+  createMixedNumber,
   createTapFigureQuestion,
   formatCount,
+  mapResponse,
 } from '../../../authoring/index.js';
 import { drawFractionBar } from '../../../figures/fractionBar/index.js';
 import { drawFractionCircle } from '../../../figures/fractionCircle.js';
@@ -11,9 +14,8 @@ import {
   applyPartToPartFraction,
   applyWholeAsNumeratorUnits,
 } from '../../../misconceptions/rules/fractions.js';
-import { createFraction, drawProperFraction } from '../shared/fraction.js';
-import { createMixedNumber } from '../shared/mixedArithmetic.js';
-import { placeCandidatePoints } from '../shared/tapOptions.js';
+import { pickCandidatePoints } from '../shared/candidatePoints.js';
+import { drawProperFraction } from '../shared/fraction.js';
 import { drawMixedNumber, explainPartCounting } from './conversions.js';
 
 // With at most 5 spaces in a whole, the tick before the answer can be a region of its own.
@@ -34,7 +36,7 @@ export function createPicturedMixedNumberQuestion(random) {
     picture: drawFractionCircle({ circles: [mixedNumber.improper] }),
     answer: mixedNumber,
     answerForm: 'mixed',
-    distractors: [{ ...partToPart, response: `${whole} ${partToPart.response}` }],
+    distractors: [mapResponse(partToPart, (response) => `${whole} ${response}`)],
     clue: `Count the full circles first. Then count the shaded ${fraction.partsName} in the last circle.`,
     steps: [
       `The picture shows ${formatCount(whole, 'full circle')} and ${fraction} of another.`,
@@ -62,7 +64,7 @@ export function createFractionPointQuestion(random) {
   const mixedNumber = random.pickInRotation(PLOTTED_NUMBERS);
   const { whole, numerator, denominator, improper } = mixedNumber;
   const start = createFraction(whole * denominator, denominator);
-  const { candidateValues, answer, distractors } = placeCandidatePoints(random, {
+  const { candidateValues, answer, distractors } = pickCandidatePoints(random, {
     denominator,
     minNumerator: start.numerator,
     maxNumerator: start.numerator + denominator,

@@ -1,6 +1,11 @@
-import { formatCount, formatPartCount } from '../../../authoring/index.js';
+import {
+  createMixedNumber,
+  divideWithRemainder,
+  formatCount,
+  formatDivisionEquation,
+  formatPartCount,
+} from '../../../authoring/index.js';
 import { drawProperFraction } from '../shared/fraction.js';
-import { createMixedNumber } from '../shared/mixedArithmetic.js';
 
 export function drawMixedNumber(random, { denominators, minWhole = 1, maxWhole }) {
   return createMixedNumber(
@@ -17,9 +22,10 @@ export function explainPartCounting({ whole, numerator, denominator, improper })
   ];
 }
 
-export function explainWholeGrouping({ whole, numerator, denominator, fraction, improper }) {
+export function explainWholeGrouping({ whole, denominator, fraction, improper }) {
+  const division = divideWithRemainder(improper.numerator, denominator);
   return [
-    `Every ${formatPartCount(denominator, denominator)} make 1 whole, so divide: ${improper.numerator} ÷ ${denominator} = ${whole} R ${numerator}.`,
+    `Every ${formatPartCount(denominator, denominator)} make 1 whole, so divide: ${formatDivisionEquation(division)}.`,
     `That is ${formatCount(whole, 'whole')}, with ${fraction.unitForm} left over.`,
   ];
 }

@@ -1,6 +1,8 @@
 import {
   BLANK,
+  createFraction,
   createFractionQuestion,
+  createMixedNumber,
   createNumericQuestion,
   formatFraction,
   formatPartCount,
@@ -12,8 +14,7 @@ import {
   applyMixedRegroupBaseTenToParts,
   applyWholeAsNumeratorUnits,
 } from '../../../misconceptions/rules/fractions.js';
-import { createFraction } from '../shared/fraction.js';
-import { applyPartCountRules, createMixedNumber } from '../shared/mixedArithmetic.js';
+import { applyPartCountRules } from '../shared/mixedArithmetic.js';
 import { drawMixedNumber, explainPartCounting, explainWholeGrouping } from './conversions.js';
 
 // `whole` differs from `denominator`, so copying the denominator is not read as a misconception.

@@ -1,10 +1,13 @@
 import {
   createChoiceQuestion,
+  createClaimChoices,
   formatFraction,
   formatPartCount,
+  formatVerdict,
+  mapResponse,
   pickChild,
 } from '../../../authoring/index.js';
-import { createClaimChoices, formatVerdict } from '../shared/claimChoices.js';
+import { applyQuotientRemainderSwap } from '../../../misconceptions/rules/multiplicationDivision.js';
 import { drawMixedNumber, explainPartCounting, explainWholeGrouping } from './conversions.js';
 
 export function createBetweenWholesQuestion(random) {
@@ -13,13 +16,16 @@ export function createBetweenWholesQuestion(random) {
     minWhole: 2,
     maxWhole: 7,
   });
-  const { whole, numerator, denominator, improper } = mixedNumber;
+  const { whole, denominator, improper } = mixedNumber;
   const formatNeighbors = (lower) => `${lower} and ${lower + 1}`;
   return createChoiceQuestion({
     prompt: `${improper} is between which two whole numbers?`,
     answer: formatNeighbors(whole),
     distractors: [
-      { response: formatNeighbors(numerator), misconceptionId: 'quotient-remainder-swap' },
+      mapResponse(
+        applyQuotientRemainderSwap(improper.numerator, denominator, 'quotient'),
+        formatNeighbors,
+      ),
       {
         response: formatNeighbors(Math.floor(improper.numerator / 10)),
         misconceptionId: 'mixed-regroup-base-ten',

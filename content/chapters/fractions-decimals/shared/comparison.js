@@ -1,4 +1,4 @@
-import { createChoiceQuestion, sortBy } from '../../../authoring/index.js';
+import { createChoiceQuestion, mapResponses, sortBy } from '../../../authoring/index.js';
 import { applyFractionOrderRules } from '../../../misconceptions/rules/fractionComparison.js';
 import { ONE_HALF, PROPER_FRACTIONS } from './fraction.js';
 
@@ -34,10 +34,7 @@ export function createOrderQuestion(random, { ascendingFractions, clue, steps })
   return createChoiceQuestion({
     prompt: 'Which list is in order from **least** to **greatest**?',
     answer: formatOrder(ascendingFractions),
-    distractors: applyFractionOrderRules(ascendingFractions).map((distractor) => ({
-      ...distractor,
-      response: formatOrder(distractor.response),
-    })),
+    distractors: mapResponses(applyFractionOrderRules(ascendingFractions), formatOrder),
     wrongChoices: random.shuffleItems(wrongOrders).map(formatOrder),
     clue,
     steps: [...steps, `From least to greatest, the order is ${formatOrder(ascendingFractions)}.`],

@@ -1,9 +1,10 @@
+import { createFraction, mapResponses, scaleFraction } from '../../../authoring/index.js';
 import { drawFractionBar } from '../../../figures/fractionBar/index.js';
 import {
   applyEquivalenceAdditive,
   applyEquivalenceOneTermScaled,
 } from '../../../misconceptions/rules/fractions.js';
-import { createFraction, drawProperFraction } from './fraction.js';
+import { drawProperFraction } from './fraction.js';
 
 /** Cuts that keep both denominators at 12 or less, ordered so that neighbors differ. */
 const DRAWABLE_SCALINGS = [
@@ -16,10 +17,6 @@ const DRAWABLE_SCALINGS = [
   { denominator: 4, factor: 2 },
   { denominator: 2, factor: 3 },
 ];
-
-export function scaleFraction({ numerator, denominator }, factor) {
-  return createFraction(numerator * factor, denominator * factor);
-}
 
 /** Returns `{ base, scaled, factor }` for a fraction below 1, taking `scalings` in rotation. */
 export function drawEquivalentPair(random, scalings = DRAWABLE_SCALINGS) {
@@ -50,10 +47,9 @@ export function applyEquivalenceRules(fraction, knownTerm) {
 
 /** Returns distractors whose responses are wrong renamings of `fraction` with `denominator`. */
 export function createWrongRenamings(fraction, denominator) {
-  return applyEquivalenceRules(fraction, { denominator }).map((distractor) => ({
-    ...distractor,
-    response: createFraction(distractor.response, denominator),
-  }));
+  return mapResponses(applyEquivalenceRules(fraction, { denominator }), (response) =>
+    createFraction(response, denominator),
+  );
 }
 
 /** Draws a fraction up to 1, with the denominator of `scaled`, that no rule gives for `base`. */

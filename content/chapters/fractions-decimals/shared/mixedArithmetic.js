@@ -1,5 +1,13 @@
-import { formatFractionResponse } from '../../../misconceptions/rules/fractionResponse.js';
-import { formatFraction } from '../../../authoring/index.js';
+import {
+  convertToMixedNumber,
+  convertToPartCount,
+  createFraction,
+  createMixedNumber,
+  formatFraction,
+  subtractMixedNumbers,
+  sumFractions,
+  sumMixedNumbers,
+} from '../../../authoring/index.js';
 import {
   applyMixedBorrowNoDecrement,
   applyMixedRegroupBaseTen,
@@ -7,48 +15,7 @@ import {
   applyMixedSmallerFromLarger,
   applyWholeAsNumeratorUnits,
 } from '../../../misconceptions/rules/fractions.js';
-import {
-  createFraction,
-  drawProperFraction,
-  hasDistinctValues,
-  subtractFractions,
-  sumFractions,
-} from './fraction.js';
-
-/**
- * Creates a mixed number that keeps its terms, so "3 9/8" is possible. It interpolates as math text.
- * `fraction` is its fraction part, and `improper` is the whole amount as one fraction.
- */
-export function createMixedNumber(whole, fraction) {
-  const { numerator, denominator } = fraction;
-  const improper = createFraction(whole * denominator + numerator, denominator);
-  const text =
-    numerator === 0 ? String(whole) : formatFractionResponse({ whole, numerator, denominator });
-  return {
-    whole,
-    numerator,
-    denominator,
-    fraction,
-    improper,
-    value: improper.value,
-    toString: () => text,
-  };
-}
-
-export function convertToMixedNumber({ numerator, denominator }) {
-  return createMixedNumber(
-    Math.floor(numerator / denominator),
-    createFraction(numerator % denominator, denominator),
-  );
-}
-
-export function sumMixedNumbers(addends) {
-  return convertToMixedNumber(sumFractions(addends.map(({ improper }) => improper)));
-}
-
-export function subtractMixedNumbers(minuend, subtrahend) {
-  return convertToMixedNumber(subtractFractions(minuend.improper, subtrahend.improper));
-}
+import { drawProperFraction, hasDistinctValues } from './fraction.js';
 
 /** Trades one whole for parts: 4 1/8 gives 3 9/8. */
 export function regroupOneWhole({ whole, numerator, denominator }) {
@@ -94,10 +61,7 @@ export function drawRegroupingOperands(random, { denominator, maxWhole }) {
 /** Returns the distractors for the number of parts in a mixed number. */
 export function applyPartCountRules(mixedNumber) {
   return [applyWholeAsNumeratorUnits(mixedNumber), applyMixedRegroupBaseTen(mixedNumber)].map(
-    (distractor) => {
-      const [numerator] = distractor.response.split('/');
-      return { ...distractor, response: numerator };
-    },
+    (distractor) => convertToPartCount(distractor, mixedNumber.denominator),
   );
 }
 

@@ -1,14 +1,16 @@
 import * as fc from 'fast-check';
-import { createRandom } from '../../../authoring/random.js';
-import { createFraction } from './fraction.js';
 import {
   convertToMixedNumber,
+  createFraction,
   createMixedNumber,
+  subtractMixedNumbers,
+  sumMixedNumbers,
+} from '../../../authoring/index.js';
+import { createRandom } from '../../../authoring/random.js';
+import {
   drawRegroupingAddends,
   drawRegroupingOperands,
   regroupOneWhole,
-  subtractMixedNumbers,
-  sumMixedNumbers,
 } from './mixedArithmetic.js';
 
 function assertForDrawnPairs(drawPair, assertPair) {

@@ -1,6 +1,11 @@
-import { BLANK, createNumericQuestion, createTapFigureQuestion } from '../../../authoring/index.js';
+import {
+  BLANK,
+  createNumericQuestion,
+  createTapFigureQuestion,
+  getOptionLetter,
+  mapResponses,
+} from '../../../authoring/index.js';
 import { drawDecimalGrid, drawDecimalGridPanels } from '../../../figures/decimalGrid.js';
-import { getLetter } from '../../../figures/parts/panels.js';
 import {
   applyEquivalenceAdditive,
   applyEquivalenceOneTermScaled,
@@ -8,7 +13,7 @@ import {
 import { applyIntermediateResultAsAnswer } from '../../../misconceptions/rules/wordProblems.js';
 import { drawAddends, drawSumGrid, explainRenaming } from './addends.js';
 
-function listRenamingErrors(tenthCount) {
+function listRenamingDistractors(tenthCount) {
   return [applyEquivalenceOneTermScaled, applyEquivalenceAdditive].map((applyRule) =>
     applyRule({ numerator: tenthCount, denominator: 10 }, { denominator: 100 }),
   );
@@ -26,20 +31,20 @@ function drawEqualGrids(tenthCount) {
 export function createEqualGridQuestion(random) {
   const tenthCount = random.pickInRotation([3, 7, 4, 6]);
   const answerCount = tenthCount * 10;
-  const errors = listRenamingErrors(tenthCount);
+  const distractors = listRenamingDistractors(tenthCount);
   const wrongCounts = random.shuffleItems([
     100 - answerCount,
-    ...errors.map(({ response }) => response),
+    ...distractors.map(({ response }) => response),
   ]);
   const shadedCounts = wrongCounts.toSpliced(random.pickInRotation([1, 3, 0, 2]), 0, answerCount);
-  const getRegionId = (shadedCount) => getLetter(shadedCounts.indexOf(shadedCount));
+  const getRegionId = (shadedCount) => getOptionLetter(shadedCounts, shadedCount);
   return createTapFigureQuestion({
     prompt: `Each grid is one whole. Tap the grid that has **${tenthCount}/10** shaded.`,
     figure: drawDecimalGridPanels({
       grids: shadedCounts.map((shadedCount) => ({ partCount: 100, shadedCount })),
     }),
     answer: getRegionId(answerCount),
-    distractors: errors.map((error) => ({ ...error, response: getRegionId(error.response) })),
+    distractors: mapResponses(distractors, getRegionId),
     clue: 'A grid has 10 equal columns. What fraction of the whole is one full column?',
     steps: [
       `One full column is 1/10, so ${tenthCount}/10 is ${tenthCount} full columns.`,
@@ -54,7 +59,7 @@ export function createTenthsToHundredthsQuestion(random) {
   return createNumericQuestion({
     prompt: `Rename the tenths as hundredths. What number goes in the box?\n${tenthCount}/10 = ${BLANK}/100`,
     answer: tenthCount * 10,
-    distractors: listRenamingErrors(tenthCount),
+    distractors: listRenamingDistractors(tenthCount),
     clue: `Picture ${tenthCount} full columns on a hundredths grid. How many small squares are in each column?`,
     steps: [
       `Each tenth splits into 10 hundredths, and ${tenthCount} × 10 = ${tenthCount * 10}.`,

@@ -1,5 +1,9 @@
-import { createClaimQuestion } from '../../../authoring/claimQuestion.js';
-import { createFractionQuestion, formatFraction, pickChild } from '../../../authoring/index.js';
+import {
+  createClaimQuestion,
+  createFractionQuestion,
+  formatFraction,
+  pickChild,
+} from '../../../authoring/index.js';
 import { applyTenthsNotConverted } from '../../../misconceptions/rules/decimals.js';
 import { applyDenominatorsAdded } from '../../../misconceptions/rules/fractions.js';
 import { drawAddends, drawSumGrid, explainRenaming } from './addends.js';
@@ -37,7 +41,7 @@ const STORIES = [
   },
 ];
 
-function listSumErrors({ tenthCount, hundredthCount }) {
+function listSumDistractors({ tenthCount, hundredthCount }) {
   return [
     applyTenthsNotConverted(tenthCount, hundredthCount),
     applyDenominatorsAdded([
@@ -61,7 +65,7 @@ function createTypedSumQuestion(addends, { firstStep, ending, ...fields }) {
     ...fields,
     answer: addends.sum,
     distractors: [
-      ...listSumErrors(addends),
+      ...listSumDistractors(addends),
       applyTenthsNotConverted(addends.tenthCount, addends.hundredthCount, 10),
     ],
     steps: [firstStep, ...explainSum(addends, ending)],
@@ -125,7 +129,7 @@ export function createSumClaimQuestion(random) {
   const child = pickChild(random);
   const addends = drawAddends(random, random.drawInteger(2, 9));
   const { tenthCount, hundredthCount, tenths, hundredths, sum } = addends;
-  const distractors = listSumErrors(addends);
+  const distractors = listSumDistractors(addends);
   const [unconvertedSum, addedDenominators] = distractors.map(({ response }) => response);
   const claim = random.pickInRotation([unconvertedSum, sum, unconvertedSum, addedDenominators]);
   return createClaimQuestion({

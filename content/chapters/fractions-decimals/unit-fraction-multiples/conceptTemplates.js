@@ -1,7 +1,9 @@
 import {
+  createFraction,
   createFractionQuestion,
   createRange,
   createTapFigureQuestion,
+  shuffleOptions,
 } from '../../../authoring/index.js';
 import { drawFractionBar } from '../../../figures/fractionBar/index.js';
 import { drawFractionCircle } from '../../../figures/fractionCircle.js';
@@ -10,8 +12,7 @@ import {
   applyPartToPartFraction,
   applyUnequalPartsCounted,
 } from '../../../misconceptions/rules/fractions.js';
-import { createFraction, drawProperFraction } from '../shared/fraction.js';
-import { shuffleOptions } from '../shared/tapOptions.js';
+import { drawProperFraction } from '../shared/fraction.js';
 
 const BIG_PART_WIDTH = 2;
 const SHAPES = [

@@ -1,5 +1,6 @@
 import {
   BLANK,
+  createFraction,
   createFractionQuestion,
   createNumericQuestion,
   createTapFigureQuestion,
@@ -10,8 +11,7 @@ import {
   applyNumeratorDenominatorSwap,
   applyProductAsMixedNumber,
 } from '../../../misconceptions/rules/fractions.js';
-import { createFraction } from '../shared/fraction.js';
-import { placeCandidatePoints } from '../shared/tapOptions.js';
+import { pickCandidatePoints } from '../shared/candidatePoints.js';
 
 // With 5 spaces, the tick before the answer can be a region of its own.
 const HOP_LINE_INTERVAL_COUNT = 5;
@@ -67,7 +67,7 @@ export function createUnitHopsQuestion(random) {
   const denominator = random.pickInRotation([3, 4, 5]);
   const hopCount = random.pickInRotation([2, 3, 4, 5]);
   const fraction = createFraction(hopCount, denominator);
-  const { candidateValues, answer, distractors } = placeCandidatePoints(random, {
+  const { candidateValues, answer, distractors } = pickCandidatePoints(random, {
     denominator,
     maxNumerator: HOP_LINE_INTERVAL_COUNT,
     answer: hopCount,

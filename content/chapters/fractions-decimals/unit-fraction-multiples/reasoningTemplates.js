@@ -1,11 +1,17 @@
-import { createChoiceQuestion, createRange, pickChild } from '../../../authoring/index.js';
+import {
+  createChoiceQuestion,
+  createClaimChoices,
+  createFraction,
+  createRange,
+  createWrongArgument,
+  formatVerdict,
+  pickChild,
+} from '../../../authoring/index.js';
 import { drawFractionBar } from '../../../figures/fractionBar/index.js';
 import {
   applyNumeratorDenominatorSwap,
   applyPartToPartFraction,
 } from '../../../misconceptions/rules/fractions.js';
-import { createClaimChoices, createWrongArgument, formatVerdict } from '../shared/claimChoices.js';
-import { createFraction } from '../shared/fraction.js';
 
 export function createShadedClaimQuestion(random) {
   const child = pickChild(random);

@@ -1,13 +1,14 @@
 import {
+  createFraction,
   createFractionQuestion,
   createNumericQuestion,
+  getComplement,
   pickChild,
 } from '../../../authoring/index.js';
 import {
   applyNumeratorDenominatorSwap,
   applyPartToPartFraction,
 } from '../../../misconceptions/rules/fractions.js';
-import { createFraction, getComplement } from '../shared/fraction.js';
 
 const SHARED_FOODS = [
   { food: 'pizza', piece: 'slice' },

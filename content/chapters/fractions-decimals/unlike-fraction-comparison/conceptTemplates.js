@@ -1,6 +1,8 @@
 import {
+  assignLetters,
   BLANK,
   createChoiceQuestion,
+  createFraction,
   createNumericQuestion,
   createTapFigureQuestion,
   formatFraction,
@@ -9,13 +11,7 @@ import {
 } from '../../../authoring/index.js';
 import { drawFractionBar } from '../../../figures/fractionBar/index.js';
 import { sortByValue } from '../shared/comparison.js';
-import {
-  createFraction,
-  DENOMINATORS,
-  drawLabeledBars,
-  PROPER_FRACTIONS,
-} from '../shared/fraction.js';
-import { assignLetters } from '../shared/tapOptions.js';
+import { DENOMINATORS, drawLabeledBars, PROPER_FRACTIONS } from '../shared/fraction.js';
 import { findCommonDenominator, formatRenamings } from './strategies.js';
 
 const EXTREMES = [

@@ -1,20 +1,16 @@
 import {
   createChoiceQuestion,
+  createFraction,
   createNumericQuestion,
   formatList,
+  getComplement,
   sortBy,
 } from '../../../authoring/index.js';
 import { applyFractionOrderRules } from '../../../misconceptions/rules/fractionComparison.js';
 import { applyIntermediateResultAsAnswer } from '../../../misconceptions/rules/wordProblems.js';
 import { createOrderQuestion, hasMisleadingNumerators, sortByValue } from '../shared/comparison.js';
 import { drawEquivalentPair } from '../shared/equivalence.js';
-import {
-  createFraction,
-  drawLabeledBars,
-  drawProperFraction,
-  getComplement,
-  hasDistinctValues,
-} from '../shared/fraction.js';
+import { drawLabeledBars, drawProperFraction, hasDistinctValues } from '../shared/fraction.js';
 import {
   drawComparablePair,
   drawMisleadingSet,

@@ -1,13 +1,15 @@
 import {
   BLANK,
   createChoiceQuestion,
+  createFraction,
   createNumericQuestion,
   formatFraction,
   formatList,
+  mapResponse,
 } from '../../../authoring/index.js';
 import { applyIntermediateResultAsAnswer } from '../../../misconceptions/rules/wordProblems.js';
 import { createWrongRenamings, drawNonUnitPair } from '../shared/equivalence.js';
-import { createFraction, drawLabeledBars } from '../shared/fraction.js';
+import { drawLabeledBars } from '../shared/fraction.js';
 
 const BOUNDS = [
   { superlative: 'greatest', symbol: '<', offset: -1, comparative: 'fewer' },
@@ -53,10 +55,7 @@ export function createValidReasonQuestion(random) {
         response: `${lesser}, because ${lesser.partsName} are bigger pieces`,
         misconceptionId: 'larger-denominator-is-larger',
       },
-      {
-        ...additiveRenaming,
-        response: `${base}, because it is equal to ${additiveRenaming.response}`,
-      },
+      mapResponse(additiveRenaming, (response) => `${base}, because it is equal to ${response}`),
     ],
     clue: `How many ${scaled.partsName} make the same amount as ${base}?`,
     steps: [

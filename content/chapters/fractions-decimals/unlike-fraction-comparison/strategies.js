@@ -1,14 +1,7 @@
-import { formatList } from '../../../authoring/index.js';
+import { createFraction, formatList, scaleFraction } from '../../../authoring/index.js';
 import { applyGreatestFractionRules } from '../../../misconceptions/rules/fractionComparison.js';
 import { includesMisconceptions } from '../shared/comparison.js';
-import { scaleFraction } from '../shared/equivalence.js';
-import {
-  createFraction,
-  DENOMINATORS,
-  hasDistinctValues,
-  ONE_HALF,
-  PROPER_FRACTIONS,
-} from '../shared/fraction.js';
+import { DENOMINATORS, hasDistinctValues, ONE_HALF, PROPER_FRACTIONS } from '../shared/fraction.js';
 
 /** Returns the least of the `DENOMINATORS` that can name all `fractions`, or undefined. */
 export function findCommonDenominator(fractions) {

@@ -1,6 +1,5 @@
-import { createTapFigureQuestion, pickChildren } from '../../../authoring/index.js';
+import { createTapFigureQuestion, pickChildren, shuffleOptions } from '../../../authoring/index.js';
 import { drawDataTable } from '../../../figures/dataTable/index.js';
-import { shuffleOptions } from '../shared/tapOptions.js';
 import { drawMisleadingSet } from './strategies.js';
 
 const SITUATIONS = [

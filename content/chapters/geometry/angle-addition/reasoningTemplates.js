@@ -2,15 +2,13 @@ import {
   addArticle,
   createChoiceQuestion,
   createTapFigureQuestion,
+  formatYesNoChoice,
+  getTapResponses,
   pickChild,
 } from '../../../authoring/index.js';
 import { drawAngleDiagramPanels } from '../../../figures/angleDiagram/index.js';
 import { BENCHMARKS, createMeasuredPart } from '../shared/degrees.js';
-import { getTapResponses } from '../shared/tapResponses.js';
 import { drawMissingPart } from './angleParts.js';
-
-const BENCHMARK_ID = 'benchmark-angle-substituted';
-const INVERTED_OPERATION_ID = 'keyword-operation-inverted';
 
 const WHOLE_ANGLES = [
   {
@@ -38,8 +36,14 @@ export function createMatchingEquationQuestion(random) {
     }),
     answer,
     distractors: [
-      { response: `${knownDegrees} + n = ${confusedDegrees}`, misconceptionId: BENCHMARK_ID },
-      { response: `${knownDegrees} + ${degrees} = n`, misconceptionId: INVERTED_OPERATION_ID },
+      {
+        response: `${knownDegrees} + n = ${confusedDegrees}`,
+        misconceptionId: 'benchmark-angle-substituted',
+      },
+      {
+        response: `${knownDegrees} + ${degrees} = n`,
+        misconceptionId: 'keyword-operation-inverted',
+      },
     ],
     wrongChoices: [`${knownDegrees} + ${confusedDegrees} = n`],
     clue: 'Look at the two outside rays. What whole angle do they make?',
@@ -56,7 +60,7 @@ export function createCompletingAngleQuestion(random) {
   const missingDegrees = degrees - knownDegrees;
   const candidates = random.shuffleItems([
     { degrees: missingDegrees },
-    { degrees: confusedDegrees - knownDegrees, misconceptionId: BENCHMARK_ID },
+    { degrees: confusedDegrees - knownDegrees, misconceptionId: 'benchmark-angle-substituted' },
     { degrees: knownDegrees },
     { degrees: random.pickItem([105, 110, 115]) },
   ]);
@@ -88,7 +92,7 @@ export function createCheckWorkQuestion(random) {
   const knownDegrees = random.drawInteger(26, 66);
   const isWorkCorrect = usedDegrees === degrees;
   const formatChoice = (total) =>
-    `${total === usedDegrees ? 'Yes' : 'No'}. The whole angle is ${total}°.`;
+    formatYesNoChoice(total === usedDegrees, `The whole angle is ${total}°.`);
   return createChoiceQuestion({
     prompt: `To find the missing angle, ${child.name} writes “${usedDegrees} − ${knownDegrees} = ${usedDegrees - knownDegrees}.” Does ${child.possessive} work fit the picture?`,
     picture: drawMissingPart({ totalDegrees: degrees, knownMeasures: [knownDegrees] }),
@@ -96,11 +100,11 @@ export function createCheckWorkQuestion(random) {
     distractors: [
       {
         response: formatChoice(isWorkCorrect ? confusedDegrees : usedDegrees),
-        misconceptionId: BENCHMARK_ID,
+        misconceptionId: 'benchmark-angle-substituted',
       },
       {
         response: `No. It should be ${degrees} + ${knownDegrees}.`,
-        misconceptionId: INVERTED_OPERATION_ID,
+        misconceptionId: 'keyword-operation-inverted',
       },
     ],
     wrongChoices: [confusedDegrees, BENCHMARKS.full.degrees].map(formatChoice),

@@ -4,6 +4,7 @@ import {
   createTapFigureQuestion,
   formatCount,
   formatFraction,
+  getTapResponses,
 } from '../../../authoring/index.js';
 import {
   describeDirection,
@@ -17,7 +18,6 @@ import {
   RIGHT_ANGLE_DEGREES,
 } from '../../../geometry/angles.js';
 import { applyPartToPartFraction } from '../../../misconceptions/rules/fractions.js';
-import { getTapResponses } from '../shared/tapResponses.js';
 
 const CIRCLE_FRACTIONS = [
   { numerator: 3, denominator: 8 },

@@ -6,6 +6,7 @@ import {
   formatFraction,
   formatMixedNumber,
   formatSum,
+  mapResponses,
   pickChild,
   sumBy,
 } from '../../../authoring/index.js';
@@ -53,7 +54,7 @@ const TURNED_OBJECTS = [
 ];
 
 /** Returns the answer fields for the degrees in `numerator`/`denominator` of a full turn. */
-function getTurnResponses(numerator, denominator) {
+function getTurnFields(numerator, denominator) {
   const computeDegrees = (totalDegrees) => (totalDegrees * numerator) / denominator;
   return {
     answer: computeDegrees(FULL_TURN_DEGREES),
@@ -65,7 +66,7 @@ function getTurnResponses(numerator, denominator) {
 export function createTurnDegreesQuestion(random) {
   const { numerator, denominator } = random.pickInRotation(TURN_FRACTIONS);
   const fraction = formatFraction(numerator, denominator);
-  const responses = getTurnResponses(numerator, denominator);
+  const responses = getTurnFields(numerator, denominator);
   const partDegrees = FULL_TURN_DEGREES / denominator;
   return createNumericQuestion({
     prompt: `How many degrees are in ${fraction} of a full turn?`,
@@ -86,7 +87,7 @@ export function createTurnDegreesQuestion(random) {
 
 export function createEqualSectorsQuestion(random) {
   const { whole, part, partCount } = random.pickInRotation(SECTOR_STORIES);
-  const responses = getTurnResponses(1, partCount);
+  const responses = getTurnFields(1, partCount);
   return createNumericQuestion({
     prompt: `${whole} from its center into ${partCount} equal ${part}s. How many degrees is the angle at the tip of one ${part}?`,
     ...responses,
@@ -102,7 +103,7 @@ export function createEqualSectorsQuestion(random) {
 export function createSpinStoryQuestion(random) {
   const child = pickChild(random);
   const { activity, moves, quarterCounts } = random.pickInRotation(SPIN_STORIES);
-  const responses = getTurnResponses(sumBy(quarterCounts), 4);
+  const responses = getTurnFields(sumBy(quarterCounts), 4);
   const addends = quarterCounts.map((quarterCount) => quarterCount * BENCHMARKS.right.degrees);
   return createNumericQuestion({
     prompt: `${child.name} ${activity}. ${capitalizeText(child.subject)} makes ${moves}, always to the left. How many degrees does ${child.subject} turn in all?`,
@@ -119,7 +120,7 @@ export function createSpinStoryQuestion(random) {
 export function createClockAngleQuestion(random) {
   const hour = random.pickInRotation([2, 9, 5, 11, 8]);
   const stepCount = Math.min(hour, CLOCK_STEP_COUNT - hour);
-  const responses = getTurnResponses(stepCount, CLOCK_STEP_COUNT);
+  const responses = getTurnFields(stepCount, CLOCK_STEP_COUNT);
   return createNumericQuestion({
     prompt: `It is ${hour}:00. How many degrees is the smaller angle between the clock hands?`,
     picture: drawClocks({ clocks: [{ time: hour * 60, isAngleShaded: true }] }),
@@ -144,12 +145,10 @@ export function createTurnFractionQuestion(random) {
   return createFractionQuestion({
     prompt: `${pickChild(random).name} turns ${noun} ${degrees}°. What fraction of a full turn is that?`,
     answer,
-    distractors: [
-      {
-        response: formatMixedNumber(1, BENCHMARKS.straight.degrees / degrees),
-        misconceptionId: 'benchmark-angle-substituted',
-      },
-    ],
+    distractors: mapResponses(
+      applyBenchmarkAngleSubstituted([BENCHMARKS.straight.degrees], (total) => total / degrees),
+      (wrongTurnCount) => formatMixedNumber(1, wrongTurnCount),
+    ),
     clue: `How many turns of ${degrees}° would it take to go all the way around?`,
     steps: [
       `A full turn is 360°, and ${turnCount} × ${degrees} = 360.`,

@@ -4,16 +4,15 @@ import {
   createChoiceQuestion,
   createNumericQuestion,
   createTapFigureQuestion,
+  getTapResponses,
   pickChild,
+  shuffleCandidates,
 } from '../../../authoring/index.js';
 import {
   drawAngleDiagramGallery,
   drawAngleDiagramPanels,
 } from '../../../figures/angleDiagram/index.js';
 import { DEGREE_UNIT, drawDegrees } from '../shared/degrees.js';
-import { getTapResponses, shuffleCandidates } from '../shared/tapResponses.js';
-
-const RAY_LENGTH_ID = 'angle-size-by-ray-length';
 
 const GREATEST = { superlative: 'greatest', selectDegrees: Math.max, misleadingLength: 'longest' };
 const SMALLEST = { superlative: 'smallest', selectDegrees: Math.min, misleadingLength: 'shortest' };
@@ -26,7 +25,7 @@ const EXTREME_ANGLE_CASES = [
     ...GREATEST,
     angles: [
       { degrees: 115, ...SHORT_RAYS },
-      { degrees: 25, ...LONG_RAYS, misconceptionId: RAY_LENGTH_ID },
+      { degrees: 25, ...LONG_RAYS, misconceptionId: 'angle-size-by-ray-length' },
       { degrees: 45, rayLength: 72 },
       { degrees: 70, rayLength: 56 },
     ],
@@ -35,7 +34,7 @@ const EXTREME_ANGLE_CASES = [
     ...SMALLEST,
     angles: [
       { degrees: 20, ...LONG_RAYS },
-      { degrees: 70, ...SHORT_RAYS, misconceptionId: RAY_LENGTH_ID },
+      { degrees: 70, ...SHORT_RAYS, misconceptionId: 'angle-size-by-ray-length' },
       { degrees: 55, rayLength: 72 },
       { degrees: 110, rayLength: 58 },
     ],
@@ -44,7 +43,7 @@ const EXTREME_ANGLE_CASES = [
     ...GREATEST,
     angles: [
       { degrees: 145, rayLength: 54 },
-      { degrees: 25, ...LONG_RAYS, misconceptionId: RAY_LENGTH_ID },
+      { degrees: 25, ...LONG_RAYS, misconceptionId: 'angle-size-by-ray-length' },
       { degrees: 60, ...SHORT_RAYS },
       { degrees: 100, rayLength: 62 },
     ],
@@ -53,7 +52,7 @@ const EXTREME_ANGLE_CASES = [
     ...SMALLEST,
     angles: [
       { degrees: 30, rayLength: 58 },
-      { degrees: 105, ...SHORT_RAYS, misconceptionId: RAY_LENGTH_ID },
+      { degrees: 105, ...SHORT_RAYS, misconceptionId: 'angle-size-by-ray-length' },
       { degrees: 70, rayLength: 74 },
       { degrees: 140, rayLength: 56 },
     ],
@@ -105,7 +104,7 @@ export function createEnlargedAngleQuestion(random) {
     prompt: `${child.name} ${source} ${addArticle(degrees)}° angle. ${capitalizeText(child.subject)} ${change}. The rays look ${factor} times as long. How many degrees is the angle now?`,
     answer: degrees,
     unit: DEGREE_UNIT,
-    distractors: [{ response: degrees * factor, misconceptionId: RAY_LENGTH_ID }],
+    distractors: [{ response: degrees * factor, misconceptionId: 'angle-size-by-ray-length' }],
     clue: 'Degrees count the turn from one ray to the other. Did either ray turn?',
     steps: [
       'The rays look longer, but each one points the same way as before.',
@@ -135,7 +134,9 @@ export function createWedgeComparisonQuestion(random) {
       { itemHeight: 92 },
     ),
     answer,
-    distractors: [{ response: `Angle ${longName} is greater.`, misconceptionId: RAY_LENGTH_ID }],
+    distractors: [
+      { response: `Angle ${longName} is greater.`, misconceptionId: 'angle-size-by-ray-length' },
+    ],
     wrongChoices: [equalChoice, shortChoice, 'You need a ruler to tell.'],
     clue: 'Count by 10s across the wedges of each angle.',
     steps: [explainMeasure('A'), explainMeasure('B'), answer],

@@ -76,7 +76,7 @@ const FOLDED_OBJECTS = [
   { noun: 'scarf', length: 22, width: 22 },
 ];
 
-function getCountDistractors(vertices) {
+function listCountDistractors(vertices) {
   const axes = getSymmetryAxes(vertices);
   const uprightCount = axes.filter(({ degrees }) => degrees % 90 === 0).length;
   const hasBisectingDiagonals =
@@ -108,7 +108,7 @@ export function createSymmetryCountQuestion(random) {
       : 'How many lines of symmetry does this shape have?',
     picture: drawPolygon(shape),
     answer,
-    distractors: getCountDistractors(shape.vertices),
+    distractors: listCountDistractors(shape.vertices),
     clue: 'Test folds through the corners and through the middles of the sides. Count only exact matches.',
     steps: [...steps, `The shape has ${formatAxisCount(answer)}.`],
     explanationPicture: answer > 0 ? drawPolygon(addSymmetryAxes(shape)) : null,
@@ -123,7 +123,7 @@ export function createFoldedObjectQuestion(random) {
   return createNumericQuestion({
     prompt: `${pickChild(random).name} has a plain ${noun} shaped like a ${shapeName}. It is ${length} inches long and ${width} inches wide. How many lines of symmetry does it have?`,
     answer,
-    distractors: getCountDistractors(vertices),
+    distractors: listCountDistractors(vertices),
     clue: `Sketch the ${noun}. Try folding it side to side, top to bottom, and corner to corner.`,
     steps: [
       ...(shapeName === 'square' ? SQUARE_STEPS : RECTANGLE_STEPS),

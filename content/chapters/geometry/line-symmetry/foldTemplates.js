@@ -2,7 +2,9 @@ import {
   createChoiceQuestion,
   createTapFigureQuestion,
   formatList,
+  getTapResponses,
   pickChild,
+  shuffleCandidates,
 } from '../../../authoring/index.js';
 import { drawPolygon, drawPolygonPanels } from '../../../figures/polygon/index.js';
 import { createParallelogram } from '../../../geometry/outlines.js';
@@ -14,7 +16,6 @@ import {
 } from '../../../geometry/points.js';
 import { getSymmetryAxes, isSymmetryAxis } from '../../../geometry/polygons.js';
 import { tiltShape } from '../shared/shapes.js';
-import { getTapResponses, shuffleCandidates } from '../shared/tapResponses.js';
 import { addDiagonal, addSymmetryAxes, FIGURES } from './symmetryShapes.js';
 
 const ONE_AXIS_FIGURES = [

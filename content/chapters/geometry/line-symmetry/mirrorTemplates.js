@@ -1,4 +1,4 @@
-import { createTapFigureQuestion, pickChild } from '../../../authoring/index.js';
+import { createTapFigureQuestion, getTapResponses, pickChild } from '../../../authoring/index.js';
 import {
   drawMirrorGrid,
   drawPolygonGallery,
@@ -6,7 +6,6 @@ import {
 } from '../../../figures/polygon/index.js';
 import { createMirroredOutline } from '../../../geometry/outlines.js';
 import { isSamePoint, ORIGIN, reflectPoint, rotatePoints } from '../../../geometry/points.js';
-import { getTapResponses } from '../shared/tapResponses.js';
 
 const FOLD_LINE = { point: ORIGIN, degrees: 90 };
 const FOLD_TOP = { x: 0, y: -3 };

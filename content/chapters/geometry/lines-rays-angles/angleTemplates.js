@@ -6,6 +6,10 @@ import {
   createTapFigureQuestion,
   formatCount,
   formatList,
+  getLetter,
+  getMatchingLetters,
+  getTapResponses,
+  shuffleCandidates,
 } from '../../../authoring/index.js';
 import {
   drawAngleDiagram,
@@ -13,13 +17,10 @@ import {
   drawAngleDiagramPanels,
 } from '../../../figures/angleDiagram/index.js';
 import { drawLineDiagram } from '../../../figures/lineDiagram/index.js';
-import { getLetter } from '../../../figures/parts/panels.js';
 import { classifyAngle } from '../../../geometry/angles.js';
 import { ANGLE_TYPES } from '../shared/angleTypes.js';
 import { createCornerCountQuestion } from '../shared/cornerCount.js';
-import { getMatchingLetters } from '../shared/shapeGallery.js';
 import { SHAPES } from '../shared/shapes.js';
-import { getTapResponses, shuffleCandidates } from '../shared/tapResponses.js';
 
 // The first of `measures` is the answer.
 const PANEL_SETS = [

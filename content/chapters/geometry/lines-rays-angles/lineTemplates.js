@@ -4,10 +4,10 @@ import {
   createNumericQuestion,
   createTapFigureQuestion,
   formatCount,
+  getTapResponses,
   pickChild,
 } from '../../../authoring/index.js';
 import { drawLineDiagram, drawLineDiagramPanels } from '../../../figures/lineDiagram/index.js';
-import { getTapResponses } from '../shared/tapResponses.js';
 import {
   createNamedStraightDiagram,
   createStraightDiagram,
@@ -15,8 +15,6 @@ import {
   STRAIGHT_FIGURES,
   STRAIGHT_KINDS,
 } from './straightFigures.js';
-
-const SWAP_ID = 'line-ray-segment-swap';
 
 const MODELS = [
   {
@@ -54,7 +52,7 @@ export function createFigureKindQuestion(random) {
     ...STRAIGHT_KINDS.map((kind, index) => ({
       ...createStraightDiagram(kind, directions[index]),
       kind,
-      misconceptionId: SWAP_ID,
+      misconceptionId: 'line-ray-segment-swap',
     })),
   ]);
   const responses = getTapResponses(diagrams, ({ kind }) => kind === targetKind);
@@ -81,8 +79,8 @@ export function createFigureNameQuestion(random) {
     ),
     answer: formatName(kind),
     distractors: [
-      { response: formatName(swappedKind), misconceptionId: SWAP_ID },
-      kind === 'ray' && { response: reversedRayName, misconceptionId: SWAP_ID },
+      { response: formatName(swappedKind), misconceptionId: 'line-ray-segment-swap' },
+      kind === 'ray' && { response: reversedRayName, misconceptionId: 'line-ray-segment-swap' },
     ],
     wrongChoices: [...STRAIGHT_KINDS.map(formatName), reversedRayName],
     clue: `Does the figure stop at ${names[0]} or keep going? What about at ${names[1]}?`,
@@ -111,7 +109,7 @@ export function createEndpointCountQuestion(random) {
   return createNumericQuestion({
     prompt: `${pickChild(random).name} draws ${formatCount(firstCount, first.noun)} and ${formatCount(secondCount, second.noun)}, each on its own card. How many endpoints are there in all?`,
     answer,
-    distractors: [{ response: swappedTotal, misconceptionId: SWAP_ID }],
+    distractors: [{ response: swappedTotal, misconceptionId: 'line-ray-segment-swap' }],
     clue: `Sketch a ${first.noun} and a ${second.noun}. Count the places where each stops.`,
     steps: [
       explainEndpointCount(first, firstCount),
@@ -128,7 +126,9 @@ export function createEverydayModelQuestion(random) {
   return createChoiceQuestion({
     prompt: `${story} Which figure is most like ${subject}?`,
     answer: formatChoice(kind),
-    distractors: [{ response: formatChoice(swappedKind), misconceptionId: SWAP_ID }],
+    distractors: [
+      { response: formatChoice(swappedKind), misconceptionId: 'line-ray-segment-swap' },
+    ],
     wrongChoices: [...STRAIGHT_KINDS.map(formatChoice), 'An angle'],
     clue: `Picture ${subject}. How many ends does it have?`,
     steps: [evidence, definition, `${capitalizeText(subject)} is most like a ${noun}.`],

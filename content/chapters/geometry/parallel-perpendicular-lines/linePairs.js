@@ -2,9 +2,6 @@ import { getPolarPoint } from '../../../drawing/geometry.js';
 import { classifyLinePair } from '../../../geometry/angles.js';
 import { ORIGIN } from '../../../geometry/points.js';
 
-export const SWAP_ID = 'parallel-perpendicular-swap';
-export const VISIBLE_INTERSECTION_ID = 'line-relation-by-visible-intersection';
-
 export const DEFINITIONS = {
   parallel: 'Parallel lines stay the same distance apart and never meet.',
   perpendicular: 'Perpendicular lines meet at a square corner.',
@@ -50,7 +47,7 @@ export function createPairDiagram({ offset, turnDegrees, appearance }, degrees) 
  */
 export function findMisconceptionId({ relation, isTouching }, targetRelation) {
   if (relation === targetRelation) return null;
-  if (relation !== 'intersecting') return SWAP_ID;
+  if (relation !== 'intersecting') return 'parallel-perpendicular-swap';
   const apparentRelation = isTouching ? 'perpendicular' : 'parallel';
-  return apparentRelation === targetRelation ? VISIBLE_INTERSECTION_ID : null;
+  return apparentRelation === targetRelation ? 'line-relation-by-visible-intersection' : null;
 }

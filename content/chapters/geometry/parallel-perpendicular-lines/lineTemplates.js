@@ -3,11 +3,11 @@ import {
   createNumericQuestion,
   createTapFigureQuestion,
   formatCount,
+  getTapResponses,
   pickChild,
 } from '../../../authoring/index.js';
 import { drawLineDiagram, drawLineDiagramPanels } from '../../../figures/lineDiagram/index.js';
 import { ORIGIN } from '../../../geometry/points.js';
-import { getTapResponses } from '../shared/tapResponses.js';
 import {
   createLineStroke,
   createPairDiagram,
@@ -15,8 +15,6 @@ import {
   findMisconceptionId,
   LINE_PAIRS,
   RELATIONS,
-  SWAP_ID,
-  VISIBLE_INTERSECTION_ID,
 } from './linePairs.js';
 
 const RELATION_CHOICES = {
@@ -110,7 +108,7 @@ export function createPairClaimQuestion(random) {
     picture: drawLineDiagram(diagram),
     answer: isClaimTrue ? choices.confirmation : choices.refutation,
     distractors: [
-      { response: choices.byContact, misconceptionId: VISIBLE_INTERSECTION_ID },
+      { response: choices.byContact, misconceptionId: 'line-relation-by-visible-intersection' },
       { response: choices.byTilt, misconceptionId: 'orientation-dependent-classification' },
     ],
     wrongChoices: Object.values(choices),
@@ -157,8 +155,11 @@ export function createLineCountQuestion(random) {
     picture: drawLineSet(counts),
     answer,
     distractors: [
-      { response: isParallel ? counts.perpendicular : counts.parallel, misconceptionId: SWAP_ID },
-      { response: answer + 1, misconceptionId: VISIBLE_INTERSECTION_ID },
+      {
+        response: isParallel ? counts.perpendicular : counts.parallel,
+        misconceptionId: 'parallel-perpendicular-swap',
+      },
+      { response: answer + 1, misconceptionId: 'line-relation-by-visible-intersection' },
     ],
     clue: 'Check each line against line PQ. Will they ever meet? What kind of corner would they make?',
     steps: [

@@ -2,10 +2,11 @@ import {
   createNumericQuestion,
   createTapFigureQuestion,
   formatCount,
+  getLetter,
+  getTapResponses,
 } from '../../../authoring/index.js';
 import { getDirectionDegrees } from '../../../drawing/geometry.js';
 import { drawLineGrid } from '../../../figures/lineDiagram/index.js';
-import { getLetter } from '../../../figures/parts/panels.js';
 import { describeGridMove } from '../../../figures/parts/pointGrid.js';
 import { drawPolygon } from '../../../figures/polygon/index.js';
 import { classifyLinePair } from '../../../geometry/angles.js';
@@ -13,8 +14,7 @@ import { createTrapezoid } from '../../../geometry/outlines.js';
 import { rotatePoints } from '../../../geometry/points.js';
 import { countCorners, getParallelSidePairs, getSides } from '../../../geometry/polygons.js';
 import { markRightAngles, SHAPES } from '../shared/shapes.js';
-import { getTapResponses } from '../shared/tapResponses.js';
-import { DEFINITIONS, findMisconceptionId, SWAP_ID, VISIBLE_INTERSECTION_ID } from './linePairs.js';
+import { DEFINITIONS, findMisconceptionId } from './linePairs.js';
 
 const SIDE_APPEARANCES = {
   parallel: 'stays the same distance from the thick side',
@@ -121,10 +121,10 @@ function getParallelCountFields(vertices) {
   return {
     answer,
     distractors: [
-      { response: countCorners(vertices, 'right'), misconceptionId: SWAP_ID },
+      { response: countCorners(vertices, 'right'), misconceptionId: 'parallel-perpendicular-swap' },
       hasConvergingSides && {
         response: oppositePairCount,
-        misconceptionId: VISIBLE_INTERSECTION_ID,
+        misconceptionId: 'line-relation-by-visible-intersection',
       },
     ],
     clue: 'Look at each side and the side across from it. Would they meet if they kept going?',
@@ -143,10 +143,13 @@ function getPerpendicularCountFields(vertices) {
   return {
     answer,
     distractors: [
-      { response: getParallelSidePairs(vertices).length, misconceptionId: SWAP_ID },
+      {
+        response: getParallelSidePairs(vertices).length,
+        misconceptionId: 'parallel-perpendicular-swap',
+      },
       answer < vertices.length && {
         response: vertices.length,
-        misconceptionId: VISIBLE_INTERSECTION_ID,
+        misconceptionId: 'line-relation-by-visible-intersection',
       },
     ],
     clue: 'A pair of sides meets at every corner. What kind of corner do perpendicular sides make?',
@@ -174,7 +177,10 @@ export function createParallelSegmentQuestion(random) {
   const segmentDegrees = getDirectionDegrees(grid.segmentStart, grid.segmentEnd);
   const candidates = grid.candidates.map((candidate) => {
     const relation = classifyLinePair(segmentDegrees, getDirectionDegrees(grid.point, candidate));
-    return { relation, misconceptionId: relation === 'perpendicular' && SWAP_ID };
+    return {
+      relation,
+      misconceptionId: relation === 'perpendicular' && 'parallel-perpendicular-swap',
+    };
   });
   const responses = getTapResponses(candidates, ({ relation }) => relation === 'parallel');
   return createTapFigureQuestion({

@@ -6,14 +6,7 @@ import {
 import { drawStreetMap } from '../../../figures/lineDiagram/index.js';
 import { classifyLinePair } from '../../../geometry/angles.js';
 import { rotatePoint } from '../../../geometry/points.js';
-import {
-  DEFINITIONS,
-  findMisconceptionId,
-  LINE_PAIRS,
-  RELATIONS,
-  SWAP_ID,
-  VISIBLE_INTERSECTION_ID,
-} from './linePairs.js';
+import { DEFINITIONS, findMisconceptionId, LINE_PAIRS, RELATIONS } from './linePairs.js';
 
 const MAIN_STREET = { name: 'Main', sign: { x: -95, y: -5 }, degrees: 0 };
 const OTHER_STREETS = [
@@ -97,11 +90,11 @@ export function createEverydayPairQuestion(random) {
     distractors: [
       {
         response: isParallel ? examples.perpendicular : examples.parallel,
-        misconceptionId: SWAP_ID,
+        misconceptionId: 'parallel-perpendicular-swap',
       },
       {
         response: isParallel ? examples.converging : examples.crossing,
-        misconceptionId: VISIBLE_INTERSECTION_ID,
+        misconceptionId: 'line-relation-by-visible-intersection',
       },
     ],
     wrongChoices: Object.values(examples),

@@ -3,6 +3,8 @@ import {
   capitalizeText,
   createNumericQuestion,
   createTapFigureQuestion,
+  getTapResponses,
+  mapResponse,
   pickChild,
   sortBy,
 } from '../../../authoring/index.js';
@@ -12,7 +14,6 @@ import { applyProtractorOppositeScale } from '../../../misconceptions/rules/geom
 import { applyScaleOffsetIgnored } from '../../../misconceptions/rules/measurement.js';
 import { applyIntermediateResultAsAnswer } from '../../../misconceptions/rules/wordProblems.js';
 import { DEGREE_UNIT } from '../shared/degrees.js';
-import { getTapResponses } from '../shared/tapResponses.js';
 import { drawReadings, explainReading, explainScaleChoice, OUTER_SCALE, SCALES } from './scales.js';
 
 // No typed reading is 5° from a scale label, because that ray would pass through the label.
@@ -120,7 +121,7 @@ export function createTargetSlopeQuestion(random) {
     answer,
     unit: DEGREE_UNIT,
     distractors: [
-      { ...misreading, response: Math.abs(misreading.response - targetDegrees) },
+      mapResponse(misreading, (response) => Math.abs(response - targetDegrees)),
       applyIntermediateResultAsAnswer(degrees),
     ],
     clue: `Read the protractor first. Then compare your reading with ${targetDegrees}°.`,

@@ -3,6 +3,8 @@ import {
   createChoiceQuestion,
   createNumericQuestion,
   formatList,
+  formatYesNoChoice,
+  mapResponse,
   pickChild,
 } from '../../../authoring/index.js';
 import { drawProtractor } from '../../../figures/protractor.js';
@@ -87,13 +89,13 @@ export function createReadingClaimQuestion(random) {
   const { swappedType, comparison } = ANGLE_TYPES[type];
   const misreading = applyProtractorOppositeScale(degrees);
   const formatChoice = (namedType, reading) =>
-    `${reading === claimedDegrees ? 'Yes' : 'No'}. It is ${namedType} and measures ${reading}°.`;
+    formatYesNoChoice(reading === claimedDegrees, `It is ${namedType} and measures ${reading}°.`);
   return createChoiceQuestion({
     prompt: `${child.name} says this angle measures ${claimedDegrees}°. Is ${child.subject} correct?`,
     picture: drawReadings(scale, [0, degrees]),
     answer: formatChoice(type, degrees),
     distractors: [
-      { ...misreading, response: formatChoice(swappedType, misreading.response) },
+      mapResponse(misreading, (response) => formatChoice(swappedType, response)),
       { response: formatChoice(swappedType, degrees), misconceptionId: 'acute-obtuse-swap' },
     ],
     wrongChoices: [formatChoice(type, misreading.response)],

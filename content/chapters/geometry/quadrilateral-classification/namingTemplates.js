@@ -3,12 +3,13 @@ import {
   createChoiceQuestion,
   createNumericQuestion,
   formatList,
+  getMatchingLetters,
   pickChild,
 } from '../../../authoring/index.js';
 import { drawPolygon } from '../../../figures/polygon/index.js';
 import { rotatePoints } from '../../../geometry/points.js';
 import { classifyQuadrilateral, hasEqualSides } from '../../../geometry/polygons.js';
-import { drawLetteredGallery, getMatchingLetters } from '../shared/shapeGallery.js';
+import { drawLetteredGallery } from '../shared/shapeGallery.js';
 import { SHAPES, tiltShape } from '../shared/shapes.js';
 import { CLASS_RULES, describeProperties, markSidesAndAngles } from './quadrilaterals.js';
 

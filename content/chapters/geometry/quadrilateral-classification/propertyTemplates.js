@@ -1,19 +1,19 @@
-import { createChoiceQuestion, createTapFigureQuestion } from '../../../authoring/index.js';
+import {
+  createChoiceQuestion,
+  createTapFigureQuestion,
+  getLetter,
+  getTapResponses,
+} from '../../../authoring/index.js';
 import { drawDataTable } from '../../../figures/dataTable/index.js';
-import { getLetter } from '../../../figures/parts/panels.js';
 import { drawPolygonGallery, drawPolygonPanels } from '../../../figures/polygon/index.js';
 import { rotatePoints } from '../../../geometry/points.js';
 import { countCorners, getParallelSidePairs } from '../../../geometry/polygons.js';
 import { markRightAngles, SHAPES, tiltShape } from '../shared/shapes.js';
 import { createSortingQuestion } from '../shared/sortingRule.js';
-import { getTapResponses } from '../shared/tapResponses.js';
 import { CLASS_RULES, describeProperties, markSidesAndAngles } from './quadrilaterals.js';
 
 const { square, rectangle, rhombus, parallelogram, isoscelesTrapezoid, rightTrapezoid, kite } =
   SHAPES;
-
-const SWAP_ID = 'parallel-perpendicular-swap';
-const ORIENTATION_ID = 'orientation-dependent-classification';
 
 const PARALLEL_RULE = {
   text: 'some parallel sides',
@@ -43,13 +43,13 @@ const SORTINGS = [
   {
     members: [rightTrapezoid, square, kite],
     others: [parallelogram, isoscelesTrapezoid, rhombus],
-    confusion: { rule: PARALLEL_RULE, misconceptionId: SWAP_ID },
+    confusion: { rule: PARALLEL_RULE, misconceptionId: 'parallel-perpendicular-swap' },
     observation: 'Every shape that fits has two sides that meet at a right angle.',
   },
   {
     members: [isoscelesTrapezoid, rectangle, rhombus],
     others: [rotatePoints(kite, 90), SHAPES.rightTriangle],
-    confusion: { rule: PERPENDICULAR_RULE, misconceptionId: SWAP_ID },
+    confusion: { rule: PERPENDICULAR_RULE, misconceptionId: 'parallel-perpendicular-swap' },
     observation: 'Every shape that fits has two sides that stay the same distance apart.',
   },
   {
@@ -64,7 +64,10 @@ export function createPropertySearchQuestion(random) {
   const properties = describeProperties(target);
   const shapes = random.shuffleItems([
     ...[target, ...others].map(markRightAngles),
-    { ...markRightAngles(tiltShape(random, tiltedShape)), misconceptionId: ORIENTATION_ID },
+    {
+      ...markRightAngles(tiltShape(random, tiltedShape)),
+      misconceptionId: 'orientation-dependent-classification',
+    },
   ]);
   const responses = getTapResponses(
     shapes,
@@ -97,7 +100,9 @@ export function createSharedPropertyQuestion(random) {
       { columnCount: 2, itemHeight: 104 },
     ),
     answer: formatChoice(rule),
-    distractors: [{ response: formatChoice(swappedRule), misconceptionId: SWAP_ID }],
+    distractors: [
+      { response: formatChoice(swappedRule), misconceptionId: 'parallel-perpendicular-swap' },
+    ],
     wrongChoices: RULES.map(formatChoice),
     clue: 'List what is true of shape A. Then cross out anything that is not true of shape B.',
     steps: [
@@ -137,7 +142,10 @@ export function createSortingTableQuestion(random) {
     },
     answer,
     distractors: [
-      hasRightAngle && { response: noRightAngleLetter, misconceptionId: ORIENTATION_ID },
+      hasRightAngle && {
+        response: noRightAngleLetter,
+        misconceptionId: 'orientation-dependent-classification',
+      },
     ],
     clue: 'Count the pairs of parallel sides to find the row. Then check the corners to find the column.',
     steps: [

@@ -1,12 +1,13 @@
 import {
   createNumericQuestion,
   createTapFigureQuestion,
+  getTapResponses,
   pickChild,
+  shuffleCandidates,
 } from '../../../authoring/index.js';
 import { drawPolygonPanels } from '../../../figures/polygon/index.js';
 import { classifyQuadrilateral } from '../../../geometry/polygons.js';
 import { SHAPES, tiltShape } from '../shared/shapes.js';
-import { getTapResponses, shuffleCandidates } from '../shared/tapResponses.js';
 import { CLASS_RULES, markSidesAndAngles } from './quadrilaterals.js';
 
 const { square, rectangle, rhombus, parallelogram, isoscelesTrapezoid } = SHAPES;

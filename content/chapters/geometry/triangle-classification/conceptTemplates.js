@@ -1,10 +1,15 @@
-import { addArticle, createTapFigureQuestion, sortBy } from '../../../authoring/index.js';
+import {
+  addArticle,
+  createTapFigureQuestion,
+  getTapResponses,
+  shuffleCandidates,
+  sortBy,
+} from '../../../authoring/index.js';
 import { drawPolygon, drawPolygonPanels } from '../../../figures/polygon/index.js';
 import { rotatePoints } from '../../../geometry/points.js';
 import { classifyTriangle, getCorners } from '../../../geometry/polygons.js';
 import { ANGLE_TYPES } from '../shared/angleTypes.js';
 import { tiltShape } from '../shared/shapes.js';
-import { getTapResponses, shuffleCandidates } from '../shared/tapResponses.js';
 import { pickTriangle, pickTriangles, TRIANGLE_DEFINITIONS, TRIANGLE_TYPES } from './triangles.js';
 
 export function createTriangleTypeQuestion(random) {

@@ -5,12 +5,13 @@ import {
   createNumericQuestion,
   formatCount,
   formatList,
+  getMatchingLetters,
 } from '../../../authoring/index.js';
 import { classifyAngle, STRAIGHT_ANGLE_DEGREES } from '../../../geometry/angles.js';
 import { classifyTriangle } from '../../../geometry/polygons.js';
 import { ANGLE_TYPES, DEGREE_RANGES } from '../shared/angleTypes.js';
 import { createCornerCountQuestion } from '../shared/cornerCount.js';
-import { drawLetteredGallery, getMatchingLetters } from '../shared/shapeGallery.js';
+import { drawLetteredGallery } from '../shared/shapeGallery.js';
 import { markRightAngles, tiltShape } from '../shared/shapes.js';
 import { pickTriangle, pickTriangles, TRIANGLE_TYPES } from './triangles.js';
 

@@ -15,7 +15,7 @@ import {
   drawPlotFigure,
   formatMeasurement,
   formatTick,
-  splitMeasurement,
+  convertMeasurement,
   TAPPABLE_TICK_COUNT,
 } from '../shared/linePlots.js';
 import { SITUATIONS } from './situations.js';
@@ -73,7 +73,7 @@ export function createStackMeaningQuestion(random) {
 
 export function createUnnamedTickQuestion(random) {
   const { plot, numerator, frequency } = drawPlotWithStack(random);
-  const terms = splitMeasurement(plot, numerator);
+  const terms = convertMeasurement(plot, numerator);
   return createFractionQuestion({
     prompt: `How ${plot.adjective} is each ${plot.noun} in the stack above the question mark?`,
     picture: drawPlotFigure(plot, { hasWholeLabelsOnly: true, unknownNumerator: numerator }),
@@ -119,7 +119,7 @@ export function createLastMarkQuestion(random) {
   const plot = drawPlotData(random, { ...situation, tickCount: TAPPABLE_TICK_COUNT }, frequencies);
   const unnamedStacks = plot.stacks.filter((stack) => stack.numerator % plot.denominator !== 0);
   const { numerator } = random.pickInRotation(unnamedStacks.slice(1));
-  const terms = splitMeasurement(plot, numerator);
+  const terms = convertMeasurement(plot, numerator);
   const figure = drawPlotFigure(plot, { hasWholeLabelsOnly: true, isTappable: true });
   const letter = figure.regions[numerator - plot.startNumerator].label.at(-1);
   return createTapFigureQuestion({

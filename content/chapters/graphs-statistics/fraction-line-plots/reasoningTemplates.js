@@ -1,5 +1,5 @@
-import { createClaimQuestion } from '../../../authoring/claimQuestion.js';
 import {
+  createClaimQuestion,
   createFractionQuestion,
   createTapFigureQuestion,
   formatCount,

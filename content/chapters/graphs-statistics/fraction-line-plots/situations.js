@@ -1,4 +1,4 @@
-import { INCH } from '../shared/linePlots.js';
+import { INCH } from '../../../authoring/index.js';
 
 const LENGTH = {
   unit: INCH,

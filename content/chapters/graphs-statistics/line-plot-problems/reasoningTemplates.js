@@ -1,11 +1,14 @@
-import { createClaimQuestion } from '../../../authoring/claimQuestion.js';
 import {
   capitalizeText,
+  convertToPartCount,
+  createClaimQuestion,
   createFractionQuestion,
   formatFraction,
+  mapResponse,
   pickChild,
   sumBy,
 } from '../../../authoring/index.js';
+import { applyFrequencyIgnoredToTotal } from '../../../misconceptions/rules/graphs.js';
 import { applyIntermediateResultAsAnswer } from '../../../misconceptions/rules/wordProblems.js';
 import {
   drawPlotData,
@@ -15,7 +18,7 @@ import {
   listMeasurements,
 } from '../shared/linePlots.js';
 import { formatTotalPhrase, pickSituation } from './situations.js';
-import { formatAddends, listTotalErrors } from './totals.js';
+import { formatAddends, listTotalDistractors } from './totals.js';
 
 function drawSmallPlot(random) {
   const frequencies = random.shuffleItems([1, 2, random.drawInteger(1, 2)]);
@@ -31,14 +34,17 @@ export function createMissingMeasurementQuestion(random) {
   const missingNumerator = random.pickInRotation([3, 5, 2, 7]);
   const total = sumBy(measurements) + missingNumerator;
   const totalFraction = formatFraction(total, plot.denominator);
-  const distinctTotal = sumBy(plot.stacks, (stack) => stack.numerator);
+  const distinctTotal = convertToPartCount(
+    applyFrequencyIgnoredToTotal(measurements, plot.denominator),
+    plot.denominator,
+  );
   return createFractionQuestion({
     prompt: `The ${formatTotalPhrase(plot)} ${measurements.length + 1} ${noun}s is ${formatMeasurement(plot, total)}. One ${noun} is missing from the plot. What is its ${measure}?`,
     picture: drawPlotFigure(plot),
     answer: formatTick(plot, missingNumerator),
     unit: plot.unit.plural,
     distractors: [
-      { response: formatTick(plot, total - distinctTotal), misconceptionId: 'frequency-ignored' },
+      mapResponse(distinctTotal, (partCount) => formatTick(plot, total - partCount)),
       applyIntermediateResultAsAnswer(plottedTotal),
     ],
     clue: `First find the ${formatTotalPhrase(plot)} the ${measurements.length} ${noun}s that are on the plot.`,
@@ -53,7 +59,7 @@ export function createMissingMeasurementQuestion(random) {
 export function createTotalClaimQuestion(random) {
   const child = pickChild(random);
   const { plot, measurements, plottedTotal } = drawSmallPlot(random);
-  const distractors = listTotalErrors(plot, measurements);
+  const distractors = listTotalDistractors(plot, measurements);
   const [distinctTotal, addedDenominators] = distractors.map(({ response }) => response);
   const claim = random.pickInRotation([
     distinctTotal,

@@ -1,9 +1,4 @@
-import { INCH } from '../shared/linePlots.js';
-
-const FOOT = { singular: 'foot', plural: 'feet' };
-const YARD = { singular: 'yard', plural: 'yards' };
-const MILE = { singular: 'mile', plural: 'miles' };
-const POUND = { singular: 'pound', plural: 'pounds' };
+import { FOOT, INCH, MILE, POUND, YARD } from '../../../authoring/index.js';
 
 // Each noun takes "s" in the plural. `abovePhrase` fits "the bags {abovePhrase} 1/2 pound".
 const SITUATIONS = [

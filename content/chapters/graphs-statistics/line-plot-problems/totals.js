@@ -18,7 +18,7 @@ export function explainTotal(plot, numerators) {
   return `${formatAddends(plot, numerators)} = ${improperForm}${formatMeasurement(plot, total)}.`;
 }
 
-export function listTotalErrors({ denominator }, numerators) {
+export function listTotalDistractors({ denominator }, numerators) {
   return [
     applyFrequencyIgnoredToTotal(numerators, denominator),
     applyDenominatorsAdded(numerators.map((numerator) => ({ numerator, denominator }))),

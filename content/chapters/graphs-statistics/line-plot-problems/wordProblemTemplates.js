@@ -2,25 +2,25 @@ import {
   createFractionQuestion,
   formatCount,
   formatFraction,
+  formatFractionTerms,
   formatList,
   sumBy,
 } from '../../../authoring/index.js';
-import { formatFractionResponse } from '../../../misconceptions/rules/fractionResponse.js';
 import {
   applyDenominatorsAdded,
   applyMixedSmallerFromLarger,
 } from '../../../misconceptions/rules/fractions.js';
 import { applyIntermediateResultAsAnswer } from '../../../misconceptions/rules/wordProblems.js';
 import {
+  convertMeasurement,
   drawPlotData,
   drawPlotFigure,
   formatMeasurement,
   formatTick,
   listMeasurements,
-  splitMeasurement,
 } from '../shared/linePlots.js';
 import { formatTotalPhrase, pickSituation } from './situations.js';
-import { explainTotal, listTotalErrors } from './totals.js';
+import { explainTotal, listTotalDistractors } from './totals.js';
 
 // Each axis crosses a whole number, so that a subtraction can need renaming.
 const MIXED_NUMBER_AXES = [
@@ -33,7 +33,7 @@ const MIXED_NUMBER_AXES = [
 ];
 
 function splitExtremes(plot) {
-  const splitStack = (stack) => splitMeasurement(plot, stack.numerator);
+  const splitStack = (stack) => convertMeasurement(plot, stack.numerator);
   return { least: splitStack(plot.stacks[0]), greatest: splitStack(plot.stacks.at(-1)) };
 }
 
@@ -50,7 +50,7 @@ export function createRangeQuestion(random) {
   );
   const { noun, denominator, greatestAdjective, leastAdjective, stacks } = plot;
   const { least, greatest } = splitExtremes(plot);
-  const [leastText, greatestText] = [least, greatest].map(formatFractionResponse);
+  const [leastText, greatestText] = [least, greatest].map(formatFractionTerms);
   const renamedText = `${greatest.whole - 1} ${formatFraction(greatest.numerator + denominator, denominator)}`;
   const difference = stacks.at(-1).numerator - stacks[0].numerator;
   const frequencies = stacks.map((stack) => stack.frequency);
@@ -98,7 +98,7 @@ export function createThresholdTotalQuestion(random) {
     answer: formatTick(plot, sumBy(measurements)),
     unit: plot.unit.plural,
     distractors: [
-      ...listTotalErrors(plot, measurements),
+      ...listTotalDistractors(plot, measurements),
       { response: measurements.length, misconceptionId: 'value-frequency-swap' },
     ],
     clue: `Look only to the right of ${threshold}. Write down one fraction for every X there.`,
@@ -119,7 +119,7 @@ export function createTopTwoQuestion(random) {
   );
   const [first, second] = listMeasurements(plot.stacks).reverse();
   const [firstText, secondText] = [first, second].map((numerator) => formatTick(plot, numerator));
-  const addends = [first, second].map((numerator) => splitMeasurement(plot, numerator));
+  const addends = [first, second].map((numerator) => convertMeasurement(plot, numerator));
   const partTotal = formatFraction(
     sumBy(addends, (addend) => addend.numerator),
     plot.denominator,

@@ -1,8 +1,11 @@
 import {
   createNumericQuestion,
   createTapFigureQuestion,
+  divideWithRemainder,
+  formatDivisionEquation,
   formatSum,
   formatText,
+  mapResponse,
   sumBy,
 } from '../../../authoring/index.js';
 import {
@@ -12,6 +15,7 @@ import {
 } from '../../../figures/columnArithmetic/index.js';
 import { stackFigures } from '../../../figures/parts/stack.js';
 import { applySmallerFromLarger } from '../../../misconceptions/rules/additionSubtraction.js';
+import { applyScaleIntervalAsOne } from '../../../misconceptions/rules/graphs.js';
 import { applyRemainderRoundingReversed } from '../../../misconceptions/rules/multiplicationDivision.js';
 import { applyIntermediateResultAsAnswer } from '../../../misconceptions/rules/wordProblems.js';
 import { drawDataBarGraph } from '../shared/barGraphs.js';
@@ -154,9 +158,10 @@ export function createGroupCountQuestion(random) {
     (candidate) => sumBars(candidate) % groupSize !== 0,
   );
   const total = sumBars(data);
-  const quotient = Math.floor(total / groupSize);
-  const remainder = total % groupSize;
-  const groupCount = grouping.roundQuotient(total / groupSize);
+  const division = divideWithRemainder(total, groupSize);
+  const { quotient, remainder } = division;
+  const countGroups = (itemCount) => grouping.roundQuotient(itemCount / groupSize);
+  const groupCount = countGroups(total);
   return createNumericQuestion({
     prompt: grouping.formatPrompt(groupSize),
     picture: drawDataBarGraph(data),
@@ -165,17 +170,14 @@ export function createGroupCountQuestion(random) {
     distractors: [
       applyRemainderRoundingReversed(total, groupSize, groupCount),
       applyIntermediateResultAsAnswer(total),
-      {
-        response: grouping.roundQuotient(total / scaleStep / groupSize),
-        misconceptionId: 'scale-interval-as-one',
-      },
+      mapResponse(applyScaleIntervalAsOne(total, scaleStep), countGroups),
     ],
     clue: `How many ${data.unit} are there in all? Find that before you make groups of ${groupSize}.`,
     steps: [
       explainBarTotal(data),
-      formatText`${total} ÷ ${groupSize} = ${quotient} R ${remainder}, because ${quotient} × ${groupSize} = ${total - remainder}, with ${remainder} left over.`,
+      formatText`${formatDivisionEquation(division)}, because ${quotient} × ${groupSize} = ${total - remainder}, with ${remainder} left over.`,
       `${grouping.reason}: ${groupCount} ${grouping.groupUnit}.`,
     ],
-    explanationPicture: drawDivisionWork({ dividend: total, divisor: groupSize, quotient }),
+    explanationPicture: drawDivisionWork(division),
   });
 }

@@ -1,8 +1,13 @@
-import { createClaimQuestion } from '../../../authoring/claimQuestion.js';
-import { createChoiceQuestion, formatText, pickChild, sortBy } from '../../../authoring/index.js';
+import {
+  createChoiceQuestion,
+  createClaimQuestion,
+  formatText,
+  pickChild,
+  sortBy,
+} from '../../../authoring/index.js';
 import { applyRoundingTruncation } from '../../../misconceptions/rules/placeValue.js';
 import { applyIntermediateResultAsAnswer } from '../../../misconceptions/rules/wordProblems.js';
-import { formatAmount, formatComparison } from '../shared/categoryData.js';
+import { formatCategoryAmount, formatComparison } from '../shared/categoryData.js';
 import { drawEntryTable, drawTableData, drawTableValues } from './tables.js';
 
 export function createHeadlineQuestion(random) {
@@ -25,7 +30,7 @@ export function createHeadlineQuestion(random) {
   return createClaimQuestion({
     child,
     claim,
-    prompt: `${child.name} rounds to the nearest thousand and writes a headline: “About ${formatAmount(data, claim, [first, second])}!”`,
+    prompt: `${child.name} rounds to the nearest thousand and writes a headline: “About ${formatCategoryAmount(data, claim, [first, second])}!”`,
     picture: drawEntryTable(data),
     formatStatement: (total) => formatText`It was about ${total} ${data.unit}.`,
     answer: estimate,
@@ -63,7 +68,7 @@ export function createMissingDataQuestion(random) {
     wrongChoices: [
       `${formatComparison(data, 'How many more', [greatest], [least])}?`,
       `${formatComparison(data, 'How many fewer', [middle], [greatest])}?`,
-      `${formatAmount(data, 'How many', [middle, least])}?`,
+      `${formatCategoryAmount(data, 'How many', [middle, least])}?`,
     ],
     clue: 'For each question, try to point to the numbers that you would need.',
     steps: [

@@ -10,7 +10,7 @@ import { drawDataTable } from '../../../figures/dataTable/index.js';
 import { stackFigures } from '../../../figures/parts/stack.js';
 import { applySmallerFromLarger } from '../../../misconceptions/rules/additionSubtraction.js';
 import { applyIntermediateResultAsAnswer } from '../../../misconceptions/rules/wordProblems.js';
-import { formatAmount, formatComparison, sortEntries } from '../shared/categoryData.js';
+import { formatCategoryAmount, formatComparison, sortEntries } from '../shared/categoryData.js';
 import { drawEntryTable, drawTableData, drawTableValues } from './tables.js';
 
 const COLUMN_SITUATIONS = [
@@ -90,7 +90,7 @@ export function createHiddenCellQuestion(random) {
   const knownTotal = first.value + second.value;
   const total = knownTotal + hidden.value;
   return createNumericQuestion({
-    prompt: `One number is missing from the table. ${formatAmount(data, 'How many', [hidden])}?`,
+    prompt: `One number is missing from the table. ${formatCategoryAmount(data, 'How many', [hidden])}?`,
     picture: drawEntryTable(data, { hiddenEntry: hidden, total }),
     answer: hidden.value,
     unit: data.unit,

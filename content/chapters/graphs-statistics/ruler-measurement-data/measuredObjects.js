@@ -1,8 +1,8 @@
-import { formatCount } from '../../../authoring/index.js';
+import { formatCount, INCH } from '../../../authoring/index.js';
 import { drawRuler } from '../../../figures/measurementScale/index.js';
 import { applyTickCountAsIntervalCount } from '../../../misconceptions/rules/graphs.js';
 import { applyScaleOffsetIgnored } from '../../../misconceptions/rules/measurement.js';
-import { formatMeasurement, formatTick, INCH, splitMeasurement } from '../shared/linePlots.js';
+import { convertMeasurement, formatMeasurement, formatTick } from '../shared/linePlots.js';
 
 /**
  * @typedef {object} MeasuredObject
@@ -56,15 +56,15 @@ export function drawInchRuler(objects, { isTappable } = {}) {
   });
 }
 
-export function listReadingErrors(object) {
-  const tickError = applyTickCountAsIntervalCount(splitMeasurement(object, object.numerator));
+export function listReadingDistractors(object) {
+  const tickError = applyTickCountAsIntervalCount(convertMeasurement(object, object.numerator));
   const offsetError = applyScaleOffsetIgnored(formatTick(object, getEndNumerator(object)));
   return object.start === 0 ? [tickError] : [offsetError, tickError];
 }
 
 export function explainReading(object, name = `The ${object.noun}`) {
   const { start } = object;
-  const { whole, numerator, denominator } = splitMeasurement(object, object.numerator);
+  const { whole, numerator, denominator } = convertMeasurement(object, object.numerator);
   const halfInchNote = numerator === 2 ? ' That is 2/4 inch, the same as 1/2 inch.' : '';
   return [
     `${name} starts at ${start}. From ${start} to ${start + whole} is ${formatCount(whole, 'whole inch', 'whole inches')}.`,

@@ -1,5 +1,5 @@
-import { createClaimQuestion } from '../../../authoring/claimQuestion.js';
 import {
+  createClaimQuestion,
   createFractionQuestion,
   createTapFigureQuestion,
   formatFraction,
@@ -10,7 +10,7 @@ import {
   drawInchRuler,
   drawMeasuredObject,
   explainReading,
-  listReadingErrors,
+  listReadingDistractors,
 } from './measuredObjects.js';
 
 export function createSpaceLengthQuestion(random) {
@@ -42,7 +42,7 @@ function createReadingQuestion(object, clue) {
     picture: drawInchRuler([object]),
     answer: formatTick(object, object.numerator),
     unit: 'inches',
-    distractors: listReadingErrors(object),
+    distractors: listReadingDistractors(object),
     clue,
     steps: explainReading(object),
   });
@@ -95,7 +95,7 @@ export function createReadingClaimQuestion(random) {
   const child = pickChild(random);
   const object = drawMeasuredObject(random, { startsAtZero: false });
   const answer = formatTick(object, object.numerator);
-  const distractors = listReadingErrors(object);
+  const distractors = listReadingDistractors(object);
   const [offsetReading, tickReading] = distractors.map(({ response }) => response);
   const claim = random.pickInRotation([offsetReading, answer, offsetReading, tickReading]);
   return createClaimQuestion({

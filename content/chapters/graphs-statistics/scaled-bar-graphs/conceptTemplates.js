@@ -1,7 +1,7 @@
 import { createNumericQuestion, createTapFigureQuestion } from '../../../authoring/index.js';
 import { applyScaleIntervalAsOne } from '../../../misconceptions/rules/graphs.js';
 import { drawDataBarGraph } from '../shared/barGraphs.js';
-import { formatAmount } from '../shared/categoryData.js';
+import { formatCategoryAmount } from '../shared/categoryData.js';
 import { BAR_STEP_COUNTS, drawDescendingStepCounts, drawSurvey } from './surveys.js';
 
 // Each value is at most 10, so that another bar can be that many steps long.
@@ -61,7 +61,7 @@ export function createHalfwayBarQuestion(random) {
   const [target] = survey.entries;
   const lowerValue = fullStepCount * scaleStep;
   return createNumericQuestion({
-    prompt: `${formatAmount(survey, 'How many', [target])}?`,
+    prompt: `${formatCategoryAmount(survey, 'How many', [target])}?`,
     picture: drawDataBarGraph(survey),
     answer: target.value,
     unit: survey.unit,
@@ -82,7 +82,7 @@ export function createMissingBarQuestion(random) {
   const survey = drawSurvey(random, { scaleStep, stepCounts });
   const [target] = survey.entries;
   return createNumericQuestion({
-    prompt: `One bar is missing: ${formatAmount(survey, target.value, [target])}. How many steps of the scale should that bar cover?`,
+    prompt: `One bar is missing: ${formatCategoryAmount(survey, target.value, [target])}. How many steps of the scale should that bar cover?`,
     picture: drawDataBarGraph(survey, { hiddenEntry: target }),
     answer: stepCount,
     unit: 'steps',

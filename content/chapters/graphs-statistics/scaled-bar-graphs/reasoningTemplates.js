@@ -2,12 +2,17 @@ import {
   createChoiceQuestion,
   createTapFigureQuestion,
   formatList,
+  mapResponse,
   pickChild,
 } from '../../../authoring/index.js';
 import { applyScaleIntervalAsOne } from '../../../misconceptions/rules/graphs.js';
 import { applyKeywordOperationInverted } from '../../../misconceptions/rules/wordProblems.js';
 import { drawDataBarGraph, explainBarValue } from '../shared/barGraphs.js';
-import { formatAmount, formatComparison, listDisplayEntries } from '../shared/categoryData.js';
+import {
+  formatCategoryAmount,
+  formatComparison,
+  listDisplayEntries,
+} from '../shared/categoryData.js';
 import { drawDescendingStepCounts, drawSurvey } from './surveys.js';
 
 /** Draws a survey and its `notes`, which are one step off for `wrongBar`. */
@@ -42,13 +47,13 @@ export function createWrongBarQuestion(random) {
   });
 }
 
-/** Each claim can be stated with its true `value` or with the response of its `error`. */
+/** Each claim can be stated with its true `value` or with the response of its `distractor`. */
 function createClaims(survey) {
   const [first, second, third, fourth] = survey.entries;
-  const createValueClaim = (entry, error) => ({
-    formatClaim: (value) => `${formatAmount(survey, value, [entry])}.`,
+  const createValueClaim = (entry, distractor) => ({
+    formatClaim: (value) => `${formatCategoryAmount(survey, value, [entry])}.`,
     value: entry.value,
-    error,
+    distractor,
     proof: explainBarValue(survey, entry),
   });
   const difference = first.value - fourth.value;
@@ -59,13 +64,13 @@ function createClaims(survey) {
     {
       formatClaim: (value) => `${formatComparison(survey, `${value} more`, [first], [fourth])}.`,
       value: difference,
-      error: applyKeywordOperationInverted(first.value, '−', fourth.value),
+      distractor: applyKeywordOperationInverted(first.value, '−', fourth.value),
       proof: `Compare the ${first.label} and ${fourth.label} bars: ${first.value} − ${fourth.value} = ${difference}.`,
     },
     {
-      formatClaim: (value) => `${formatAmount(survey, value, [second, fourth])}.`,
+      formatClaim: (value) => `${formatCategoryAmount(survey, value, [second, fourth])}.`,
       value: sum,
-      error: { response: sum + survey.scaleStep },
+      distractor: { response: sum + survey.scaleStep },
       proof: `Add the ${second.label} and ${fourth.label} bars: ${second.value} + ${fourth.value} = ${sum}.`,
     },
   ];
@@ -79,7 +84,7 @@ export function createSupportedClaimQuestion(random) {
   const answer = trueClaim.formatClaim(trueClaim.value);
   const falseChoices = claims
     .filter((claim) => claim !== trueClaim)
-    .map(({ formatClaim, error }) => ({ ...error, response: formatClaim(error.response) }));
+    .map(({ formatClaim, distractor }) => mapResponse(distractor, formatClaim));
   return createChoiceQuestion({
     prompt: 'Which sentence matches the graph?',
     picture: drawDataBarGraph(survey),

@@ -5,7 +5,7 @@ import {
   applyKeywordOperationInverted,
 } from '../../../misconceptions/rules/wordProblems.js';
 import { drawDataBarGraph, explainBarValue } from '../shared/barGraphs.js';
-import { formatAmount, formatComparison, sortEntries } from '../shared/categoryData.js';
+import { formatCategoryAmount, formatComparison, sortEntries } from '../shared/categoryData.js';
 import { BAR_STEP_COUNTS, drawDescendingStepCounts, drawSurvey } from './surveys.js';
 
 /** `difference` never equals `lesser.value`, so copying one of them cannot give the other. */
@@ -83,7 +83,7 @@ export function createMysteryBarQuestion(random) {
     { known: lesser, hidden: greater, comparative: 'fewer', opposite: 'more', operator: '+' },
   ]);
   return createNumericQuestion({
-    prompt: `Solve the mystery: ${formatComparison(survey, `${difference} ${comparative}`, [known], [hidden])}. ${formatAmount(survey, 'How many', [hidden])}?`,
+    prompt: `Solve the mystery: ${formatComparison(survey, `${difference} ${comparative}`, [known], [hidden])}. ${formatCategoryAmount(survey, 'How many', [hidden])}?`,
     picture: drawDataBarGraph(survey, { hiddenEntry: hidden }),
     answer: hidden.value,
     unit: survey.unit,

@@ -8,13 +8,13 @@ import { drawDataTable } from '../../../figures/dataTable/index.js';
 import { MAX_SYMBOL_COUNT } from '../../../figures/pictureGraph.js';
 import { applyScaleIntervalAsOne } from '../../../misconceptions/rules/graphs.js';
 import { applyMissingFactorBySubtraction } from '../../../misconceptions/rules/wordProblems.js';
-import { formatAmount } from '../shared/categoryData.js';
+import { formatCategoryAmount } from '../shared/categoryData.js';
 import {
   drawDataPictureGraph,
   drawGraphData,
   drawHalfSymbolData,
   explainRowValue,
-  listHalfSymbolErrors,
+  listHalfSymbolDistractors,
 } from './pictureGraphs.js';
 
 const TALLIED_ROWS = [
@@ -73,7 +73,7 @@ export function createKeyValueQuestion(random) {
   const [known] = data.entries;
   const [symbolCount] = symbolCounts;
   return createNumericQuestion({
-    prompt: `The key got smudged! You know that ${formatAmount(data, known.value, [known])}. How many ${unit} does one ${symbol} stand for?`,
+    prompt: `The key got smudged! You know that ${formatCategoryAmount(data, known.value, [known])}. How many ${unit} does one ${symbol} stand for?`,
     picture: drawDataPictureGraph(data, { isKeyHidden: true }),
     answer: symbolValue,
     unit,
@@ -93,16 +93,19 @@ export function createHalfSymbolRowQuestion(random) {
   const data = drawHalfSymbolData(random);
   const [target] = data.entries;
   return createNumericQuestion({
-    prompt: `${formatAmount(data, 'How many', [target])}?`,
+    prompt: `${formatCategoryAmount(data, 'How many', [target])}?`,
     picture: drawDataPictureGraph(data),
     answer: target.value,
     unit: data.unit,
     distractors: [
-      ...listHalfSymbolErrors(data, target),
+      ...listHalfSymbolDistractors(data, target),
       applyScaleIntervalAsOne(target.value, data.scaleStep),
     ],
     clue: `The key tells what a whole ${data.symbol} is worth. What is half a ${data.symbol} worth?`,
-    steps: [...explainRowValue(data, target), `So ${formatAmount(data, target.value, [target])}.`],
+    steps: [
+      ...explainRowValue(data, target),
+      `So ${formatCategoryAmount(data, target.value, [target])}.`,
+    ],
   });
 }
 

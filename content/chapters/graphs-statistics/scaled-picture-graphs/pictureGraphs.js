@@ -1,4 +1,4 @@
-import { formatCount } from '../../../authoring/index.js';
+import { formatCount, mapResponse } from '../../../authoring/index.js';
 import { drawPictureGraph } from '../../../figures/pictureGraph.js';
 import { applyPartialSymbolMiscounted } from '../../../misconceptions/rules/graphs.js';
 import { drawScaledData, listDisplayEntries } from '../shared/categoryData.js';
@@ -34,12 +34,12 @@ export function drawDataPictureGraph(data, { hiddenEntry, ...options } = {}) {
 
 /**
  * Returns the distractors for counting the half symbol of `entry` as whole and for skipping it.
- * @param {(misreadValue: number) => number} [solve] Finishes the problem from the misread value.
+ * @param {(misreadValue: number) => number} [finishSolution] Finishes the problem from the misread value.
  */
-export function listHalfSymbolErrors({ scaleStep }, entry, solve = (value) => value) {
+export function listHalfSymbolDistractors({ scaleStep }, entry, finishSolution = (value) => value) {
   return [Math.ceil, Math.floor].map((roundCount) => {
-    const error = applyPartialSymbolMiscounted(entry.value / scaleStep, scaleStep, roundCount);
-    return { ...error, response: solve(error.response) };
+    const distractor = applyPartialSymbolMiscounted(entry.value / scaleStep, scaleStep, roundCount);
+    return mapResponse(distractor, finishSolution);
   });
 }
 

@@ -1,11 +1,16 @@
-import { createClaimQuestion } from '../../../authoring/claimQuestion.js';
-import { createChoiceQuestion, formatList, pickChild, sortBy } from '../../../authoring/index.js';
+import {
+  createChoiceQuestion,
+  createClaimQuestion,
+  formatList,
+  pickChild,
+  sortBy,
+} from '../../../authoring/index.js';
 import { applyScaleIntervalAsOne } from '../../../misconceptions/rules/graphs.js';
 import {
   drawDataPictureGraph,
   drawHalfSymbolData,
   explainRowValue,
-  listHalfSymbolErrors,
+  listHalfSymbolDistractors,
 } from './pictureGraphs.js';
 import { SITUATIONS } from './situations.js';
 
@@ -37,7 +42,7 @@ export function createRowClaimQuestion(random) {
   const child = pickChild(random);
   const data = drawHalfSymbolData(random);
   const [target] = data.entries;
-  const [halfAsWhole] = listHalfSymbolErrors(data, target);
+  const [halfAsWhole] = listHalfSymbolDistractors(data, target);
   const pictureCount = applyScaleIntervalAsOne(halfAsWhole.response, data.scaleStep);
   const claim = random.pickInRotation([pictureCount.response, target.value, halfAsWhole.response]);
   return createClaimQuestion({

@@ -4,12 +4,12 @@ import {
   applyIntermediateResultAsAnswer,
   applyKeywordOperationInverted,
 } from '../../../misconceptions/rules/wordProblems.js';
-import { formatAmount, formatComparison } from '../shared/categoryData.js';
+import { formatCategoryAmount, formatComparison } from '../shared/categoryData.js';
 import {
   drawDataPictureGraph,
   drawHalfSymbolData,
   explainRowValue,
-  listHalfSymbolErrors,
+  listHalfSymbolDistractors,
 } from './pictureGraphs.js';
 
 export function createRowDifferenceQuestion(random) {
@@ -23,7 +23,7 @@ export function createRowDifferenceQuestion(random) {
     answer: difference,
     unit: data.unit,
     distractors: [
-      ...listHalfSymbolErrors(data, halfSymbolRow, (value) =>
+      ...listHalfSymbolDistractors(data, halfSymbolRow, (value) =>
         Math.abs(value - wholeSymbolRow.value),
       ),
       applyScaleIntervalAsOne(difference, data.scaleStep),
@@ -44,13 +44,17 @@ export function createHiddenRowQuestion(random) {
   const shownTotal = halfSymbolRow.value + wholeSymbolRow.value;
   const total = shownTotal + hidden.value;
   return createNumericQuestion({
-    prompt: `In all, ${total} ${data.unit} ${data.verb}. One row is not drawn yet. ${formatAmount(data, 'How many', [hidden])}?`,
+    prompt: `In all, ${total} ${data.unit} ${data.verb}. One row is not drawn yet. ${formatCategoryAmount(data, 'How many', [hidden])}?`,
     picture: drawDataPictureGraph(data, { hiddenEntry: hidden }),
     answer: hidden.value,
     unit: data.unit,
     distractors: [
       applyIntermediateResultAsAnswer(shownTotal),
-      ...listHalfSymbolErrors(data, halfSymbolRow, (value) => total - wholeSymbolRow.value - value),
+      ...listHalfSymbolDistractors(
+        data,
+        halfSymbolRow,
+        (value) => total - wholeSymbolRow.value - value,
+      ),
     ],
     clue: `How many of the ${total} ${data.unit} are already on the graph?`,
     steps: [

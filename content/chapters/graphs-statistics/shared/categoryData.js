@@ -42,7 +42,7 @@ export function listDisplayEntries(data, hiddenEntry) {
 }
 
 /** Gives "for apples" or "in March and May together". */
-export function formatCategories({ preposition, hasCommonNouns, labels }, entries) {
+function formatCategories({ preposition, hasCommonNouns, labels }, entries) {
   const names = sortEntries({ labels }, entries).map(({ label }) =>
     hasCommonNouns ? label.toLowerCase() : label,
   );
@@ -50,11 +50,11 @@ export function formatCategories({ preposition, hasCommonNouns, labels }, entrie
 }
 
 /** Gives "20 people voted for apples". `quantity` is a number or words such as "How many". */
-export function formatAmount(data, quantity, entries) {
+export function formatCategoryAmount(data, quantity, entries) {
   return formatText`${quantity} ${data.unit} ${data.verb} ${formatCategories(data, entries)}`;
 }
 
 /** Gives "5 more people voted for apples than for pears" when `quantity` is "5 more". */
 export function formatComparison(data, quantity, firstEntries, secondEntries) {
-  return `${formatAmount(data, quantity, firstEntries)} than ${formatCategories(data, secondEntries)}`;
+  return `${formatCategoryAmount(data, quantity, firstEntries)} than ${formatCategories(data, secondEntries)}`;
 }

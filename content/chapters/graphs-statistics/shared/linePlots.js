@@ -1,7 +1,11 @@
 import {
   capitalizeText,
+  convertToMixedNumber,
   createRange,
+  formatFractionAmount,
   formatMixedNumber,
+  listIntegers,
+  repeatItem,
   sortBy,
 } from '../../../authoring/index.js';
 import { drawLinePlot } from '../../../figures/linePlot.js';
@@ -18,7 +22,6 @@ import { drawLinePlot } from '../../../figures/linePlot.js';
  * @property {Array<{ numerator: number, frequency: number }>} stacks Ascending and non-empty.
  */
 
-export const INCH = { singular: 'inch', plural: 'inches' };
 export const TAPPABLE_TICK_COUNT = 6;
 const DISPLAY_TICK_COUNT = 9;
 
@@ -38,7 +41,7 @@ export function createPlot(situation, numerators, frequencies) {
 /** Puts `frequencies`, in order, on random ticks. Both end ticks stay empty. */
 export function drawPlotData(random, situation, frequencies) {
   const { startNumerator, tickCount = DISPLAY_TICK_COUNT } = situation;
-  const innerNumerators = createRange(tickCount - 2).map((index) => startNumerator + index + 1);
+  const innerNumerators = listIntegers(startNumerator + 1, startNumerator + tickCount - 2);
   const numerators = random.pickItems(innerNumerators, frequencies.length);
   return createPlot(situation, sortBy(numerators, Number), frequencies);
 }
@@ -60,24 +63,19 @@ export function drawPlotFigure(plot, options) {
 
 /** Returns one numerator for each X mark in `stacks`. */
 export function listMeasurements(stacks) {
-  return stacks.flatMap(({ numerator, frequency }) => Array(frequency).fill(numerator));
+  return stacks.flatMap(({ numerator, frequency }) => repeatItem(numerator, frequency));
 }
 
 export function formatTick({ denominator }, numerator) {
   return formatMixedNumber(numerator, denominator);
 }
 
-/** Gives "3/4 inch" or "1 1/4 inches". */
-export function formatMeasurement({ denominator, unit }, numerator) {
-  const unitName = numerator > denominator ? unit.plural : unit.singular;
-  return `${formatMixedNumber(numerator, denominator)} ${unitName}`;
+/** Returns a measurement as a mixed number. */
+export function convertMeasurement({ denominator }, numerator) {
+  return convertToMixedNumber({ numerator, denominator });
 }
 
-/** Returns the mixed-number terms that misconception rules take. */
-export function splitMeasurement({ denominator }, numerator) {
-  return {
-    whole: Math.floor(numerator / denominator),
-    numerator: numerator % denominator,
-    denominator,
-  };
+/** Gives "3/4 inch" or "1 1/4 inches". */
+export function formatMeasurement(plot, numerator) {
+  return formatFractionAmount(convertMeasurement(plot, numerator), plot.unit.singular);
 }

@@ -1,8 +1,12 @@
-import { capitalizeText } from '../../../authoring/index.js';
+import {
+  capitalizeText,
+  formatAmount,
+  formatArea,
+  formatShortAmount,
+  propagateErrors,
+} from '../../../authoring/index.js';
 import { drawRectangle } from '../../../figures/rectangleGrid/index.js';
 import { applyMissingFactorBySubtraction } from '../../../misconceptions/rules/wordProblems.js';
-import { propagateErrors } from '../shared/distractors.js';
-import { formatAmount, formatArea, formatShortAmount } from '../shared/units.js';
 
 /** Gives the `measure` of `rectangle`, 'area' or 'perimeter', with its unit. */
 export function formatGivenMeasure(rectangle, measure, unit) {

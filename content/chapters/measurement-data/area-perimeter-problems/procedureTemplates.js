@@ -1,4 +1,14 @@
-import { capitalizeText, createNumericQuestion } from '../../../authoring/index.js';
+import {
+  capitalizeText,
+  createNumericQuestion,
+  FOOT,
+  formatAmount,
+  formatArea,
+  formatSquareUnit,
+  INCH,
+  METER,
+  YARD,
+} from '../../../authoring/index.js';
 import { drawLShape, drawRectangleBorder } from '../../../figures/rectangleGrid/index.js';
 import {
   applyAreaPerimeterSwap,
@@ -11,15 +21,6 @@ import {
   pickRectangle,
   SIDE_UNITS,
 } from '../shared/rectangles.js';
-import {
-  FOOT,
-  formatAmount,
-  formatArea,
-  formatSquareUnit,
-  INCH,
-  METER,
-  YARD,
-} from '../shared/units.js';
 import { drawMissingWidth, listSideFromAreaDistractors } from './missingSide.js';
 
 const L_SHAPED_SURFACES = [

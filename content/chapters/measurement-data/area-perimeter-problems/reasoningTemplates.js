@@ -1,11 +1,14 @@
 import {
   createChoiceQuestion,
   createTapFigureQuestion,
+  FOOT,
+  formatAmount,
+  formatArea,
   formatList,
+  getLetter,
+  shuffleOptions,
 } from '../../../authoring/index.js';
-import { getLetter } from '../../../figures/parts/panels.js';
 import { drawRectanglePanels } from '../../../figures/rectangleGrid/index.js';
-import { shuffleOptions } from '../../fractions-decimals/shared/tapOptions.js';
 import {
   createRectangle,
   formatAreaEquation,
@@ -13,7 +16,6 @@ import {
   listRectangles,
   SIDE_UNITS,
 } from '../shared/rectangles.js';
-import { FOOT, formatAmount, formatArea } from '../shared/units.js';
 import { formatGivenMeasure } from './missingSide.js';
 
 const RECTANGLES = listRectangles({ minSide: 2, maxSide: 12 });

@@ -1,8 +1,17 @@
 import {
   BLANK,
+  CENTIMETER,
   createNumericQuestion,
+  FOOT,
+  formatAmount,
+  formatArea,
   formatList,
+  formatSquareUnit,
   getExpandedAddends,
+  INCH,
+  METER,
+  propagateErrors,
+  YARD,
 } from '../../../authoring/index.js';
 import {
   applyAreaPerimeterSwap,
@@ -14,22 +23,11 @@ import {
   applyKeywordOperationInverted,
   applyMissingFactorBySubtraction,
 } from '../../../misconceptions/rules/wordProblems.js';
-import { propagateErrors } from '../shared/distractors.js';
 import {
   createRectangle,
   formatAreaEquation,
   formatPerimeterEquation,
 } from '../shared/rectangles.js';
-import {
-  CENTIMETER,
-  FOOT,
-  formatAmount,
-  formatArea,
-  formatSquareUnit,
-  INCH,
-  METER,
-  YARD,
-} from '../shared/units.js';
 import { listSideFromAreaDistractors } from './missingSide.js';
 
 const LONG_SURFACES = [

@@ -1,4 +1,4 @@
-import { createNumericQuestion } from '../../../authoring/index.js';
+import { createNumericQuestion, formatShortAmount } from '../../../authoring/index.js';
 import { createEqualSegments, drawTapeDiagram } from '../../../figures/tapeDiagram/index.js';
 import { getConversionFields } from '../shared/conversionQuestions.js';
 import {
@@ -9,7 +9,6 @@ import {
 } from '../shared/conversions.js';
 import { createEstimateQuestion } from '../shared/estimateQuestion.js';
 import { formatMeasure, pickMeasure } from '../shared/measures.js';
-import { formatShortAmount } from '../shared/units.js';
 
 // Each count is a multiple of its factor, so that dividing by mistake gives a whole number.
 const TAPE_AMOUNTS = [

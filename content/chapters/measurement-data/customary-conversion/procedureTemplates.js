@@ -3,8 +3,10 @@ import {
   createNumericQuestion,
   formatSum,
   getExpandedAddends,
+  getPartialFactors,
+  multiplyFactors,
 } from '../../../authoring/index.js';
-import { drawAreaModel } from '../../../figures/areaModel.js';
+import { drawProductModel } from '../../../figures/areaModel.js';
 import { drawConversionTable } from '../shared/conversionFigures.js';
 import {
   createConversionStoryQuestion,
@@ -103,19 +105,16 @@ const TABLE_AMOUNTS = [
 
 /** Adds an area model to `fields` when converting `measure` multiplies two 2-digit numbers. */
 function addAreaModel(fields, measure) {
-  const rowParts = getExpandedAddends(measure.conversion.factor);
-  const columnParts = getExpandedAddends(measure.largeCount);
-  if (rowParts.length === 1 || columnParts.length === 1) return fields;
-  const partialProducts = rowParts.flatMap((rowPart) =>
-    columnParts.map((columnPart) => rowPart * columnPart),
-  );
+  const factors = [measure.conversion.factor, measure.largeCount];
+  if (factors.some((factor) => getExpandedAddends(factor).length === 1)) return fields;
+  const partialProducts = getPartialFactors(factors).map(multiplyFactors);
   return {
     ...fields,
     steps: [
       ...fields.steps,
       `The area model shows the parts: ${formatSum(partialProducts)} = ${formatTotal(measure)}.`,
     ],
-    explanationPicture: drawAreaModel({ rowParts, columnParts }),
+    explanationPicture: drawProductModel(factors),
   };
 }
 

@@ -1,9 +1,13 @@
-import { capitalizeText, createTapFigureQuestion } from '../../../authoring/index.js';
+import {
+  capitalizeText,
+  createTapFigureQuestion,
+  getLetter,
+  getOptionLetter,
+  mapResponses,
+} from '../../../authoring/index.js';
 import { drawDataTable } from '../../../figures/dataTable/index.js';
-import { getLetter } from '../../../figures/parts/panels.js';
 import { createFactorClaimQuestion } from '../shared/conversionQuestions.js';
 import { FEET_TO_INCHES, POUNDS_TO_OUNCES, YARDS_TO_FEET } from '../shared/conversions.js';
-import { mapResponses } from '../shared/distractors.js';
 import { drawMeasureComparison } from '../shared/measureComparison.js';
 import { formatShortMeasure, formatTotal } from '../shared/measures.js';
 
@@ -69,7 +73,7 @@ export function createPetWeightsQuestion(random) {
       tapTarget: 'row',
     }),
     answer: getLetter(targetIndex),
-    distractors: mapResponses(distractors, (measure) => getLetter(measures.indexOf(measure))),
+    distractors: mapResponses(distractors, (measure) => getOptionLetter(measures, measure)),
     clue: 'The table mixes pounds (lb) and ounces (oz). Change every weight to ounces.',
     steps: [...steps, `${names[targetIndex]} is the ${superlative}, at ${formatTotal(target)}.`],
   });

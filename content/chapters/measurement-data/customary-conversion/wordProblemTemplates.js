@@ -1,4 +1,9 @@
-import { createNumericQuestion, formatList, formatSum } from '../../../authoring/index.js';
+import {
+  createNumericQuestion,
+  formatAmount,
+  formatList,
+  formatSum,
+} from '../../../authoring/index.js';
 import { applyIntermediateResultAsAnswer } from '../../../misconceptions/rules/wordProblems.js';
 import { createMeasureDifferenceQuestion } from '../shared/conversionQuestions.js';
 import {
@@ -17,7 +22,6 @@ import {
   formatMeasure,
   listConversionDistractors,
 } from '../shared/measures.js';
-import { formatAmount } from '../shared/units.js';
 
 const LIMIT_SITUATIONS = [
   {

@@ -4,12 +4,13 @@ import {
   formatClockTime,
   formatDuration,
   formatTimeOfDay,
+  MINUTES_PER_HOUR,
+  shuffleOptions,
 } from '../../../authoring/index.js';
 import { drawClockPanels } from '../../../figures/clock/index.js';
 import { applyMixedUnitsNotConverted } from '../../../misconceptions/rules/measurement.js';
 import { applyKeywordOperationInverted } from '../../../misconceptions/rules/wordProblems.js';
-import { shuffleOptions } from '../../fractions-decimals/shared/tapOptions.js';
-import { MINUTES_PER_HOUR, pickInterval, splitIntoJumps } from './timeIntervals.js';
+import { pickInterval, splitIntoJumps } from './timeIntervals.js';
 import { drawTimeline, explainCounting, getDurationFields } from './timeWork.js';
 
 const TIMELINE_SITUATIONS = [

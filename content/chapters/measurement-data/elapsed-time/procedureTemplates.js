@@ -4,6 +4,8 @@ import {
   formatClockTime,
   formatDuration,
   formatTimeOfDay,
+  mapResponses,
+  MINUTES_PER_HOUR,
   pickChild,
 } from '../../../authoring/index.js';
 import { drawClocks, drawDigitalClocks } from '../../../figures/clock/index.js';
@@ -11,8 +13,7 @@ import {
   applyIntermediateResultAsAnswer,
   applyKeywordOperationInverted,
 } from '../../../misconceptions/rules/wordProblems.js';
-import { mapResponses } from '../shared/distractors.js';
-import { getMinutePart, MINUTES_PER_HOUR, pickInterval } from './timeIntervals.js';
+import { getMinutePart, pickInterval } from './timeIntervals.js';
 import {
   drawTimeline,
   explainCounting,

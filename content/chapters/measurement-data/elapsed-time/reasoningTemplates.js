@@ -1,18 +1,19 @@
-import { createClaimQuestion } from '../../../authoring/claimQuestion.js';
 import {
   capitalizeText,
+  createClaimQuestion,
   createRange,
   createTapFigureQuestion,
   formatClockTime,
   formatSum,
   formatTimeOfDay,
+  getLetter,
+  MINUTES_PER_HOUR,
   pickChild,
   sortBy,
 } from '../../../authoring/index.js';
 import { drawDataTable } from '../../../figures/dataTable/index.js';
-import { getLetter } from '../../../figures/parts/panels.js';
 import { applyElapsedTimeComponentwise } from '../../../misconceptions/rules/measurement.js';
-import { getMinutePart, MINUTES_PER_HOUR, pickInterval, splitIntoJumps } from './timeIntervals.js';
+import { getMinutePart, pickInterval, splitIntoJumps } from './timeIntervals.js';
 import { getDurationFields } from './timeWork.js';
 
 const SCHEDULES = [

@@ -1,8 +1,6 @@
-import { HOURS_TO_MINUTES } from '../shared/conversions.js';
+import { MINUTES_PER_HOUR } from '../../../authoring/index.js';
 
 // A time is a count of minutes after midnight, and an interval is `{ start, end, duration }`.
-
-export const MINUTES_PER_HOUR = HOURS_TO_MINUTES.factor;
 
 export function createTime(hour, minute) {
   return hour * MINUTES_PER_HOUR + minute;

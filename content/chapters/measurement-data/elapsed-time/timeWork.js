@@ -1,11 +1,18 @@
-import { formatClockTime, formatDuration, formatSum } from '../../../authoring/index.js';
+import {
+  formatClockTime,
+  formatDuration,
+  formatShortAmount,
+  formatSum,
+  HOUR,
+  MINUTE,
+  MINUTES_PER_HOUR,
+} from '../../../authoring/index.js';
 import { drawOpenNumberLine } from '../../../figures/numberLine/index.js';
 import {
   applyElapsedTimeComponentwise,
   applyTimeBase100ToElapsedTime,
 } from '../../../misconceptions/rules/measurement.js';
-import { formatShortAmount, HOUR, MINUTE } from '../shared/units.js';
-import { MINUTES_PER_HOUR, splitIntoJumps } from './timeIntervals.js';
+import { splitIntoJumps } from './timeIntervals.js';
 
 function formatJumpLabel(duration) {
   return duration < MINUTES_PER_HOUR

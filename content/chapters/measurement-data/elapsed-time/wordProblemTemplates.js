@@ -4,16 +4,17 @@ import {
   formatList,
   formatSum,
   formatTimeOfDay,
+  MINUTE,
+  MINUTES_PER_HOUR,
   pickChild,
+  propagateErrors,
   sumBy,
 } from '../../../authoring/index.js';
 import { applyTimeBase100 } from '../../../misconceptions/rules/measurement.js';
 import { applyIntermediateResultAsAnswer } from '../../../misconceptions/rules/wordProblems.js';
 import { HOURS_TO_MINUTES } from '../shared/conversions.js';
-import { propagateErrors } from '../shared/distractors.js';
 import { createMeasure, formatMeasure, formatTotal } from '../shared/measures.js';
-import { MINUTE } from '../shared/units.js';
-import { createInterval, MINUTES_PER_HOUR, pickInterval } from './timeIntervals.js';
+import { createInterval, pickInterval } from './timeIntervals.js';
 import { getDurationFields } from './timeWork.js';
 
 const DURATION_SITUATIONS = [

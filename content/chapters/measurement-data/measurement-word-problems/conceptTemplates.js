@@ -1,9 +1,12 @@
 import {
   createChoiceQuestion,
   createNumericQuestion,
+  formatAmount,
   formatCount,
   formatText,
+  MILLILITER,
   pickChild,
+  propagateErrors,
 } from '../../../authoring/index.js';
 import { drawBeaker, drawDial } from '../../../figures/measurementScale/index.js';
 import { applyScaleIntervalAsOne } from '../../../misconceptions/rules/graphs.js';
@@ -17,7 +20,6 @@ import {
   METERS_TO_CENTIMETERS,
   POUNDS_TO_OUNCES,
 } from '../shared/conversions.js';
-import { propagateErrors } from '../shared/distractors.js';
 import {
   createMeasure,
   explainConversion,
@@ -26,7 +28,6 @@ import {
   pickMeasure,
 } from '../shared/measures.js';
 import { createBeakerLevelQuestion } from '../shared/scaleCandidates.js';
-import { formatAmount, MILLILITER } from '../shared/units.js';
 
 const POURING_SITUATIONS = [
   { liquid: 'water', literCount: 2, pouredAmounts: [300, 400] },

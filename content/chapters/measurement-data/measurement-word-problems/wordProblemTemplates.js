@@ -1,13 +1,18 @@
 import {
   createFractionQuestion,
   createNumericQuestion,
+  CUP,
+  formatAmount,
   formatCount,
   formatDenominatorWords,
   formatFraction,
   formatList,
   formatMixedNumber,
+  formatShortAmount,
   formatSum,
   formatText,
+  GRAM,
+  METER,
   pickChild,
   sumBy,
 } from '../../../authoring/index.js';
@@ -29,7 +34,6 @@ import {
   listTwoStepDistractors,
   pickMeasure,
 } from '../shared/measures.js';
-import { CUP, formatAmount, formatShortAmount, GRAM, METER } from '../shared/units.js';
 
 const LAP_SITUATIONS = [
   { verb: 'run', course: 'a track', kilometerCount: 3, lapLength: 400, lapCounts: [4, 5] },

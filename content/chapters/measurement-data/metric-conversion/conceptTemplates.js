@@ -1,4 +1,9 @@
-import { createNumericQuestion, formatText, pickChild } from '../../../authoring/index.js';
+import {
+  createNumericQuestion,
+  formatAmount,
+  formatText,
+  pickChild,
+} from '../../../authoring/index.js';
 import { applyConversionFactorSubstituted } from '../../../misconceptions/rules/measurement.js';
 import {
   formatFactorClue,
@@ -16,7 +21,6 @@ import {
   pickMeasure,
 } from '../shared/measures.js';
 import { createBeakerLevelQuestion } from '../shared/scaleCandidates.js';
-import { formatAmount } from '../shared/units.js';
 
 const ESTIMATES = [
   {

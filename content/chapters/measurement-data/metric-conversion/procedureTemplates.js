@@ -11,8 +11,8 @@ import {
   METERS_TO_CENTIMETERS,
   METRIC_CONVERSIONS,
 } from '../shared/conversions.js';
-import { retagOmittedZero } from '../shared/distractors.js';
 import { pickMeasure } from '../shared/measures.js';
+import { retagOmittedZero } from '../shared/omittedZero.js';
 
 const SINGLE_UNIT_SITUATIONS = [
   {

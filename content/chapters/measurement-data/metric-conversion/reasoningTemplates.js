@@ -1,7 +1,11 @@
-import { createTapFigureQuestion } from '../../../authoring/index.js';
+import {
+  createTapFigureQuestion,
+  formatAmount,
+  formatShortAmount,
+  getLetter,
+  shuffleOptions,
+} from '../../../authoring/index.js';
 import { drawDataTable } from '../../../figures/dataTable/index.js';
-import { getLetter } from '../../../figures/parts/panels.js';
-import { shuffleOptions } from '../../fractions-decimals/shared/tapOptions.js';
 import {
   KILOGRAMS_TO_GRAMS,
   KILOMETERS_TO_METERS,
@@ -17,7 +21,6 @@ import {
   formatTotal,
   listConversionDistractors,
 } from '../shared/measures.js';
-import { formatAmount, formatShortAmount } from '../shared/units.js';
 
 const RANKING_SITUATIONS = [
   {

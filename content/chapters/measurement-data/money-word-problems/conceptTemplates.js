@@ -1,20 +1,21 @@
 import {
   createFractionQuestion,
   createNumericQuestion,
+  DOLLAR,
+  formatAmount,
   formatCount,
   formatFraction,
   formatHundredths,
   formatList,
   formatMoney,
   joinDigits,
+  mapResponses,
   pickChild,
 } from '../../../authoring/index.js';
 import { drawPlaceValueCoins } from '../../../figures/placeValueChart/index.js';
 import { applyTenthsNotConverted } from '../../../misconceptions/rules/decimals.js';
 import { DOLLARS_TO_CENTS } from '../shared/conversions.js';
-import { mapResponses } from '../shared/distractors.js';
 import { createMeasure } from '../shared/measures.js';
-import { DOLLAR, formatAmount } from '../shared/units.js';
 import { formatCents, omitTenthsPlaceholder } from './moneyWork.js';
 
 const COIN_SETS = [

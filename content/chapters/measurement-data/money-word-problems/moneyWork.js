@@ -1,8 +1,7 @@
-import { formatMoney } from '../../../authoring/index.js';
+import { CENT, DOLLAR, formatAmount, formatMoney, mapResponse } from '../../../authoring/index.js';
 import { drawOpenNumberLine } from '../../../figures/numberLine/index.js';
 import { applyDecimalPlaceholderOmitted } from '../../../misconceptions/rules/decimals.js';
 import { DOLLARS_TO_CENTS } from '../shared/conversions.js';
-import { CENT, DOLLAR, formatAmount } from '../shared/units.js';
 
 export const CENTS_PER_DOLLAR = DOLLARS_TO_CENTS.factor;
 
@@ -19,7 +18,7 @@ export function formatDollarsAndCents({ largeCount, smallCount }) {
 /** Gives $3.50, in cents, for 3 dollars and 5 cents. `measure.smallCount` is from 1 to 9. */
 export function omitTenthsPlaceholder({ largeCount, smallCount }) {
   const distractor = applyDecimalPlaceholderOmitted({ whole: largeCount, numerator: smallCount });
-  return { ...distractor, response: Math.round(distractor.response * CENTS_PER_DOLLAR) };
+  return mapResponse(distractor, (response) => Math.round(response * CENTS_PER_DOLLAR));
 }
 
 /** Explains how to write `measure`, whose `smallCount` is from 2 to 9, with a dollar sign. */

@@ -1,16 +1,17 @@
 import {
+  CENT,
   createNumericQuestion,
   formatHundredths,
   formatMoney,
+  mapResponses,
   pickChild,
 } from '../../../authoring/index.js';
 import { applyMixedUnitsNotConverted } from '../../../misconceptions/rules/measurement.js';
 import { applyIntermediateResultAsAnswer } from '../../../misconceptions/rules/wordProblems.js';
 import { getConversionFields } from '../shared/conversionQuestions.js';
 import { DOLLARS_TO_CENTS } from '../shared/conversions.js';
-import { mapResponses, retagOmittedZero } from '../shared/distractors.js';
 import { createMeasure } from '../shared/measures.js';
-import { CENT } from '../shared/units.js';
+import { retagOmittedZero } from '../shared/omittedZero.js';
 import {
   CENTS_PER_DOLLAR,
   explainTenthsPlaceholder,

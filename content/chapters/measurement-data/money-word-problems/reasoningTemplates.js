@@ -1,13 +1,13 @@
-import { createClaimQuestion } from '../../../authoring/claimQuestion.js';
 import {
   capitalizeText,
+  createClaimQuestion,
   createTapFigureQuestion,
   formatDecimal,
   formatMoney,
   pickChild,
+  shuffleOptions,
 } from '../../../authoring/index.js';
 import { drawDataTable } from '../../../figures/dataTable/index.js';
-import { shuffleOptions } from '../../fractions-decimals/shared/tapOptions.js';
 import { DOLLARS_TO_CENTS } from '../shared/conversions.js';
 import { createMeasure } from '../shared/measures.js';
 import {

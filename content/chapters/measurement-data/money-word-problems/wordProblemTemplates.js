@@ -9,6 +9,7 @@ import {
   formatSum,
   formatText,
   getExpandedAddends,
+  mapResponses,
   pickChild,
 } from '../../../authoring/index.js';
 import { drawPartialQuotients } from '../../../figures/columnArithmetic/index.js';
@@ -16,7 +17,6 @@ import { applySmallerFromLarger } from '../../../misconceptions/rules/additionSu
 import { applyRemainderRoundingReversed } from '../../../misconceptions/rules/multiplicationDivision.js';
 import { applyIntermediateResultAsAnswer } from '../../../misconceptions/rules/wordProblems.js';
 import { DOLLARS_TO_CENTS } from '../shared/conversions.js';
-import { mapResponses } from '../shared/distractors.js';
 import { createCompoundMeasure } from '../shared/measures.js';
 import {
   CENTS_PER_DOLLAR,

@@ -1,10 +1,12 @@
 import {
   createNumericQuestion,
   createTapFigureQuestion,
+  formatArea,
   formatList,
+  formatSquareUnit,
+  shuffleOptions,
 } from '../../../authoring/index.js';
 import { drawRectangle, drawRectanglePanels } from '../../../figures/rectangleGrid/index.js';
-import { shuffleOptions } from '../../fractions-decimals/shared/tapOptions.js';
 import {
   formatAreaEquation,
   getAreaFields,
@@ -12,7 +14,6 @@ import {
   pickRectangle,
   SIDE_UNITS,
 } from '../shared/rectangles.js';
-import { formatArea, formatSquareUnit } from '../shared/units.js';
 
 const PANEL_RECTANGLES = listRectangles({ minSide: 3, maxSide: 10 });
 

@@ -1,5 +1,19 @@
-import { createChoiceQuestion, createNumericQuestion } from '../../../authoring/index.js';
+import {
+  CENTIMETER,
+  createChoiceQuestion,
+  createNumericQuestion,
+  FOOT,
+  formatAmount,
+  formatArea,
+  formatShortAmount,
+  formatSquareUnit,
+  INCH,
+  mapResponse,
+  METER,
+  YARD,
+} from '../../../authoring/index.js';
 import { drawRectangle } from '../../../figures/rectangleGrid/index.js';
+import { applyAreaPerimeterSwap } from '../../../misconceptions/rules/measurement.js';
 import {
   createRectangle,
   formatSize,
@@ -7,17 +21,6 @@ import {
   pickRectangle,
   SIDE_UNITS,
 } from '../shared/rectangles.js';
-import {
-  CENTIMETER,
-  FOOT,
-  formatAmount,
-  formatArea,
-  formatShortAmount,
-  formatSquareUnit,
-  INCH,
-  METER,
-  YARD,
-} from '../shared/units.js';
 import { explainArea } from './areaSteps.js';
 
 const FLAT_OBJECTS = [
@@ -64,14 +67,15 @@ export function createSquareAreaQuestion(random) {
 export function createAreaUnitQuestion(random) {
   const { noun, unit, ...sideRange } = random.pickInRotation(FLAT_OBJECTS);
   const rectangle = pickRectangle(random, sideRange);
-  const { length, width, area, perimeter } = rectangle;
+  const { length, width, area } = rectangle;
+  const swap = applyAreaPerimeterSwap(rectangle, 'area');
   return createChoiceQuestion({
     prompt: `A ${noun} is a rectangle ${formatSize(rectangle, unit)}. What is its area?`,
     answer: formatArea(area, unit),
     distractors: [
       { response: formatAmount(area, unit), misconceptionId: 'area-unit-linear' },
-      { response: formatArea(perimeter, unit), misconceptionId: 'area-perimeter-swap' },
-      { response: formatAmount(perimeter, unit), misconceptionId: 'area-perimeter-swap' },
+      mapResponse(swap, (perimeter) => formatArea(perimeter, unit)),
+      mapResponse(swap, (perimeter) => formatAmount(perimeter, unit)),
     ],
     clue: `Both the number and the unit matter. What would you count to cover the ${noun}?`,
     steps: [

@@ -1,10 +1,17 @@
-import { createClaimQuestion } from '../../../authoring/claimQuestion.js';
-import { BLANK, createNumericQuestion, formatCount, pickChild } from '../../../authoring/index.js';
+import {
+  BLANK,
+  createClaimQuestion,
+  createNumericQuestion,
+  FOOT,
+  formatAmount,
+  formatArea,
+  formatCount,
+  pickChild,
+} from '../../../authoring/index.js';
 import { drawDataTable } from '../../../figures/dataTable/index.js';
 import { drawRectangle } from '../../../figures/rectangleGrid/index.js';
 import { applyMissingFactorBySubtraction } from '../../../misconceptions/rules/wordProblems.js';
 import { pickRectangle, SIDE_UNITS } from '../shared/rectangles.js';
-import { FOOT, formatAmount, formatArea } from '../shared/units.js';
 import { explainArea } from './areaSteps.js';
 
 const TILING_SITUATIONS = [

@@ -1,6 +1,11 @@
 import {
   createChoiceQuestion,
   createNumericQuestion,
+  FOOT,
+  formatArea,
+  formatSquareUnit,
+  INCH,
+  METER,
   pickChild,
 } from '../../../authoring/index.js';
 import { applyIntermediateResultAsAnswer } from '../../../misconceptions/rules/wordProblems.js';
@@ -10,7 +15,6 @@ import {
   getAreaFields,
   pickRectangle,
 } from '../shared/rectangles.js';
-import { FOOT, formatArea, formatSquareUnit, INCH, METER } from '../shared/units.js';
 import { explainArea } from './areaSteps.js';
 
 const COVERING_SITUATIONS = [

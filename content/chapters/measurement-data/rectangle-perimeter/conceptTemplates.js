@@ -1,17 +1,17 @@
 import {
   createChoiceQuestion,
   createTapFigureQuestion,
+  formatAmount,
   formatList,
+  shuffleOptions,
 } from '../../../authoring/index.js';
 import { drawRectanglePanels } from '../../../figures/rectangleGrid/index.js';
-import { shuffleOptions } from '../../fractions-decimals/shared/tapOptions.js';
 import {
   formatPerimeterEquation,
   listRectangles,
   pickRectangle,
   SIDE_UNITS,
 } from '../shared/rectangles.js';
-import { formatAmount } from '../shared/units.js';
 import { drawOutline } from './perimeterWork.js';
 
 const PANEL_RECTANGLES = listRectangles({ minSide: 2, maxSide: 11 });

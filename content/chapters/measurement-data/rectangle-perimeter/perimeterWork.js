@@ -1,5 +1,5 @@
+import { formatAmount } from '../../../authoring/index.js';
 import { drawRectangle } from '../../../figures/rectangleGrid/index.js';
-import { formatAmount } from '../shared/units.js';
 
 export function explainPerimeter({ length, width, perimeter }, unit) {
   return [

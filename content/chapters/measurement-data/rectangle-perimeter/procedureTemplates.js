@@ -1,4 +1,11 @@
-import { createNumericQuestion } from '../../../authoring/index.js';
+import {
+  CENTIMETER,
+  createNumericQuestion,
+  FOOT,
+  formatAmount,
+  INCH,
+  METER,
+} from '../../../authoring/index.js';
 import { drawRectangle } from '../../../figures/rectangleGrid/index.js';
 import {
   createRectangle,
@@ -7,7 +14,6 @@ import {
   pickRectangle,
   SIDE_UNITS,
 } from '../shared/rectangles.js';
-import { CENTIMETER, FOOT, formatAmount, INCH, METER } from '../shared/units.js';
 import { drawOutline, explainPerimeter } from './perimeterWork.js';
 
 const SQUARE_OBJECTS = [

@@ -1,6 +1,15 @@
-import { createClaimQuestion } from '../../../authoring/claimQuestion.js';
-import { createTapFigureQuestion, pickChild } from '../../../authoring/index.js';
-import { getLetter } from '../../../figures/parts/panels.js';
+import {
+  createClaimQuestion,
+  createTapFigureQuestion,
+  FOOT,
+  formatAmount,
+  formatArea,
+  getLetter,
+  getOptionLetter,
+  METER,
+  pickChild,
+  YARD,
+} from '../../../authoring/index.js';
 import { drawRectanglePanels } from '../../../figures/rectangleGrid/index.js';
 import {
   formatPerimeterEquation,
@@ -9,7 +18,6 @@ import {
   pickRectangle,
   SIDE_UNITS,
 } from '../shared/rectangles.js';
-import { FOOT, formatAmount, formatArea, METER, YARD } from '../shared/units.js';
 import { drawOutline, explainPerimeter } from './perimeterWork.js';
 
 const PEN_RECTANGLES = listRectangles({ minSide: 2, maxSide: 20 });
@@ -52,7 +60,7 @@ export function createEqualAreaPensQuestion(random) {
   const { animal, area, unit, superlative, selectPerimeter } = random.pickInRotation(PEN_VARIANTS);
   const pens = random.shuffleItems(PEN_RECTANGLES.filter((pen) => pen.area === area));
   const perimeters = pens.map((pen) => pen.perimeter);
-  const answer = getLetter(perimeters.indexOf(selectPerimeter(...perimeters)));
+  const answer = getOptionLetter(perimeters, selectPerimeter(...perimeters));
   return createTapFigureQuestion({
     prompt: `Each ${animal} pen has an area of ${formatArea(area, unit)}. Tap the pen that needs the **${superlative}** fence.`,
     figure: drawRectanglePanels({

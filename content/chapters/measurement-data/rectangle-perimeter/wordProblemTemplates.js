@@ -1,6 +1,16 @@
-import { capitalizeText, createNumericQuestion, pickChild } from '../../../authoring/index.js';
+import {
+  capitalizeText,
+  CENTIMETER,
+  createNumericQuestion,
+  FOOT,
+  formatAmount,
+  INCH,
+  METER,
+  pickChild,
+  propagateErrors,
+  YARD,
+} from '../../../authoring/index.js';
 import { applyIntermediateResultAsAnswer } from '../../../misconceptions/rules/wordProblems.js';
-import { propagateErrors } from '../shared/distractors.js';
 import {
   formatPerimeterEquation,
   formatSize,
@@ -8,7 +18,6 @@ import {
   listPerimeterDistractors,
   pickRectangle,
 } from '../shared/rectangles.js';
-import { CENTIMETER, FOOT, formatAmount, INCH, METER, YARD } from '../shared/units.js';
 import { explainPerimeter } from './perimeterWork.js';
 
 const BORDER_SITUATIONS = [

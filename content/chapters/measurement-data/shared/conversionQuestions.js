@@ -1,5 +1,10 @@
-import { createClaimQuestion } from '../../../authoring/claimQuestion.js';
-import { createNumericQuestion, formatText, pickChild } from '../../../authoring/index.js';
+import {
+  createClaimQuestion,
+  createNumericQuestion,
+  formatAmount,
+  formatText,
+  pickChild,
+} from '../../../authoring/index.js';
 import { drawConversionTable, drawDifferenceTapes } from './conversionFigures.js';
 import { appendGivenFact, formatFactorClue } from './conversions.js';
 import {
@@ -11,7 +16,6 @@ import {
   listWrongTotals,
   pickMeasure,
 } from './measures.js';
-import { formatAmount } from './units.js';
 
 // Question forms that apply to every unit system. Each chapter supplies its own situations, which
 // hold the parameters of `pickMeasure` and the wording.

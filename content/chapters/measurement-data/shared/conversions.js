@@ -23,7 +23,7 @@ import {
   SECOND,
   WEEK,
   YARD,
-} from './units.js';
+} from '../../../authoring/index.js';
 
 /**
  * @typedef {object} Conversion

@@ -1,9 +1,13 @@
-import { addArticle, formatFraction, formatText } from '../../../authoring/index.js';
+import {
+  addArticle,
+  formatAmount,
+  formatFraction,
+  formatText,
+  propagateErrors,
+} from '../../../authoring/index.js';
 import { applyIntermediateResultAsAnswer } from '../../../misconceptions/rules/wordProblems.js';
 import { formatConversionFact } from './conversions.js';
-import { propagateErrors } from './distractors.js';
 import { createMeasure, listWrongFactorTotals } from './measures.js';
-import { formatAmount } from './units.js';
 
 /**
  * Returns the fields of a typed question that asks for a fraction of one large unit in small units.

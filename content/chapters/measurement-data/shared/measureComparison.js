@@ -2,10 +2,10 @@ import {
   createChoiceQuestion,
   createRange,
   formatNumber,
+  mapResponses,
   sortBy,
 } from '../../../authoring/index.js';
 import { formatConversionFact } from './conversions.js';
-import { mapResponses } from './distractors.js';
 import {
   createCompoundMeasure,
   createMeasure,

@@ -1,4 +1,9 @@
-import { formatText } from '../../../authoring/index.js';
+import {
+  formatAmount,
+  formatShortAmount,
+  formatText,
+  propagateErrors,
+} from '../../../authoring/index.js';
 import {
   applyConversionDirectionReversed,
   applyConversionFactorSubstituted,
@@ -7,8 +12,6 @@ import {
 } from '../../../misconceptions/rules/measurement.js';
 import { applyIntermediateResultAsAnswer } from '../../../misconceptions/rules/wordProblems.js';
 import { formatConversionFact, HOURS_TO_MINUTES } from './conversions.js';
-import { propagateErrors } from './distractors.js';
-import { formatAmount, formatShortAmount } from './units.js';
 
 /**
  * Creates an amount such as 3 kilograms 40 grams. Either count may be 0, and `total` is the whole

@@ -1,18 +1,19 @@
-import { createRange, formatSum } from '../../../authoring/index.js';
-import {
-  applyAreaPerimeterSwap,
-  applyPerimeterTwoSides,
-} from '../../../misconceptions/rules/measurement.js';
 import {
   CENTIMETER,
   FOOT,
   formatAmount,
   formatArea,
   formatSquareUnit,
+  formatSum,
   INCH,
+  listIntegers,
   METER,
   YARD,
-} from './units.js';
+} from '../../../authoring/index.js';
+import {
+  applyAreaPerimeterSwap,
+  applyPerimeterTwoSides,
+} from '../../../misconceptions/rules/measurement.js';
 
 export const SIDE_UNITS = [CENTIMETER, FOOT, METER, INCH, YARD];
 
@@ -22,7 +23,7 @@ export function createRectangle(length, width) {
 
 /** Lists each rectangle whose `width` is at least `minSide` and whose `length` is at most `maxSide`. */
 export function listRectangles({ minSide, maxSide }) {
-  const sides = createRange(maxSide - minSide + 1).map((offset) => minSide + offset);
+  const sides = listIntegers(minSide, maxSide);
   return sides.flatMap((length) =>
     sides.filter((width) => width <= length).map((width) => createRectangle(length, width)),
   );

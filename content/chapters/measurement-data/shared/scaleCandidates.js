@@ -1,8 +1,13 @@
-import { createRange, createTapFigureQuestion, sortBy } from '../../../authoring/index.js';
+import {
+  addSpacedCandidates,
+  createRange,
+  createTapFigureQuestion,
+  formatAmount,
+  getRegionLabel,
+  MILLILITER,
+} from '../../../authoring/index.js';
 import { drawBeaker } from '../../../figures/measurementScale/index.js';
-import { formatAmount, MILLILITER } from './units.js';
 
-const CANDIDATE_COUNT = 4;
 const BEAKER_INTERVAL_COUNT = 20;
 
 /**
@@ -12,12 +17,7 @@ const BEAKER_INTERVAL_COUNT = 20;
  */
 export function pickCandidateValues(random, requiredValues, { max, intervalCount, minGap }) {
   const tickValues = createRange(intervalCount).map((index) => ((index + 1) * max) / intervalCount);
-  const candidates = [...requiredValues];
-  for (const value of random.shuffleItems(tickValues)) {
-    const hasRoom = candidates.every((candidate) => Math.abs(candidate - value) >= minGap);
-    if (hasRoom && candidates.length < CANDIDATE_COUNT) candidates.push(value);
-  }
-  return sortBy(candidates, (value) => value);
+  return addSpacedCandidates(requiredValues, random.shuffleItems(tickValues), minGap);
 }
 
 /**
@@ -32,7 +32,7 @@ export function createBeakerLevelQuestion(random, { max, wrongLevels = [], ...fi
   const requiredValues = [answer, ...distractors.map(({ response }) => response), ...wrongLevels];
   const candidates = pickCandidateValues(random, requiredValues, { ...scale, minGap: max / 10 });
   const figure = drawBeaker({ ...scale, labelInterval: 5, unit: MILLILITER.symbol, candidates });
-  const { label } = figure.regions.find(({ id }) => id === String(answer));
+  const label = getRegionLabel(figure, answer);
   const spaceAmount = formatAmount(max / BEAKER_INTERVAL_COUNT, MILLILITER);
   return createTapFigureQuestion({
     ...fields,

@@ -1,4 +1,5 @@
 import {
+  assignLetters,
   createNumericQuestion,
   createTapFigureQuestion,
   formatFraction,
@@ -6,7 +7,6 @@ import {
 import { drawClocks } from '../../../figures/clock/index.js';
 import { drawNumberLine } from '../../../figures/numberLine/index.js';
 import { applyTimeBase100 } from '../../../misconceptions/rules/measurement.js';
-import { assignLetters } from '../../fractions-decimals/shared/tapOptions.js';
 import { HOURS_TO_MINUTES } from '../shared/conversions.js';
 import { getFractionOfUnitFields } from '../shared/fractionOfUnit.js';
 import {

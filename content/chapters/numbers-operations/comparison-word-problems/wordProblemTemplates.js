@@ -1,4 +1,9 @@
-import { addArticle, capitalizeText, createNumericQuestion } from '../../../authoring/index.js';
+import {
+  addArticle,
+  capitalizeText,
+  createNumericQuestion,
+  mapResponses,
+} from '../../../authoring/index.js';
 import {
   applyIntermediateResultAsAnswer,
   applyKeywordOperationInverted,
@@ -124,10 +129,10 @@ export function createCombinedTotalQuestion(random) {
   const { fact, unknownRole, operator } = drawTwoWayCase(random);
   const { text, known, unknown } = createComparisonStory(collectors, fact, unknownRole);
   const answer = known.amount + unknown.amount;
-  const wrongTotals = listComparisonDistractors(fact, unknownRole).map((distractor) => ({
-    ...distractor,
-    response: known.amount + distractor.response,
-  }));
+  const wrongTotals = mapResponses(
+    listComparisonDistractors(fact, unknownRole),
+    (response) => known.amount + response,
+  );
   return createNumericQuestion({
     prompt: `${text} How many ${collectors.items} do they have **together**?`,
     answer,

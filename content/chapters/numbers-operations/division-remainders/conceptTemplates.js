@@ -1,13 +1,15 @@
-import { createChoiceQuestion, createTapFigureQuestion } from '../../../authoring/index.js';
-import { drawDotGroups } from '../../../figures/dotArray.js';
-import { getLetter } from '../../../figures/parts/panels.js';
 import {
-  drawRemainderDivision,
+  createChoiceQuestion,
+  createTapFigureQuestion,
   formatDivision,
   formatDivisionEquation,
   formatDivisionResult,
-} from '../shared/division.js';
-import { getDivisionDistractors } from './remainderWork.js';
+  getLetter,
+  mapResponses,
+} from '../../../authoring/index.js';
+import { drawDotGroups } from '../../../figures/dotArray.js';
+import { drawRemainderDivision } from '../shared/remainderDivision.js';
+import { listDivisionDistractors } from './remainderWork.js';
 
 /** `parameters` are passed on to `drawDotGroups`. */
 function drawDivisionDots({ divisor, quotient, remainder }, parameters) {
@@ -50,10 +52,7 @@ export function createPictureDivisionQuestion(random) {
     prompt: 'Which division does the picture show?',
     picture: drawDivisionDots(division),
     answer: formatDivisionEquation(division),
-    distractors: getDivisionDistractors(division, 'both').map((distractor) => ({
-      ...distractor,
-      response: formatChoice(distractor.response),
-    })),
+    distractors: mapResponses(listDivisionDistractors(division, 'both'), formatChoice),
     wrongChoices: [formatChoice(formatDivisionResult({ quotient: quotient + 1, remainder }))],
     clue: `Count the rings that have all ${divisor} dots. Then count the dots that are left.`,
     steps: [

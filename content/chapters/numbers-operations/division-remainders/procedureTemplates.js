@@ -1,18 +1,20 @@
-import { BLANK, createChoiceQuestion, createNumericQuestion } from '../../../authoring/index.js';
-import { drawDotArrays } from '../../../figures/dotArray.js';
-import { applyIntermediateResultAsAnswer } from '../../../misconceptions/rules/wordProblems.js';
 import {
+  BLANK,
+  createChoiceQuestion,
   createDivision,
+  createNumericQuestion,
   formatDivision,
   formatDivisionEquation,
   formatDivisionResult,
-} from '../shared/division.js';
-import { formatProductEquation } from '../shared/products.js';
+  formatProductEquation,
+} from '../../../authoring/index.js';
+import { drawDotArrays } from '../../../figures/dotArray.js';
+import { applyIntermediateResultAsAnswer } from '../../../misconceptions/rules/wordProblems.js';
 import {
   drawFactDivision,
   explainDivision,
   formatOvershotResult,
-  getDivisionDistractors,
+  listDivisionDistractors,
 } from './remainderWork.js';
 
 export function createQuotientAndRemainderQuestion(random) {
@@ -20,7 +22,7 @@ export function createQuotientAndRemainderQuestion(random) {
   return createChoiceQuestion({
     prompt: `What is ${formatDivision(division)}?`,
     answer: formatDivisionResult(division),
-    distractors: getDivisionDistractors(division, 'both'),
+    distractors: listDivisionDistractors(division, 'both'),
     wrongChoices: [formatOvershotResult(division)],
     clue: `Skip-count by ${division.divisor}. How close can you get to ${division.dividend} without going over?`,
     steps: [...explainDivision(division), `${formatDivisionEquation(division)}.`],
@@ -33,7 +35,7 @@ export function createRemainderOnlyQuestion(random) {
   return createNumericQuestion({
     prompt: `Divide ${dividend} by ${divisor}. What is the **remainder**?`,
     answer: remainder,
-    distractors: getDivisionDistractors(division, 'remainder'),
+    distractors: listDivisionDistractors(division, 'remainder'),
     clue: `Take as many groups of ${divisor} out of ${dividend} as you can. What is left?`,
     steps: [
       ...explainDivision(division),

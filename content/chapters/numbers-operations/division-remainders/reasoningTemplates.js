@@ -1,20 +1,24 @@
 import {
   createChoiceQuestion,
-  createNumericQuestion,
-  createRange,
-  createTapFigureQuestion,
-  pickChild,
-} from '../../../authoring/index.js';
-import { drawDataTable } from '../../../figures/dataTable/index.js';
-import { getLetter } from '../../../figures/parts/panels.js';
-import {
   createDivision,
-  drawRemainderDivision,
+  createNumericQuestion,
+  createTapFigureQuestion,
   formatDivision,
   formatDivisionEquation,
   formatDivisionResult,
-} from '../shared/division.js';
-import { drawFactDivision, formatOvershotResult, getDivisionDistractors } from './remainderWork.js';
+  getLetter,
+  getOptionLetter,
+  mapResponses,
+  pickChild,
+  shuffleCandidates,
+} from '../../../authoring/index.js';
+import { drawDataTable } from '../../../figures/dataTable/index.js';
+import { drawRemainderDivision } from '../shared/remainderDivision.js';
+import {
+  drawFactDivision,
+  formatOvershotResult,
+  listDivisionDistractors,
+} from './remainderWork.js';
 
 // Stopped one group early, each has a remainder below 9 and a quotient below its divisor.
 const SMALL_REMAINDER_DIVISIONS = [
@@ -70,10 +74,7 @@ export function createRemainderClaimQuestion(random) {
   return createChoiceQuestion({
     prompt: `${child.name} writes, “${formatDivisionEquation(claim)}.” Is ${child.subject} right?`,
     answer,
-    distractors: getDivisionDistractors(division, 'both').map((distractor) => ({
-      ...distractor,
-      response: formatChoice(distractor.response),
-    })),
+    distractors: mapResponses(listDivisionDistractors(division, 'both'), formatChoice),
     wrongChoices: [formatChoice(formatOvershotResult(division))],
     clue: `${child.name} has ${claim.remainder} left over. Is that enough for another group of ${divisor}?`,
     steps: [...(claim === division ? confirmationSteps : correctionSteps), answer],
@@ -92,10 +93,11 @@ export function createOversizedRemainderQuestion(random) {
     divisor: random.drawInteger(3, 5),
     minQuotient: 6,
   });
-  const wrongIndex = random.pickInRotation(createRange(4));
-  const divisions = random
-    .shuffleItems([largeQuotientDivision, ...otherDivisions])
-    .toSpliced(wrongIndex, 0, wrongDivision);
+  const divisions = shuffleCandidates(random, [
+    wrongDivision,
+    largeQuotientDivision,
+    ...otherDivisions,
+  ]);
   return createTapFigureQuestion({
     prompt: 'Tap the row where the remainder is too big.',
     figure: drawDataTable({
@@ -107,17 +109,17 @@ export function createOversizedRemainderQuestion(random) {
       ]),
       tapTarget: 'row',
     }),
-    answer: getLetter(wrongIndex),
+    answer: getOptionLetter(divisions, wrongDivision),
     distractors: [
       {
-        response: getLetter(divisions.indexOf(largeQuotientDivision)),
+        response: getOptionLetter(divisions, largeQuotientDivision),
         misconceptionId: 'quotient-remainder-swap',
       },
     ],
     clue: 'In each row, compare the number after the R with the number you divide by.',
     steps: [
       `A remainder of ${wrongDivision.remainder} is enough for another group of ${wrongDivision.divisor}.`,
-      `Row ${getLetter(wrongIndex)} should be ${formatDivisionEquation(fixedDivision)}.`,
+      `Row ${getOptionLetter(divisions, wrongDivision)} should be ${formatDivisionEquation(fixedDivision)}.`,
     ],
   });
 }

@@ -1,9 +1,9 @@
+import { formatDivisionResult, formatProductEquation } from '../../../authoring/index.js';
 import {
   applyQuotientRemainderSwap,
   applyRemainderExceedsDivisor,
 } from '../../../misconceptions/rules/multiplicationDivision.js';
-import { drawRemainderDivision, formatDivisionResult } from '../shared/division.js';
-import { formatProductEquation } from '../shared/products.js';
+import { drawRemainderDivision } from '../shared/remainderDivision.js';
 
 const DIVISION_SHAPES = [
   { divisor: 4, remainder: 3 },
@@ -24,7 +24,7 @@ export function drawFactDivision(random) {
 }
 
 /** @param {'quotient' | 'remainder' | 'both'} askedPart */
-export function getDivisionDistractors({ dividend, divisor }, askedPart) {
+export function listDivisionDistractors({ dividend, divisor }, askedPart) {
   return [
     applyRemainderExceedsDivisor(dividend, divisor, askedPart),
     applyQuotientRemainderSwap(dividend, divisor, askedPart),

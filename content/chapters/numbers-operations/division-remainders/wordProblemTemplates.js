@@ -1,6 +1,6 @@
 import { createNumericQuestion, pickChild } from '../../../authoring/index.js';
 import { applyRemainderRoundingReversed } from '../../../misconceptions/rules/multiplicationDivision.js';
-import { drawFactDivision, explainDivision, getDivisionDistractors } from './remainderWork.js';
+import { drawFactDivision, explainDivision, listDivisionDistractors } from './remainderWork.js';
 
 const SITUATIONS = [
   {
@@ -44,7 +44,7 @@ export function createEqualShareQuestion(random) {
     answer: quotient,
     unit,
     distractors: [
-      ...getDivisionDistractors(division, 'quotient'),
+      ...listDivisionDistractors(division, 'quotient'),
       applyRemainderRoundingReversed(dividend, divisor, quotient),
     ],
     clue: `Giving one to each ${recipient} uses ${divisor} ${unit}. How many times can you do that?`,

@@ -1,6 +1,9 @@
-import { createChoiceQuestion, createTapFigureQuestion } from '../../../authoring/index.js';
+import {
+  createChoiceQuestion,
+  createTapFigureQuestion,
+  getOptionLetter,
+} from '../../../authoring/index.js';
 import { drawDotArrayPanels } from '../../../figures/dotArray.js';
-import { getLetter } from '../../../figures/parts/panels.js';
 import { applyMissingFactorBySubtraction } from '../../../misconceptions/rules/wordProblems.js';
 
 // The sides of the distractor array add up to the product. At most 8 columns keep its dots countable.
@@ -22,12 +25,12 @@ export function createFactorArrayQuestion(random) {
     { rowCount, columnCount: columnCount + 1 },
     { rowCount: rowCount + 1, columnCount: columnCount - 1 },
   ]);
-  const answer = getLetter(arrays.indexOf(answerArray));
+  const answer = getOptionLetter(arrays, answerArray);
   return createTapFigureQuestion({
     prompt: `Tap the array that shows a factor pair of **${product}**.`,
     figure: drawDotArrayPanels({ arrays }),
     answer,
-    distractors: [{ ...subtraction, response: getLetter(arrays.indexOf(subtractionArray)) }],
+    distractors: [{ ...subtraction, response: getOptionLetter(arrays, subtractionArray) }],
     clue: `For each array, multiply the rows by the dots in a row. You need exactly ${product}.`,
     steps: [
       `The two numbers in a factor pair of ${product} multiply to make ${product}.`,

@@ -16,12 +16,12 @@ const OUTER_FACTOR_TASKS = [
   {
     request: 'Add the least factor and the greatest factor.',
     operator: '+',
-    combine: (greatest, least) => greatest + least,
+    combineValues: (greatest, least) => greatest + least,
   },
   {
     request: 'Subtract the least factor from the greatest factor.',
     operator: '−',
-    combine: (greatest, least) => greatest - least,
+    combineValues: (greatest, least) => greatest - least,
   },
 ];
 
@@ -43,14 +43,17 @@ export function createMissingFactorQuestion(random) {
 
 export function createOuterFactorsQuestion(random) {
   const value = random.pickInRotation([14, 22, 33, 50]);
-  const { request, operator, combine } = random.pickInRotation(OUTER_FACTOR_TASKS);
+  const { request, operator, combineValues } = random.pickInRotation(OUTER_FACTOR_TASKS);
   const factors = listFactors(value);
-  const answer = combine(value, 1);
+  const answer = combineValues(value, 1);
   return createNumericQuestion({
     prompt: `Think of all the factors of ${value}. ${request} What do you get?`,
     answer,
     distractors: [
-      { response: combine(factors.at(-2), factors[1]), misconceptionId: 'trivial-factors-omitted' },
+      {
+        response: combineValues(factors.at(-2), factors[1]),
+        misconceptionId: 'trivial-factors-omitted',
+      },
     ],
     clue: `Picture the longest, thinnest array of ${value} dots. Which factor pair does it show?`,
     steps: [

@@ -1,16 +1,15 @@
-import { getAdditionColumns } from '../../../authoring/columnWork.js';
 import {
   capitalizeText,
   drawDistinctDigitNumber,
   formatPlaceCount,
   formatSum,
+  getAdditionColumns,
   getPlaceName,
   sumBy,
 } from '../../../authoring/index.js';
-import { drawColumnArithmetic } from '../../../figures/columnArithmetic/index.js';
 
 /** Returns the columns that make a new unit, starting from the right. */
-export function getRegroupingColumns(addends) {
+function getRegroupingColumns(addends) {
   return getAdditionColumns(addends).filter(({ total }) => total >= 10);
 }
 
@@ -43,9 +42,4 @@ export function explainColumn(column) {
 
 export function explainAddition(addends) {
   return getAdditionColumns(addends).map(explainColumn);
-}
-
-export function drawAdditionWork(addends) {
-  const result = sumBy(addends);
-  return drawColumnArithmetic({ operator: '+', operands: addends, result, showRegrouping: true });
 }

@@ -6,21 +6,15 @@ import {
   formatSum,
   formatText,
   getPlaceName,
+  getRegionLabel,
   pickChild,
 } from '../../../authoring/index.js';
-import { drawColumnArithmetic } from '../../../figures/columnArithmetic/index.js';
+import { drawAdditionWork, drawColumnArithmetic } from '../../../figures/columnArithmetic/index.js';
 import {
   applyDigitFaceValue,
   applyPlaceValueOffByOne,
 } from '../../../misconceptions/rules/placeValue.js';
-import { getRegionLabel } from '../shared/regionLabel.js';
-import {
-  drawAddends,
-  drawAdditionWork,
-  explainColumn,
-  findColumn,
-  formatColumnSum,
-} from './additionWork.js';
+import { drawAddends, explainColumn, findColumn, formatColumnSum } from './additionWork.js';
 
 function drawAddendsWithOneCarry(random, digitCount, placeValue) {
   return drawAddends(

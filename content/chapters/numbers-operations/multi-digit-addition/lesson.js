@@ -4,8 +4,8 @@ import {
   createTextBlock,
   createWatchOutBlock,
 } from '../../../authoring/index.js';
+import { drawAdditionWork } from '../../../figures/columnArithmetic/index.js';
 import { drawPlaceValueDisks } from '../../../figures/placeValueChart/index.js';
-import { drawAdditionWork } from './additionWork.js';
 
 const PLACE_VALUES = [1000, 100, 10, 1];
 

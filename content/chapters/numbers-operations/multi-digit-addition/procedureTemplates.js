@@ -6,11 +6,12 @@ import {
   formatText,
   sumBy,
 } from '../../../authoring/index.js';
+import { drawAdditionWork } from '../../../figures/columnArithmetic/index.js';
 import {
   applyAdditionCarryOmitted,
   applyOperandsLeftAligned,
 } from '../../../misconceptions/rules/additionSubtraction.js';
-import { drawAddends, drawAdditionWork, explainAddition, findColumn } from './additionWork.js';
+import { drawAddends, explainAddition, findColumn } from './additionWork.js';
 
 const UNEQUAL_DIGIT_COUNTS = [
   [4, 3],

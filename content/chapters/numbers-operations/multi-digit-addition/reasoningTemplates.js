@@ -9,21 +9,15 @@ import {
   formatText,
   getDigit,
   getPlaceName,
+  getRegionLabel,
   pickChild,
   splitIntoPlaces,
   sumBy,
 } from '../../../authoring/index.js';
-import { drawColumnArithmetic } from '../../../figures/columnArithmetic/index.js';
+import { drawAdditionWork, drawColumnArithmetic } from '../../../figures/columnArithmetic/index.js';
 import { applyOperandsLeftAligned } from '../../../misconceptions/rules/additionSubtraction.js';
 import { drawNearbyNumber } from '../shared/nearbyNumber.js';
-import { getRegionLabel } from '../shared/regionLabel.js';
-import {
-  drawAddends,
-  drawAdditionWork,
-  explainColumn,
-  findColumn,
-  formatColumnSum,
-} from './additionWork.js';
+import { drawAddends, explainColumn, findColumn, formatColumnSum } from './additionWork.js';
 
 /** Draws addends whose column at `placeValue` receives a carry. */
 function drawAddendsWithCarryInto(random, digitCount, placeValue) {

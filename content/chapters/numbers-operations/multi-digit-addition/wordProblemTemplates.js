@@ -1,10 +1,11 @@
 import { createNumericQuestion, formatSum, formatText, sumBy } from '../../../authoring/index.js';
+import { drawAdditionWork } from '../../../figures/columnArithmetic/index.js';
 import {
   applyAdditionCarryOmitted,
   applyOperandsLeftAligned,
 } from '../../../misconceptions/rules/additionSubtraction.js';
 import { applyKeywordOperationInverted } from '../../../misconceptions/rules/wordProblems.js';
-import { drawAddends, drawAdditionWork, explainAddition } from './additionWork.js';
+import { drawAddends, explainAddition } from './additionWork.js';
 
 const TOTAL_SITUATIONS = [
   {

@@ -1,10 +1,12 @@
 import {
   createChoiceQuestion,
   createNumericQuestion,
+  formatDivision,
   formatPlaceCount,
   formatSum,
   formatText,
   getExpandedAddends,
+  mapResponse,
   splitIntoPlaces,
 } from '../../../authoring/index.js';
 import { drawAreaModel } from '../../../figures/areaModel.js';
@@ -13,7 +15,6 @@ import {
   applyTrailingZeroOmitted,
 } from '../../../misconceptions/rules/multiplicationDivision.js';
 import { applyMissingFactorBySubtraction } from '../../../misconceptions/rules/wordProblems.js';
-import { formatDivision } from '../shared/division.js';
 import { drawExactDivision, getDividendParts } from './divisionWork.js';
 
 export function createMissingSideQuestion(random) {
@@ -60,10 +61,9 @@ export function createDividendSplitQuestion(random) {
     prompt: `You want to find ${formatDivision(division)} in parts. Which sum makes ${dividend} using only multiples of ${divisor}?`,
     answer: formatSum(parts),
     distractors: [
-      {
-        ...discarded,
-        response: formatSum(getDividendParts({ divisor, quotient: discarded.response })),
-      },
+      mapResponse(discarded, (response) =>
+        formatSum(getDividendParts({ divisor, quotient: response })),
+      ),
     ],
     wrongChoices: [getExpandedAddends(dividend), [first, second - 10, third + 10]].map(formatSum),
     clue: `Check two things. Do the parts add up to ${dividend}? Does ${divisor} divide each part with nothing left?`,

@@ -1,20 +1,22 @@
 import {
   capitalizeText,
+  createDivision,
   drawDistinctDigitNumber,
+  formatProductEquation,
   formatSum,
   formatText,
   getExpandedAddends,
+  getLeadingDigit,
   getPlaceName,
+  mapResponse,
+  multiplyFactors,
   replaceDigit,
   splitIntoPlaces,
 } from '../../../authoring/index.js';
-import { drawPartialQuotients } from '../../../figures/columnArithmetic/index.js';
 import {
   applyPartialRemainderDiscarded,
   applyQuotientZeroOmitted,
 } from '../../../misconceptions/rules/multiplicationDivision.js';
-import { createDivision } from '../shared/division.js';
-import { formatProductEquation, getLeadingDigit, multiplyFactors } from '../shared/products.js';
 
 const DIVISORS = [3, 7, 4, 6, 5, 8];
 const MAX_DIVIDEND = 9999;
@@ -23,10 +25,10 @@ const MAX_DIVIDEND = 9999;
 function applyLaterRemaindersDiscarded({ dividend, divisor, quotient }) {
   const { digit, placeValue } = splitIntoPlaces(quotient)[0];
   const distractor = applyPartialRemainderDiscarded(dividend % placeValue, divisor);
-  return { ...distractor, response: digit * placeValue + distractor.response };
+  return mapResponse(distractor, (response) => digit * placeValue + response);
 }
 
-export function getQuotientDistractors(division) {
+export function listQuotientDistractors(division) {
   const { dividend, divisor, quotient } = division;
   return [
     applyPartialRemainderDiscarded(dividend, divisor),
@@ -79,9 +81,4 @@ export function explainDivision(division) {
 /** Returns the multiple of the divisor that each place of the quotient takes out. */
 export function getDividendParts({ divisor, quotient }) {
   return getExpandedAddends(quotient).map((part) => part * divisor);
-}
-
-export function drawDivisionWork({ dividend, divisor, quotient }) {
-  const steps = getExpandedAddends(quotient).map((part) => ({ quotient: part }));
-  return drawPartialQuotients({ dividend, divisor, steps });
 }

@@ -1,14 +1,14 @@
-import { createDivision } from '../shared/division.js';
-import { explainDivision, getQuotientDistractors } from './divisionWork.js';
+import { createDivision } from '../../../authoring/index.js';
+import { explainDivision, listQuotientDistractors } from './divisionWork.js';
 
-describe('getQuotientDistractors', () => {
+describe('listQuotientDistractors', () => {
   it.each([
     { quotient: 252, expectedResponses: [212] },
     { quotient: 509, expectedResponses: [102, 502, 59] },
   ])(
     'gives $expectedResponses when the quotient by 3 is $quotient',
     ({ quotient, expectedResponses }) => {
-      const distractors = getQuotientDistractors(createDivision({ divisor: 3, quotient }));
+      const distractors = listQuotientDistractors(createDivision({ divisor: 3, quotient }));
       expect(distractors.map(({ response }) => response)).toEqual(expectedResponses);
     },
   );

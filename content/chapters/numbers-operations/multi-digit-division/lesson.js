@@ -4,9 +4,9 @@ import {
   createTextBlock,
   createWatchOutBlock,
 } from '../../../authoring/index.js';
+import { drawProductModel } from '../../../figures/areaModel.js';
+import { drawDivisionWork } from '../../../figures/columnArithmetic/index.js';
 import { drawPlaceValueDisks } from '../../../figures/placeValueChart/index.js';
-import { drawProductModel } from '../shared/products.js';
-import { drawDivisionWork } from './divisionWork.js';
 
 export default {
   blocks: [

@@ -1,26 +1,21 @@
 import {
   BLANK,
   createChoiceQuestion,
+  createDivision,
   createNumericQuestion,
+  formatDivision,
+  formatDivisionEquation,
+  formatDivisionResult,
   formatPlaceCount,
+  mapResponse,
   splitIntoPlaces,
 } from '../../../authoring/index.js';
+import { drawDivisionWork } from '../../../figures/columnArithmetic/index.js';
 import {
   applyQuotientZeroOmitted,
   applyRemainderExceedsDivisor,
 } from '../../../misconceptions/rules/multiplicationDivision.js';
-import {
-  createDivision,
-  formatDivision,
-  formatDivisionEquation,
-  formatDivisionResult,
-} from '../shared/division.js';
-import {
-  drawDivisionWork,
-  drawExactDivision,
-  explainDivision,
-  getQuotientDistractors,
-} from './divisionWork.js';
+import { drawExactDivision, explainDivision, listQuotientDistractors } from './divisionWork.js';
 
 const INNER_ZERO_SHAPES = [
   { digitCount: 3, zeroPlaceValue: 10 },
@@ -35,7 +30,7 @@ function createQuotientQuestion(division) {
   return createNumericQuestion({
     prompt: `Divide.\n${formatDivision(division)} = ${BLANK}`,
     answer: quotient,
-    distractors: getQuotientDistractors(division),
+    distractors: listQuotientDistractors(division),
     clue: `Start by sharing ${leadingUnits} among ${divisor} groups. Then go on, one place at a time.`,
     steps: explainDivision(division),
     explanationPicture: drawDivisionWork(division),
@@ -63,7 +58,7 @@ export function createQuotientAndRemainderQuestion(random) {
     prompt: `What is ${formatDivision(division)}?`,
     answer: formatChoice(quotient),
     distractors: [
-      { ...zeroOmitted, response: formatChoice(zeroOmitted.response) },
+      mapResponse(zeroOmitted, formatChoice),
       applyRemainderExceedsDivisor(division.dividend, divisor),
     ],
     wrongChoices: [formatChoice(zeroOmitted.response * 10)],

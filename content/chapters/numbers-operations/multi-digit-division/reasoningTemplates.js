@@ -1,20 +1,19 @@
 import {
   createChoiceQuestion,
   createTapFigureQuestion,
+  formatDivision,
+  formatDivisionEquation,
+  formatProduct,
+  formatProductEquation,
   formatText,
   getExpandedAddends,
+  getLetter,
   pickChild,
 } from '../../../authoring/index.js';
 import { drawPartialQuotients } from '../../../figures/columnArithmetic/index.js';
-import { getLetter } from '../../../figures/parts/panels.js';
 import { applyTrailingZeroOmitted } from '../../../misconceptions/rules/multiplicationDivision.js';
 import { applyIntermediateResultAsAnswer } from '../../../misconceptions/rules/wordProblems.js';
-import {
-  drawRemainderDivision,
-  formatDivision,
-  formatDivisionEquation,
-} from '../shared/division.js';
-import { formatProduct, formatProductEquation } from '../shared/products.js';
+import { drawRemainderDivision } from '../shared/remainderDivision.js';
 import { drawExactDivision } from './divisionWork.js';
 
 export function createWrongStepQuestion(random) {

@@ -1,11 +1,6 @@
-import { createNumericQuestion, formatText } from '../../../authoring/index.js';
-import { formatDivision } from '../shared/division.js';
-import {
-  drawDivisionWork,
-  drawExactDivision,
-  explainDivision,
-  getQuotientDistractors,
-} from './divisionWork.js';
+import { createNumericQuestion, formatDivision, formatText } from '../../../authoring/index.js';
+import { drawDivisionWork } from '../../../figures/columnArithmetic/index.js';
+import { drawExactDivision, explainDivision, listQuotientDistractors } from './divisionWork.js';
 
 const SHARING_SITUATIONS = [
   {
@@ -80,7 +75,7 @@ function createStoryQuestion(random, situations, formatClue) {
     prompt: formatStory(division.dividend, divisor),
     answer: division.quotient,
     unit,
-    distractors: getQuotientDistractors(division),
+    distractors: listQuotientDistractors(division),
     clue: formatClue(division, situation),
     steps: [
       `The groups are equal, so find ${formatDivision(division)}.`,

@@ -6,10 +6,10 @@ import {
   formatText,
   getDigit,
   getPlaceName,
+  getRegionLabel,
   pickChild,
 } from '../../../authoring/index.js';
 import { drawColumnArithmetic } from '../../../figures/columnArithmetic/index.js';
-import { getRegionLabel } from '../shared/regionLabel.js';
 import { drawOperandsWithZeros, formatDifference } from './subtractionWork.js';
 
 const ZERO_RUNS = [[10], [10, 100], [10, 100, 1000]];

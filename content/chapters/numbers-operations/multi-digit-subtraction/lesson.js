@@ -4,8 +4,8 @@ import {
   createTextBlock,
   createWatchOutBlock,
 } from '../../../authoring/index.js';
+import { drawSubtractionWork } from '../../../figures/columnArithmetic/index.js';
 import { drawPlaceValueDisks } from '../../../figures/placeValueChart/index.js';
-import { drawSubtractionWork } from './subtractionWork.js';
 
 export default {
   blocks: [

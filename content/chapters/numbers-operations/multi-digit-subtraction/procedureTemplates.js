@@ -6,15 +6,15 @@ import {
   getDigit,
   getPlaceName,
 } from '../../../authoring/index.js';
+import { drawSubtractionWork } from '../../../figures/columnArithmetic/index.js';
 import { applyKeywordOperationInverted } from '../../../misconceptions/rules/wordProblems.js';
 import {
   drawOperandsWithZeros,
   drawRegroupingOperands,
-  drawSubtractionWork,
   explainSubtraction,
   formatDifference,
-  getRegroupingDistractors,
-  getZeroDistractors,
+  listRegroupingDistractors,
+  listZeroDistractors,
 } from './subtractionWork.js';
 
 const DIGIT_COUNTS = [
@@ -50,7 +50,7 @@ export function createRegroupingQuestion(random) {
   const operands = drawRegroupingOperands(random, random.pickInRotation(DIGIT_COUNTS));
   const [topOnes, bottomOnes] = operands.map((value) => formatPlaceCount(getDigit(value, 1), 1));
   return createDifferenceQuestion(operands, {
-    distractors: getRegroupingDistractors(operands),
+    distractors: listRegroupingDistractors(operands),
     clue: `Stack the numbers. Can you take ${bottomOnes} from ${topOnes}, or do you need to trade?`,
   });
 }
@@ -59,7 +59,7 @@ export function createAcrossZerosQuestion(random) {
   const shape = random.pickInRotation(ZERO_SHAPES);
   const operands = drawOperandsWithZeros(random, shape);
   return createDifferenceQuestion(operands, {
-    distractors: getZeroDistractors(operands),
+    distractors: listZeroDistractors(operands),
     clue: `A 0 has nothing to give. Trade from the ${getPlaceName(shape.zeroPlaceValues.at(-1) * 10)}, one place at a time.`,
   });
 }
@@ -73,7 +73,7 @@ export function createMissingAddendQuestion(random) {
     prompt: formatText`What number is missing?\n${knownAddend} + ${BLANK} = ${sum}`,
     answer,
     distractors: [
-      ...getZeroDistractors(operands),
+      ...listZeroDistractors(operands),
       applyKeywordOperationInverted(sum, '−', knownAddend),
     ],
     clue: formatText`${sum} is the whole, and ${knownAddend} is one part. How can you find the other part?`,

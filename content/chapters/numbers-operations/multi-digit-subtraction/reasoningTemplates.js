@@ -1,4 +1,10 @@
-import { createChoiceQuestion, formatText, pickChild } from '../../../authoring/index.js';
+import {
+  createChoiceQuestion,
+  formatText,
+  formatYesNo,
+  mapResponse,
+  pickChild,
+} from '../../../authoring/index.js';
 import {
   applyAdditionCarryOmitted,
   applyBorrowAcrossZero,
@@ -44,7 +50,7 @@ export function createAdditionCheckQuestion(random) {
   const result = distractor?.response ?? minuend - subtrahend;
   const sum = result + subtrahend;
   const formatChoice = (value) =>
-    formatText`${value === minuend ? 'Yes' : 'No'}, because ${result} + ${subtrahend} is ${value}.`;
+    formatText`${formatYesNo(value === minuend)}, because ${result} + ${subtrahend} is ${value}.`;
   const answer = formatChoice(sum);
   const carryOmitted = applyAdditionCarryOmitted([result, subtrahend]);
   return createChoiceQuestion({
@@ -52,7 +58,7 @@ export function createAdditionCheckQuestion(random) {
     answer,
     distractors: [
       distractor && { ...distractor, response: formatChoice(minuend) },
-      { ...carryOmitted, response: formatChoice(carryOmitted.response) },
+      mapResponse(carryOmitted, formatChoice),
     ],
     wrongChoices: random.shuffleItems([sum - 10, sum + 10, sum + 100]).map(formatChoice),
     clue: formatText`Put back the ${subtrahend} that was taken away. What number should you get?`,

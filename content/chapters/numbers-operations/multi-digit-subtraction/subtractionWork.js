@@ -1,4 +1,3 @@
-import { getSubtractionColumns } from '../../../authoring/columnWork.js';
 import {
   capitalizeText,
   drawDistinctDigitNumber,
@@ -6,9 +5,9 @@ import {
   formatText,
   getDigit,
   getPlaceName,
+  getSubtractionColumns,
   replaceDigit,
 } from '../../../authoring/index.js';
-import { drawColumnArithmetic } from '../../../figures/columnArithmetic/index.js';
 import {
   applyBorrowAcrossZero,
   applyBorrowFromZero,
@@ -53,14 +52,14 @@ export function drawOperandsWithZeros(random, { digitCount, zeroPlaceValues }) {
   );
 }
 
-export function getRegroupingDistractors(operands) {
+export function listRegroupingDistractors(operands) {
   return [applySmallerFromLarger(...operands), applyBorrowNoDecrement(...operands)];
 }
 
 /** Returns the distractors for operands from `drawOperandsWithZeros`. */
-export function getZeroDistractors(operands) {
+export function listZeroDistractors(operands) {
   return [
-    ...getRegroupingDistractors(operands),
+    ...listRegroupingDistractors(operands),
     applyBorrowFromZero(...operands),
     applyBorrowAcrossZero(...operands),
   ];
@@ -95,9 +94,4 @@ export function explainSubtraction(operands) {
 
 export function formatDifference([minuend, subtrahend]) {
   return formatText`${minuend} − ${subtrahend}`;
-}
-
-export function drawSubtractionWork(operands) {
-  const result = operands[0] - operands[1];
-  return drawColumnArithmetic({ operator: '−', operands, result, showRegrouping: true });
 }

@@ -1,12 +1,12 @@
 import { createNumericQuestion, formatCount, formatText } from '../../../authoring/index.js';
+import { drawSubtractionWork } from '../../../figures/columnArithmetic/index.js';
 import { drawTapeDiagram } from '../../../figures/tapeDiagram/index.js';
 import { applyKeywordOperationInverted } from '../../../misconceptions/rules/wordProblems.js';
 import {
   drawOperandsWithZeros,
-  drawSubtractionWork,
   explainSubtraction,
   formatDifference,
-  getZeroDistractors,
+  listZeroDistractors,
 } from './subtractionWork.js';
 
 const TRIP_SITUATIONS = [
@@ -90,7 +90,7 @@ export function createTripComparisonQuestion(random) {
     answer,
     unit: 'miles',
     distractors: [
-      ...getZeroDistractors(operands),
+      ...listZeroDistractors(operands),
       applyKeywordOperationInverted(longer, '−', shorter),
     ],
     clue: formatText`The dashed part is the gap between ${shorter} and ${longer}. Which operation finds a gap?`,
@@ -111,7 +111,7 @@ export function createRemainingPartQuestion(random) {
     prompt: formatStory(whole, part),
     answer: whole - part,
     unit,
-    distractors: getZeroDistractors(operands),
+    distractors: listZeroDistractors(operands),
     clue: formatText`You know the whole and one part. Write ${whole} on top. Remember that its 0 has nothing to give.`,
     steps: [
       'Take the part you know away from the whole.',

@@ -1,6 +1,5 @@
-import { createChoiceQuestion, pickChild } from '../../../authoring/index.js';
+import { createChoiceQuestion, formatProduct, pickChild } from '../../../authoring/index.js';
 import { applyIntermediateResultAsAnswer } from '../../../misconceptions/rules/wordProblems.js';
-import { formatProduct } from '../shared/products.js';
 import { drawSupplyStory, explainSupplyStory } from './supplyStories.js';
 
 const PURCHASED_ITEMS = ['notebook', 'movie ticket', 'comic book'];

@@ -1,10 +1,9 @@
-import { createNumericQuestion } from '../../../authoring/index.js';
+import { createNumericQuestion, formatProductEquation } from '../../../authoring/index.js';
 import { createEqualSegments, drawTapeDiagram } from '../../../figures/tapeDiagram/index.js';
 import {
   applyIntermediateResultAsAnswer,
   applyKeywordOperationInverted,
 } from '../../../misconceptions/rules/wordProblems.js';
-import { formatProductEquation } from '../shared/products.js';
 import { drawRemainingTapes } from './storyDiagrams.js';
 
 function createUnknownRestProblem(random, { groupCount, groupSize }) {

@@ -5,10 +5,11 @@ import {
   formatCount,
   formatNumberWords,
   formatText,
+  getLetter,
+  mapResponse,
   pickChild,
 } from '../../../authoring/index.js';
 import { drawDataTable } from '../../../figures/dataTable/index.js';
-import { getLetter } from '../../../figures/parts/panels.js';
 import {
   applyIntermediateResultAsAnswer,
   applyKeywordOperationInverted,
@@ -45,7 +46,7 @@ export function createReasonableAnswerQuestion(random) {
     answer,
     distractors: [
       applyIntermediateResultAsAnswer(formatChoice(wrongVerdict, roundedProduct)),
-      { ...inverted, response: formatChoice('No', inverted.response) },
+      mapResponse(inverted, (response) => formatChoice('No', response)),
     ],
     wrongChoices: [formatChoice('No', estimate.result * 10)],
     clue: `Round ${groupSize} and ${change} to the nearest ten. Then do both steps in your head.`,

@@ -1,5 +1,5 @@
+import { formatProductEquation } from '../../../authoring/index.js';
 import { drawNearbyNumber } from '../shared/nearbyNumber.js';
-import { formatProductEquation } from '../shared/products.js';
 
 const SITUATIONS = [
   {

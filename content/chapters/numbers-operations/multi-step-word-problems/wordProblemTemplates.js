@@ -1,12 +1,20 @@
-import { createNumericQuestion, formatSum, pickChildren, sumBy } from '../../../authoring/index.js';
+import {
+  createNumericQuestion,
+  formatDivisionEquation,
+  formatProductEquation,
+  formatSum,
+  mapResponse,
+  multiplyFactors,
+  pickChildren,
+  sumBy,
+} from '../../../authoring/index.js';
 import { applyRemainderRoundingReversed } from '../../../misconceptions/rules/multiplicationDivision.js';
 import {
   applyAdditiveComparisonSubstituted,
   applyIntermediateResultAsAnswer,
   applyKeywordOperationInverted,
 } from '../../../misconceptions/rules/wordProblems.js';
-import { drawRemainderDivision, formatDivisionEquation } from '../shared/division.js';
-import { formatProductEquation, multiplyFactors } from '../shared/products.js';
+import { drawRemainderDivision } from '../shared/remainderDivision.js';
 import { drawComparisonTotalTapes, drawRemainingTapes } from './storyDiagrams.js';
 import { drawSupplyStory, explainSupplyStory } from './supplyStories.js';
 
@@ -201,7 +209,7 @@ export function createComparisonTotalQuestion(random) {
     unit,
     distractors: [
       applyIntermediateResultAsAnswer(largerAmount),
-      { ...additive, response: smallerAmount + additive.response },
+      mapResponse(additive, (response) => smallerAmount + response),
     ],
     clue: `First find how many ${unit} ${names[1]} ${verb}s. Then read the question again.`,
     steps: [

@@ -4,8 +4,11 @@ import {
   createNumericQuestion,
   createRange,
   formatPlaceCount,
+  formatProduct,
+  formatProductEquation,
   formatText,
   getPlaceName,
+  mapResponses,
 } from '../../../authoring/index.js';
 import { drawPlaceValueDisks } from '../../../figures/placeValueChart/index.js';
 import { applyTrailingZeroOmitted } from '../../../misconceptions/rules/multiplicationDivision.js';
@@ -13,7 +16,6 @@ import {
   applyDigitFaceValue,
   applyPlaceValueOffByOne,
 } from '../../../misconceptions/rules/placeValue.js';
-import { formatProduct, formatProductEquation } from '../shared/products.js';
 import { drawFact, scaleFact } from './unitProducts.js';
 
 const CHART_PLACE_VALUES = [1000, 100, 10, 1];
@@ -59,8 +61,9 @@ export function createDiskGroupsQuestion(random) {
       altText: `A place value chart with ${groupCount} rows. Each row has ${diskCount} disks in the ${getPlaceName(placeValue)} column.`,
     },
     answer: formatChoice(groupValue),
-    distractors: [...adjacentValues, applyDigitFaceValue(groupValue, placeValue)].map(
-      (distractor) => ({ ...distractor, response: formatChoice(distractor.response) }),
+    distractors: mapResponses(
+      [...adjacentValues, applyDigitFaceValue(groupValue, placeValue)],
+      formatChoice,
     ),
     wrongChoices: CHART_PLACE_VALUES.map((column) => formatChoice(diskCount * column)),
     clue: 'Look at which column the disks are in. What is one whole row worth?',

@@ -2,20 +2,21 @@ import {
   BLANK,
   createNumericQuestion,
   formatPlaceCount,
+  formatProduct,
+  formatProductEquation,
   formatText,
 } from '../../../authoring/index.js';
 import { drawAreaModel } from '../../../figures/areaModel.js';
 import { applyTrailingZeroOmitted } from '../../../misconceptions/rules/multiplicationDivision.js';
 import { applyPlaceValueOffByOne } from '../../../misconceptions/rules/placeValue.js';
 import { applyMissingFactorBySubtraction } from '../../../misconceptions/rules/wordProblems.js';
-import { formatProduct, formatProductEquation } from '../shared/products.js';
-import { drawFact, explainUnitProduct, getProductDistractors, scaleFact } from './unitProducts.js';
+import { drawFact, explainUnitProduct, listProductDistractors, scaleFact } from './unitProducts.js';
 
 function createProductQuestion(unitProduct, { clue, explanationPicture }) {
   return createNumericQuestion({
     prompt: `Multiply.\n${formatProduct(unitProduct.factors)} = ${BLANK}`,
     answer: unitProduct.product,
-    distractors: getProductDistractors(unitProduct),
+    distractors: listProductDistractors(unitProduct),
     clue: `Start with ${formatProduct(unitProduct.fact)}. ${clue}`,
     steps: [
       ...explainUnitProduct(unitProduct),

@@ -1,18 +1,20 @@
 import {
   createChoiceQuestion,
-  createRange,
   createTapFigureQuestion,
   formatPlaceCount,
+  formatProduct,
   formatText,
+  getLetter,
+  getOptionLetter,
   getPlaceName,
+  mapResponse,
   pickChild,
   pickChildren,
+  shuffleCandidates,
 } from '../../../authoring/index.js';
 import { drawDataTable } from '../../../figures/dataTable/index.js';
-import { getLetter } from '../../../figures/parts/panels.js';
 import { applyTrailingZeroOmitted } from '../../../misconceptions/rules/multiplicationDivision.js';
 import { applyPlaceValueOffByOne } from '../../../misconceptions/rules/placeValue.js';
-import { formatProduct } from '../shared/products.js';
 import {
   drawOtherFact,
   explainUnitProduct,
@@ -45,9 +47,7 @@ export function createExtraZeroQuestion(random) {
   return createChoiceQuestion({
     prompt: `Two friends work out ${formatProduct(factors)}. ${claims.join(' ')} Who is right, and why?`,
     answer: formatUnitReason(correctChild, product),
-    distractors: [
-      { ...distractor, response: formatZeroReason(mistakenChild, distractor.response) },
-    ],
+    distractors: [mapResponse(distractor, (response) => formatZeroReason(mistakenChild, response))],
     wrongChoices: [
       formatZeroReason(correctChild, product),
       formatUnitReason(mistakenChild, distractor.response),
@@ -72,10 +72,7 @@ export function createWrongRowQuestion(random) {
       ])
       .map((placeValues) => scaleFact(drawOtherFact(random), placeValues)),
   ];
-  const wrongIndex = random.pickInRotation(createRange(4));
-  const rows = random
-    .shuffleItems([zeroEndingRow, ...otherRows])
-    .toSpliced(wrongIndex, 0, wrongRow);
+  const rows = shuffleCandidates(random, [wrongRow, zeroEndingRow, ...otherRows]);
   const wrongProduct = applyTrailingZeroOmitted(wrongRow.product).response;
   return createTapFigureQuestion({
     prompt: `${child.name} made one mistake. Tap the row with the wrong product.`,
@@ -88,18 +85,18 @@ export function createWrongRowQuestion(random) {
       ]),
       tapTarget: 'row',
     }),
-    answer: getLetter(wrongIndex),
+    answer: getOptionLetter(rows, wrongRow),
     // To a child who only counts the zeros of the factors, this row has one zero too many.
     distractors: [
       {
-        response: getLetter(rows.indexOf(zeroEndingRow)),
+        response: getOptionLetter(rows, zeroEndingRow),
         misconceptionId: 'trailing-zero-omitted',
       },
     ],
     clue: `Check each row with its basic fact and its unit. For the top row, start with ${formatProduct(rows[0].fact)}.`,
     steps: [
       ...explainUnitProduct(wrongRow),
-      formatText`${child.name} wrote ${wrongProduct}, so Row ${getLetter(wrongIndex)} is wrong.`,
+      formatText`${child.name} wrote ${wrongProduct}, so Row ${getOptionLetter(rows, wrongRow)} is wrong.`,
     ],
   });
 }

@@ -1,7 +1,12 @@
-import { formatPlaceCount, formatText } from '../../../authoring/index.js';
+import {
+  formatPlaceCount,
+  formatProduct,
+  formatProductEquation,
+  formatText,
+  multiplyFactors,
+} from '../../../authoring/index.js';
 import { applyTrailingZeroOmitted } from '../../../misconceptions/rules/multiplicationDivision.js';
 import { applyPlaceValueOffByOne } from '../../../misconceptions/rules/placeValue.js';
-import { formatProduct, formatProductEquation, multiplyFactors } from '../shared/products.js';
 
 /**
  * @typedef {object} UnitProduct A basic fact whose factors are scaled by powers of ten.
@@ -47,7 +52,7 @@ export function scaleFact(fact, placeValues) {
   };
 }
 
-export function getProductDistractors({ product }) {
+export function listProductDistractors({ product }) {
   return [applyTrailingZeroOmitted(product), applyPlaceValueOffByOne(product, 1)];
 }
 

@@ -1,6 +1,9 @@
-import { createNumericQuestion, formatText } from '../../../authoring/index.js';
-import { formatProductEquation } from '../shared/products.js';
-import { drawFact, explainUnitProduct, getProductDistractors, scaleFact } from './unitProducts.js';
+import {
+  createNumericQuestion,
+  formatProductEquation,
+  formatText,
+} from '../../../authoring/index.js';
+import { drawFact, explainUnitProduct, listProductDistractors, scaleFact } from './unitProducts.js';
 
 const SITUATIONS = [
   {
@@ -49,7 +52,7 @@ export function createEqualPacksQuestion(random) {
     prompt: formatStory(groupCount, groupSize),
     answer: unitProduct.product,
     unit,
-    distractors: getProductDistractors(unitProduct),
+    distractors: listProductDistractors(unitProduct),
     clue: formatText`There are ${groupCount} equal groups of ${groupSize}. Which basic fact can help you?`,
     steps: [
       'The groups are equal, so multiply.',

@@ -1,9 +1,10 @@
 import {
   createNumericQuestion,
   createTapFigureQuestion,
+  getOptionLetter,
+  mapResponse,
   pickChild,
 } from '../../../authoring/index.js';
-import { getLetter } from '../../../figures/parts/panels.js';
 import { createEqualSegments, drawTapeDiagram } from '../../../figures/tapeDiagram/index.js';
 import {
   applyAdditiveComparisonSubstituted,
@@ -26,7 +27,7 @@ export function createLongerTapeQuestion(random) {
   const product = partCount * multiplier;
   const additive = applyAdditiveComparisonSubstituted(partCount, multiplier);
   const lengths = random.shuffleItems([product, additive.response, otherLength]);
-  const getTapeLetter = (length) => getLetter(lengths.indexOf(length));
+  const getTapeLetter = (length) => getOptionLetter(lengths, length);
   const tapes = [
     { label: name, segments: createEqualSegments(partCount), isReference: true },
     ...lengths.map((length) => ({
@@ -38,7 +39,7 @@ export function createLongerTapeQuestion(random) {
     prompt: `Tap the tape that is **${multiplier} times as long** as ${name}’s tape.`,
     figure: drawTapeDiagram({ tapes, tapTarget: 'tape' }),
     answer: getTapeLetter(product),
-    distractors: [{ ...additive, response: getTapeLetter(additive.response) }],
+    distractors: [mapResponse(additive, getTapeLetter)],
     clue: `Count the parts in ${name}’s tape. Picture ${multiplier} copies of that tape in a row.`,
     steps: [
       `${name}’s tape has ${partCount} parts.`,

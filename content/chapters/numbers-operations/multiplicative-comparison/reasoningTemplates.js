@@ -2,10 +2,11 @@ import {
   createChoiceQuestion,
   createTapFigureQuestion,
   formatList,
+  getOptionLetter,
+  mapResponse,
   pickChildren,
   sortBy,
 } from '../../../authoring/index.js';
-import { getLetter } from '../../../figures/parts/panels.js';
 import { createEqualSegments, drawTapeDiagram } from '../../../figures/tapeDiagram/index.js';
 import { applyAdditiveComparisonSubstituted } from '../../../misconceptions/rules/wordProblems.js';
 import { drawComparisonFact } from '../shared/comparisonStories.js';
@@ -41,7 +42,7 @@ export function createMoreOrTimesQuestion(random) {
       `How many ${items} do ${formatList(orderPair(moreName, timesName))} each ${baseVerb}?`,
     ].join('\n'),
     answer: formatAmounts(sum, larger),
-    distractors: [{ ...additive, response: formatAmounts(sum, additive.response) }],
+    distractors: [mapResponse(additive, (response) => formatAmounts(sum, response))],
     wrongChoices: [formatAmounts(larger, sum), formatAmounts(larger, larger)],
     clue: `One amount is ${smaller} and a few extra. The other is copies of ${smaller}. Which is which?`,
     steps: [
@@ -59,7 +60,7 @@ export function createNamedTapeQuestion(random) {
   const [base, first, second] = pickChildren(random, 3).map(({ name }, index) => ({
     name,
     unitCount: unitCounts[index],
-    letter: getLetter(tapeLengths.indexOf(unitCounts[index])),
+    letter: getOptionLetter(tapeLengths, unitCounts[index]),
   }));
   const [middle, longest] = sortBy([first, second], (child) => child.unitCount);
   const [target, counterpart] = random.pickInRotation([

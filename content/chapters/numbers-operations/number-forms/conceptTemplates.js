@@ -11,6 +11,7 @@ import {
   getDigit,
   getExpandedAddends,
   getPlaceName,
+  mapResponses,
   NONZERO_DIGITS,
   splitIntoPlaces,
 } from '../../../authoring/index.js';
@@ -37,10 +38,7 @@ export function createChartExpandedFormQuestion(random) {
     prompt: 'What is the expanded form of the number in the chart?',
     picture: drawPlaceValueChart({ values: [value] }),
     answer: formatSum(addends),
-    distractors: [zerosOmitted, shifted].map((distractor) => ({
-      ...distractor,
-      response: formatExpandedForm(distractor.response),
-    })),
+    distractors: mapResponses([zerosOmitted, shifted], formatExpandedForm),
     wrongChoices: [formatExpandedForm(zeroMovedToEnd)],
     clue: `Read the name above the ${getDigit(value, 10_000)} to find its value. Then do the same for each digit.`,
     steps: [

@@ -9,6 +9,7 @@ import {
   getDigit,
   getExpandedAddends,
   getPlaceName,
+  mapResponse,
 } from '../../../authoring/index.js';
 import { drawPlaceValueChart } from '../../../figures/placeValueChart/index.js';
 import {
@@ -71,7 +72,7 @@ export function createDigitsToWordsQuestion(random) {
         response: formatGroups(shortThousandsGroup, onesGroup),
         misconceptionId: 'zero-placeholder-omitted',
       },
-      { ...shifted, response: formatGroups(thousandsGroup, shifted.response) },
+      mapResponse(shifted, (response) => formatGroups(thousandsGroup, response)),
     ],
     wrongChoices: [formatGroups(shortThousandsGroup, shifted.response)],
     clue: 'Cover the last three digits. Read what is left, and say “thousand.” Then read the digits you covered.',

@@ -1,5 +1,8 @@
-import { createChoiceQuestion, createTapFigureQuestion } from '../../../authoring/index.js';
-import { formatOrdinal } from '../../../authoring/ordinalFormat.js';
+import {
+  createChoiceQuestion,
+  createTapFigureQuestion,
+  formatOrdinal,
+} from '../../../authoring/index.js';
 import { drawPatternSequence } from '../../../figures/patternSequence/index.js';
 import { applySequenceIndexOffByOne } from '../../../misconceptions/rules/factorsPatterns.js';
 import { createArithmeticSequence, drawAddRule, listTerms } from './sequences.js';

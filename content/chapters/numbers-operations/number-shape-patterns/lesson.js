@@ -3,8 +3,8 @@ import {
   createFigureBlock,
   createTextBlock,
   createWatchOutBlock,
+  formatOrdinal,
 } from '../../../authoring/index.js';
-import { formatOrdinal } from '../../../authoring/ordinalFormat.js';
 import { drawDataTable } from '../../../figures/dataTable/index.js';
 import { drawPatternSequence, drawTilePattern } from '../../../figures/patternSequence/index.js';
 

@@ -1,5 +1,9 @@
-import { createNumericQuestion, createRange, sumBy } from '../../../authoring/index.js';
-import { formatOrdinal } from '../../../authoring/ordinalFormat.js';
+import {
+  createNumericQuestion,
+  formatOrdinal,
+  repeatItem,
+  sumBy,
+} from '../../../authoring/index.js';
 import { drawPatternSequence, drawTilePattern } from '../../../figures/patternSequence/index.js';
 import {
   applySequenceIndexOffByOne,
@@ -12,18 +16,16 @@ import {
   listTerms,
 } from './sequences.js';
 
-const repeatHeight = (columnCount, height) => createRange(columnCount).map(() => height);
-
 // Each design maps a step number to its column heights, and grows by a constant tile count.
 const TILE_DESIGNS = [
-  { name: 'train', getColumnHeights: (stepNumber) => [3, ...repeatHeight(stepNumber, 2)] },
+  { name: 'train', getColumnHeights: (stepNumber) => [3, ...repeatItem(2, stepNumber)] },
   { name: 'cup', getColumnHeights: (stepNumber) => [stepNumber + 1, 1, 1, stepNumber + 1] },
   { name: 'tower', getColumnHeights: (stepNumber) => [stepNumber, stepNumber + 1, stepNumber] },
   {
     name: 'castle',
     getColumnHeights: (stepNumber) => [stepNumber + 1, stepNumber, stepNumber, stepNumber + 1],
   },
-  { name: 'wall', getColumnHeights: (stepNumber) => [1, ...repeatHeight(stepNumber, 3), 1] },
+  { name: 'wall', getColumnHeights: (stepNumber) => [1, ...repeatItem(3, stepNumber), 1] },
 ];
 
 function drawAddCase(random) {

@@ -1,9 +1,9 @@
 import {
   createChoiceQuestion,
   createTapFigureQuestion,
+  formatOrdinal,
   pickChild,
 } from '../../../authoring/index.js';
-import { formatOrdinal } from '../../../authoring/ordinalFormat.js';
 import { drawPatternSequence } from '../../../figures/patternSequence/index.js';
 import { createArithmeticSequence, drawAddRule, listTerms } from './sequences.js';
 

@@ -2,19 +2,19 @@ import {
   createChoiceQuestion,
   createTapFigureQuestion,
   drawDistinctDigitNumber,
+  formatProductEquation,
+  formatProductSum,
   formatSum,
   formatText,
   getExpandedAddends,
+  getLeadingDigit,
+  getLetter,
   joinDigits,
+  mapResponse,
   NONZERO_DIGITS,
 } from '../../../authoring/index.js';
-import { getLetter } from '../../../figures/parts/panels.js';
-import {
-  drawProductModel,
-  formatProductEquation,
-  formatProductSum,
-  getLeadingDigit,
-} from '../shared/products.js';
+import { drawProductModel } from '../../../figures/areaModel.js';
+import { applyTrailingZeroOmitted } from '../../../misconceptions/rules/multiplicationDivision.js';
 
 export function createPartialProductBoxQuestion(random) {
   const boxIndex = random.pickInRotation([1, 2, 0]);
@@ -61,10 +61,7 @@ export function createSplitExpressionQuestion(random) {
         response: formatSplit(parts.map(getLeadingDigit)),
         misconceptionId: 'partial-product-unshifted',
       },
-      {
-        response: formatSplit([hundreds / 10, tens, ones]),
-        misconceptionId: 'trailing-zero-omitted',
-      },
+      mapResponse(applyTrailingZeroOmitted(hundreds), (part) => formatSplit([part, tens, ones])),
     ],
     wrongChoices: [formatSplit([hundreds, tens * 10, ones * 100])],
     clue: `What is each digit of ${multiplicand} worth? Write the number in expanded form.`,

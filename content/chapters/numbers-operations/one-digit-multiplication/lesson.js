@@ -3,10 +3,13 @@ import {
   createFigureBlock,
   createTextBlock,
   createWatchOutBlock,
+  getPartialFactors,
 } from '../../../authoring/index.js';
-import { drawPartialProducts } from '../../../figures/columnArithmetic/index.js';
-import { drawProductModel, getPartialFactors } from '../shared/products.js';
-import { drawColumnWork } from './multiplicationWork.js';
+import { drawProductModel } from '../../../figures/areaModel.js';
+import {
+  drawMultiplicationWork,
+  drawPartialProducts,
+} from '../../../figures/columnArithmetic/index.js';
 
 export default {
   blocks: [
@@ -40,7 +43,7 @@ export default {
     }),
     createExampleBlock({
       problem: 'You can also regroup as you go. Find 58 × 3 this shorter way.',
-      picture: drawColumnWork([58, 3]),
+      picture: drawMultiplicationWork([58, 3]),
       steps: [
         'Ones: 3 × 8 = 24. Write the 4 ones and regroup the 2 tens.',
         'Tens: 3 × 5 = 15. Add the 2 regrouped tens to get 17 tens.',

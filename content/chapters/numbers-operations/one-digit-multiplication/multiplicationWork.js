@@ -1,15 +1,20 @@
-import { getMultiplicationColumns } from '../../../authoring/columnWork.js';
-import { capitalizeText, formatPlaceCount, getPlaceName } from '../../../authoring/index.js';
-import { drawColumnArithmetic } from '../../../figures/columnArithmetic/index.js';
+import {
+  areItemsDistinct,
+  capitalizeText,
+  formatPlaceCount,
+  formatProductEquation,
+  getMultiplicationColumns,
+  getPlaceName,
+  multiplyFactors,
+} from '../../../authoring/index.js';
 import {
   applyCarryAddedBeforeMultiplying,
   applyMultiplicationCarryOmitted,
   applyPartialProductUnshifted,
 } from '../../../misconceptions/rules/multiplicationDivision.js';
-import { formatProductEquation, multiplyFactors } from '../shared/products.js';
 
 /** Returns the wrong products of the two regrouping misconceptions, then of ignoring place value. */
-export function getProductDistractors([multiplicand, multiplier]) {
+export function listProductDistractors([multiplicand, multiplier]) {
   return [
     applyMultiplicationCarryOmitted(multiplicand, multiplier),
     applyCarryAddedBeforeMultiplying(multiplicand, multiplier),
@@ -23,8 +28,8 @@ export function drawFactors(random, drawMultiplicand) {
   return random.drawUntil(
     () => [drawMultiplicand(), multiplier],
     (factors) => {
-      const responses = getProductDistractors(factors).map(({ response }) => response);
-      return new Set([multiplyFactors(factors), ...responses]).size > responses.length;
+      const responses = listProductDistractors(factors).map(({ response }) => response);
+      return areItemsDistinct([multiplyFactors(factors), ...responses]);
     },
   );
 }
@@ -43,9 +48,4 @@ export function explainMultiplication(factors) {
         : `Write ${column.total}.`;
     return `${explainColumn(column, factors[1])} ${record}`;
   });
-}
-
-/** @param {number | string} [result] Text such as '□□4' shows unfinished work. */
-export function drawColumnWork(factors, result = multiplyFactors(factors)) {
-  return drawColumnArithmetic({ operator: '×', operands: factors, result, showRegrouping: true });
 }

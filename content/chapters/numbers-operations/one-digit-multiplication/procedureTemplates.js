@@ -2,35 +2,35 @@ import {
   BLANK,
   createNumericQuestion,
   drawDistinctDigitNumber,
+  explainPartialProducts,
+  formatPartialProductTotal,
   formatPlaceCount,
+  formatProduct,
+  formatProductEquation,
   formatSum,
   formatText,
   getExpandedAddends,
+  getPartialFactors,
   getPlaceName,
   joinDigits,
+  multiplyFactors,
   NONZERO_DIGITS,
   replaceDigit,
   splitIntoPlaces,
 } from '../../../authoring/index.js';
-import { drawPartialProducts } from '../../../figures/columnArithmetic/index.js';
+import { drawProductModel } from '../../../figures/areaModel.js';
+import {
+  drawMultiplicationWork,
+  drawPartialProducts,
+} from '../../../figures/columnArithmetic/index.js';
 import {
   applyPartialProductUnshifted,
   applyTrailingZeroOmitted,
 } from '../../../misconceptions/rules/multiplicationDivision.js';
 import {
-  drawProductModel,
-  explainPartialProducts,
-  formatPartialProductTotal,
-  formatProduct,
-  formatProductEquation,
-  getPartialFactors,
-  multiplyFactors,
-} from '../shared/products.js';
-import {
-  drawColumnWork,
   drawFactors,
   explainMultiplication,
-  getProductDistractors,
+  listProductDistractors,
 } from './multiplicationWork.js';
 
 export function createMissingPartialProductQuestion(random) {
@@ -71,7 +71,7 @@ export function createShortProductQuestion(random) {
   return createNumericQuestion({
     prompt: `Multiply.\n${formatProduct(modelFactors)} = ${BLANK}`,
     answer: multiplyFactors(factors),
-    distractors: getProductDistractors(factors),
+    distractors: listProductDistractors(factors),
     clue: `Split ${multiplicand} into ${formatSum(getExpandedAddends(multiplicand))}. Multiply each part by ${multiplier}.`,
     steps: [
       `Split ${multiplicand} by place, and multiply each part.`,
@@ -90,9 +90,9 @@ export function createZeroDigitProductQuestion(random) {
   return createNumericQuestion({
     prompt: `Find the product.\n${formatProduct(factors)} = ${BLANK}`,
     answer: multiplyFactors(factors),
-    distractors: getProductDistractors(factors),
+    distractors: listProductDistractors(factors),
     clue: `Start with the ones. At the 0 in the ${getPlaceName(zeroPlaceValue)} place, multiply first. Then add anything you regrouped.`,
     steps: [...explainMultiplication(factors), `${formatProductEquation(factors)}.`],
-    explanationPicture: drawColumnWork(factors),
+    explanationPicture: drawMultiplicationWork(factors),
   });
 }

@@ -1,4 +1,3 @@
-import { getMultiplicationColumns } from '../../../authoring/columnWork.js';
 import {
   BLANK,
   capitalizeText,
@@ -6,21 +5,23 @@ import {
   createNumericQuestion,
   drawDistinctDigitNumber,
   formatPlaceCount,
+  formatProduct,
+  formatProductEquation,
   formatText,
+  getMultiplicationColumns,
+  mapResponse,
+  mapResponses,
+  multiplyFactors,
   pickChild,
 } from '../../../authoring/index.js';
+import { drawMultiplicationWork } from '../../../figures/columnArithmetic/index.js';
 import {
   applyCarryAddedBeforeMultiplying,
   applyMultiplicationCarryOmitted,
+  applyTrailingZeroOmitted,
 } from '../../../misconceptions/rules/multiplicationDivision.js';
 import { createColumnDiagnosisQuestion } from '../shared/columnDiagnosis.js';
-import { formatProduct, formatProductEquation, multiplyFactors } from '../shared/products.js';
-import {
-  drawColumnWork,
-  drawFactors,
-  explainColumn,
-  explainMultiplication,
-} from './multiplicationWork.js';
+import { drawFactors, explainColumn, explainMultiplication } from './multiplicationWork.js';
 
 export function createNextStepQuestion(random) {
   const child = pickChild(random);
@@ -35,13 +36,10 @@ export function createNextStepQuestion(random) {
   ];
   return createNumericQuestion({
     prompt: `${child.name} starts ${formatProduct(factors)}. ${capitalizeText(child.subject)} writes ${onesDigit} in the ones place and regroups ${regroupedTens}. What two-digit number goes in the boxes?`,
-    picture: drawColumnWork(factors, `${BLANK}${BLANK}${onesDigit}`),
+    picture: drawMultiplicationWork(factors, `${BLANK}${BLANK}${onesDigit}`),
     answer: tensColumn.total,
     unit: 'tens',
-    distractors: wrongProducts.map((distractor) => ({
-      ...distractor,
-      response: Math.floor(distractor.response / 10),
-    })),
+    distractors: mapResponses(wrongProducts, (response) => Math.floor(response / 10)),
     clue: `Multiply the ${tensColumn.digit} tens in ${factors[0]} first. What should happen to the regrouped ${regroupedTens}?`,
     steps: [
       explainColumn(tensColumn, factors[1]),
@@ -82,7 +80,7 @@ export function createProductRangeQuestion(random) {
     prompt: `Estimate ${multiplier} × ${multiplicand}. Which two numbers is the product between?`,
     answer,
     distractors: [
-      { response: formatRange(lowerHundred / 10, 10), misconceptionId: 'trailing-zero-omitted' },
+      mapResponse(applyTrailingZeroOmitted(lowerHundred), (lowerTen) => formatRange(lowerTen, 10)),
     ],
     wrongChoices: random
       .shuffleItems([-200, -100, 100, 200])

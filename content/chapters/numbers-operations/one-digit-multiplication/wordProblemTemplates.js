@@ -1,10 +1,14 @@
-import { createNumericQuestion, formatText } from '../../../authoring/index.js';
-import { formatProductEquation, multiplyFactors } from '../shared/products.js';
 import {
-  drawColumnWork,
+  createNumericQuestion,
+  formatProductEquation,
+  formatText,
+  multiplyFactors,
+} from '../../../authoring/index.js';
+import { drawMultiplicationWork } from '../../../figures/columnArithmetic/index.js';
+import {
   drawFactors,
   explainMultiplication,
-  getProductDistractors,
+  listProductDistractors,
 } from './multiplicationWork.js';
 
 const SITUATIONS = [
@@ -60,13 +64,13 @@ export function createEqualGroupsQuestion(random) {
     prompt: formatStory(groupSize, groupCount),
     answer: multiplyFactors(factors),
     unit,
-    distractors: getProductDistractors(factors),
+    distractors: listProductDistractors(factors),
     clue: formatText`Think of ${groupCount} groups of ${groupSize} ${unit}. Work on one place at a time.`,
     steps: [
       formatText`There are ${groupCount} equal groups of ${groupSize}, so multiply.`,
       ...explainMultiplication(factors),
       `${formatProductEquation([groupCount, groupSize])} ${unit}.`,
     ],
-    explanationPicture: drawColumnWork(factors),
+    explanationPicture: drawMultiplicationWork(factors),
   });
 }

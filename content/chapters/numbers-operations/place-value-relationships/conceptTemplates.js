@@ -5,6 +5,8 @@ import {
   drawNumberWithDigit,
   formatText,
   getPlaceName,
+  getRegionLabel,
+  mapResponse,
   NONZERO_DIGITS,
   replaceDigit,
 } from '../../../authoring/index.js';
@@ -26,7 +28,6 @@ export function createTenTimesDigitQuestion(random) {
     digit,
   );
   const figure = drawPlaceValueChart({ values: [chartValue], header: 'letters', isTappable: true });
-  const answerRegion = figure.regions.find((region) => region.id === String(answer));
   return createTapFigureQuestion({
     prompt: formatText`Tap the digit in the chart that is worth **10 times as much** as the ${digit} in ${sourceValue}.`,
     figure,
@@ -39,7 +40,7 @@ export function createTenTimesDigitQuestion(random) {
     steps: [
       formatText`The ${digit} in ${sourceValue} is worth ${digit * placeValue}.`,
       formatText`10 × ${digit * placeValue} = ${digit * answer}, so look in the ${getPlaceName(answer)} place.`,
-      `That is the ${digit} in ${answerRegion.label}.`,
+      `That is the ${digit} in ${getRegionLabel(figure, answer)}.`,
     ],
   });
 }
@@ -91,7 +92,7 @@ export function createDigitReasonQuestion(random) {
     prompt: formatText`Look at the ${digit} in **${firstValue}**. How does it compare with the ${digit} in ${secondValue}?`,
     answer,
     distractors: [
-      { ...shifted, response: formatReason('times', shifted.response) },
+      mapResponse(shifted, (response) => formatReason('times', response)),
       {
         response: formatReason('more than', digitValue),
         misconceptionId: 'additive-comparison-substituted',

@@ -8,11 +8,11 @@ import {
   formatText,
   getDigit,
   getExpandedAddends,
+  getLetter,
   getPlaceName,
   replaceDigit,
   splitIntoPlaces,
 } from '../../../authoring/index.js';
-import { getLetter } from '../../../figures/parts/panels.js';
 import {
   drawPlaceValueChart,
   drawPlaceValueDisks,

@@ -4,6 +4,7 @@ import {
   formatPlaceCount,
   formatText,
   getPlaceName,
+  mapResponse,
   NONZERO_DIGITS,
 } from '../../../authoring/index.js';
 import { drawPlaceValueChart } from '../../../figures/placeValueChart/index.js';
@@ -53,7 +54,7 @@ export function createMoreOrLessQuestion(random) {
   return createNumericQuestion({
     prompt: formatText`What number is ${placeValue} **${comparative}** than ${value}?`,
     answer,
-    distractors: [{ ...shiftedAmount, response: value + sign * shiftedAmount.response }],
+    distractors: [mapResponse(shiftedAmount, (response) => value + sign * response)],
     clue: formatText`Find the ${getPlaceName(placeValue)} digit in ${value}. How will it change?`,
     steps: [
       formatText`${placeValue} is ${formatPlaceCount(1, placeValue)}, so look at the ${getPlaceName(placeValue)} place.`,

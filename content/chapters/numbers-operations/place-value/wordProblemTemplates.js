@@ -9,6 +9,7 @@ import {
   getDigit,
   getExpandedAddends,
   getPlaceName,
+  mapResponses,
   NONZERO_DIGITS,
   pickChild,
   replaceDigit,
@@ -60,7 +61,7 @@ export function createCrowdSizeQuestion(random) {
   return createChoiceQuestion({
     prompt: formatText`${opening} In the number of ${people}, the digit ${digit} is worth **${digitValue}**. Which number could it be?`,
     answer,
-    distractors: adjacentPlaces.map((place) => ({ ...place, response: moveDigit(place.response) })),
+    distractors: mapResponses(adjacentPlaces, moveDigit),
     wrongChoices: splitIntoPlaces(answer).map((place) => moveDigit(place.placeValue)),
     clue: formatText`In which place is the digit ${digit} worth ${digitValue}? Check that place in each number.`,
     steps: [

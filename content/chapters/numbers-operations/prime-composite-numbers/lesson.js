@@ -1,15 +1,15 @@
 import {
   createExampleBlock,
   createFigureBlock,
-  createRange,
   createTextBlock,
   createWatchOutBlock,
+  listIntegers,
 } from '../../../authoring/index.js';
 import { drawDotArrays } from '../../../figures/dotArray.js';
 import { drawNumberGrid } from '../../../figures/numberGrid.js';
 import { drawFactorArrays, isPrime } from '../shared/factors.js';
 
-const CHART_VALUES = createRange(30).map((index) => index + 1);
+const CHART_VALUES = listIntegers(1, 30);
 
 export default {
   blocks: [

@@ -4,6 +4,7 @@ import {
   createRange,
   formatList,
   formatNumberWords,
+  formatYesNoChoice,
   pickChild,
   sumBy,
 } from '../../../authoring/index.js';
@@ -76,9 +77,9 @@ const FALSE_CLAIMS = [
 const multiplyValues = (values) => values.reduce((product, value) => product * value);
 
 const LEAST_PRIME_TASKS = [
-  { verb: 'Add', operator: '+', primeCount: 2, combine: sumBy },
-  { verb: 'Add', operator: '+', primeCount: 4, combine: sumBy },
-  { verb: 'Multiply', operator: '×', primeCount: 3, combine: multiplyValues },
+  { verb: 'Add', operator: '+', primeCount: 2, combineValues: sumBy },
+  { verb: 'Add', operator: '+', primeCount: 4, combineValues: sumBy },
+  { verb: 'Multiply', operator: '×', primeCount: 3, combineValues: multiplyValues },
 ];
 
 export function createSpecialNumberQuestion(random) {
@@ -86,7 +87,7 @@ export function createSpecialNumberQuestion(random) {
   const { value, claimedClass } = random.pickInRotation(SPECIAL_NUMBER_CLAIMS);
   const [correctChoice, ...otherChoices] = ARGUMENTS_BY_VALUE[value].map(
     ({ numberClass, reason, misconceptionId }) => ({
-      response: `${numberClass === claimedClass ? 'Yes' : 'No'}. ${reason}`,
+      response: formatYesNoChoice(numberClass === claimedClass, `${reason}`),
       misconceptionId,
     }),
   );
@@ -122,20 +123,20 @@ export function createCounterexampleQuestion(random) {
 }
 
 export function createLeastPrimesQuestion(random) {
-  const { verb, operator, primeCount, combine } = random.pickInRotation(LEAST_PRIME_TASKS);
+  const { verb, operator, primeCount, combineValues } = random.pickInRotation(LEAST_PRIME_TASKS);
   const primes = classifyRange(2, 10).primes.slice(0, primeCount);
   const oddNumbers = createRange(primeCount).map((index) => 2 * index + 1);
   const countWord = formatNumberWords(primeCount);
-  const answer = combine(primes);
+  const answer = combineValues(primes);
   return createNumericQuestion({
     prompt: `A secret number opens a lock. ${verb} the ${countWord} smallest prime numbers to find it. What is the secret number?`,
     answer,
     distractors: [
       {
-        response: combine([1, ...primes.slice(0, -1)]),
+        response: combineValues([1, ...primes.slice(0, -1)]),
         misconceptionId: 'one-classified-as-prime',
       },
-      { response: combine(oddNumbers), misconceptionId: 'parity-as-primality' },
+      { response: combineValues(oddNumbers), misconceptionId: 'parity-as-primality' },
     ],
     clue: `Count up from 1, and keep only numbers with exactly two factors. Stop when you have ${countWord}.`,
     steps: [

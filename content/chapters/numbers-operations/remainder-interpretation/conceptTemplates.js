@@ -2,10 +2,11 @@ import {
   createChoiceQuestion,
   createRange,
   createTapFigureQuestion,
+  formatDivisionEquation,
+  getLetter,
+  getOptionLetter,
 } from '../../../authoring/index.js';
-import { getLetter } from '../../../figures/parts/panels.js';
 import { drawTapeDiagram } from '../../../figures/tapeDiagram/index.js';
-import { formatDivisionEquation } from '../shared/division.js';
 import { drawStory, explainStoryDivision } from './stories.js';
 
 export function createResultMeaningQuestion(random) {
@@ -60,7 +61,7 @@ export function createMatchingTapeQuestion(random) {
     answer: getLetter(answerIndex),
     distractors: [
       {
-        response: getLetter(sizeLists.indexOf(droppedSizes)),
+        response: getOptionLetter(sizeLists, droppedSizes),
         misconceptionId: 'remainder-rounding-reversed',
       },
     ],

@@ -1,5 +1,9 @@
-import { createChoiceQuestion, pickChild } from '../../../authoring/index.js';
-import { formatDivision, formatDivisionResult } from '../shared/division.js';
+import {
+  createChoiceQuestion,
+  formatDivision,
+  formatDivisionResult,
+  pickChild,
+} from '../../../authoring/index.js';
 import { drawStory, interpretByRoundingDown, interpretByRoundingUp } from './stories.js';
 
 /** Returns both ways to count the groups of `story`. The one to ask about comes first. */

@@ -1,14 +1,15 @@
+import {
+  areItemsDistinct,
+  formatDivision,
+  formatDivisionEquation,
+} from '../../../authoring/index.js';
 import { createEqualSegments, drawTapeDiagram } from '../../../figures/tapeDiagram/index.js';
 import {
   applyQuotientRemainderSwap,
   applyRemainderRoundingReversed,
 } from '../../../misconceptions/rules/multiplicationDivision.js';
 import { applyIntermediateResultAsAnswer } from '../../../misconceptions/rules/wordProblems.js';
-import {
-  drawRemainderDivision,
-  formatDivision,
-  formatDivisionEquation,
-} from '../shared/division.js';
+import { drawRemainderDivision } from '../shared/remainderDivision.js';
 import { SITUATIONS } from './situations.js';
 
 /**
@@ -26,7 +27,7 @@ export function drawStory(random, limits) {
         ...limits,
       }),
     ({ divisor, quotient, remainder }) =>
-      new Set([quotient, quotient + 1, remainder, divisor - remainder]).size === 4,
+      areItemsDistinct([quotient, quotient + 1, remainder, divisor - remainder]),
   );
   return {
     ...situation,
@@ -54,7 +55,7 @@ export function drawStoryTape({ dividend, divisor, quotient, remainder, items })
 
 // Each `interpret…` function returns `{ question, answer, unit, distractors, clue, steps }`.
 
-function getGroupCountDistractors({ dividend, divisor }, answer) {
+function listGroupCountDistractors({ dividend, divisor }, answer) {
   return [
     applyRemainderRoundingReversed(dividend, divisor, answer),
     applyQuotientRemainderSwap(dividend, divisor, 'quotient'),
@@ -67,7 +68,7 @@ export function interpretByRoundingUp(story) {
     question: questions.roundUp,
     answer: quotient + 1,
     unit: groups,
-    distractors: getGroupCountDistractors(story, quotient + 1),
+    distractors: listGroupCountDistractors(story, quotient + 1),
     clue: `Think about ${formatDivision(story)}. Where will the leftover ${items} go?`,
     steps: [
       explainStoryDivision(story),
@@ -83,7 +84,7 @@ export function interpretByRoundingDown(story) {
     question: questions.roundDown,
     answer: quotient,
     unit: groups,
-    distractors: getGroupCountDistractors(story, quotient),
+    distractors: listGroupCountDistractors(story, quotient),
     clue: `Think about ${formatDivision(story)}. Are there enough leftover ${items} to fill a ${group}?`,
     steps: [
       explainStoryDivision(story),

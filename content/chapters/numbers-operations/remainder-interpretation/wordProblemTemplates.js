@@ -1,5 +1,4 @@
-import { createNumericQuestion } from '../../../authoring/index.js';
-import { formatDivisionEquation } from '../shared/division.js';
+import { createNumericQuestion, formatDivisionEquation } from '../../../authoring/index.js';
 import {
   drawStory,
   drawStoryTape,

@@ -2,20 +2,18 @@ import {
   createChoiceQuestion,
   createNumericQuestion,
   formatList,
+  formatProduct,
   formatText,
   getExpandedAddends,
+  getLeadingDigit,
+  getPartialFactors,
+  multiplyFactors,
 } from '../../../authoring/index.js';
+import { drawProductModel } from '../../../figures/areaModel.js';
 import {
   applyPartialProductUnshifted,
   applyTrailingZeroOmitted,
 } from '../../../misconceptions/rules/multiplicationDivision.js';
-import {
-  drawProductModel,
-  formatProduct,
-  getLeadingDigit,
-  getPartialFactors,
-  multiplyFactors,
-} from '../shared/products.js';
 import { createCellLabels, drawFactors, explainCell } from './twoDigitFactors.js';
 
 export function createModelProductQuestion(random) {

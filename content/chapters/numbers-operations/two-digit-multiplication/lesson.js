@@ -3,9 +3,10 @@ import {
   createFigureBlock,
   createTextBlock,
   createWatchOutBlock,
+  getPartialFactors,
 } from '../../../authoring/index.js';
+import { drawProductModel } from '../../../figures/areaModel.js';
 import { drawPartialProducts } from '../../../figures/columnArithmetic/index.js';
-import { drawProductModel, getPartialFactors } from '../shared/products.js';
 
 export default {
   blocks: [

@@ -3,25 +3,23 @@ import {
   capitalizeText,
   createChoiceQuestion,
   createNumericQuestion,
-  formatSum,
-  formatText,
-  getExpandedAddends,
-  pickChild,
-} from '../../../authoring/index.js';
-import {
-  applyCrossProductsOmitted,
-  applyPartialProductUnshifted,
-} from '../../../misconceptions/rules/multiplicationDivision.js';
-import {
-  drawProductModel,
   explainPartialProducts,
   formatPartialProductTotal,
   formatProduct,
   formatProductEquation,
+  formatSum,
+  formatText,
+  getExpandedAddends,
   getPartialFactors,
   multiplyFactors,
-} from '../shared/products.js';
-import { drawFactors, explainSplit, getProductDistractors } from './twoDigitFactors.js';
+  pickChild,
+} from '../../../authoring/index.js';
+import { drawProductModel } from '../../../figures/areaModel.js';
+import {
+  applyCrossProductsOmitted,
+  applyPartialProductUnshifted,
+} from '../../../misconceptions/rules/multiplicationDivision.js';
+import { drawFactors, explainSplit, listProductDistractors } from './twoDigitFactors.js';
 
 export function createMultipleOfTenFactorQuestion(random) {
   const [factor] = drawFactors(random);
@@ -49,7 +47,7 @@ export function createTwoDigitProductQuestion(random) {
   return createNumericQuestion({
     prompt: `Find the product.\n${formatProduct(factors)} = ${BLANK}`,
     answer: multiplyFactors(factors),
-    distractors: getProductDistractors(factors),
+    distractors: listProductDistractors(factors),
     clue: `Draw an area model with four boxes. The biggest box is ${formatProduct(getPartialFactors(factors)[0])}.`,
     steps: [
       explainSplit(factors),

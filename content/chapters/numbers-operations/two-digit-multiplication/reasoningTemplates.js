@@ -2,17 +2,15 @@ import {
   createChoiceQuestion,
   createTapFigureQuestion,
   formatList,
-  getExpandedAddends,
-  pickChild,
-} from '../../../authoring/index.js';
-import { getLetter } from '../../../figures/parts/panels.js';
-import {
-  drawProductModel,
   formatProduct,
+  getExpandedAddends,
   getLeadingDigit,
+  getLetter,
   getPartialFactors,
   multiplyFactors,
-} from '../shared/products.js';
+  pickChild,
+} from '../../../authoring/index.js';
+import { drawProductModel } from '../../../figures/areaModel.js';
 import { createCellLabels, drawFactors, explainCell, explainSplit } from './twoDigitFactors.js';
 
 export function createWrongCellQuestion(random) {

@@ -1,22 +1,20 @@
 import {
   formatList,
   formatPlaceCount,
+  formatProduct,
+  formatProductEquation,
   formatSum,
   formatText,
   getExpandedAddends,
+  getLeadingDigit,
   joinDigits,
+  multiplyFactors,
   NONZERO_DIGITS,
 } from '../../../authoring/index.js';
 import {
   applyCrossProductsOmitted,
   applyPartialProductUnshifted,
 } from '../../../misconceptions/rules/multiplicationDivision.js';
-import {
-  formatProduct,
-  formatProductEquation,
-  getLeadingDigit,
-  multiplyFactors,
-} from '../shared/products.js';
 
 /** Draws two 2-digit factors with four different digits from 2 to 9. */
 export function drawFactors(random) {
@@ -25,7 +23,7 @@ export function drawFactors(random) {
 }
 
 /** A child may split either factor, so the unshifted product has two forms. */
-export function getProductDistractors([first, second]) {
+export function listProductDistractors([first, second]) {
   return [
     applyCrossProductsOmitted(first, second),
     applyPartialProductUnshifted(first, second),

@@ -1,12 +1,13 @@
-import { createNumericQuestion, joinDigits } from '../../../authoring/index.js';
 import {
-  drawProductModel,
+  createNumericQuestion,
   explainPartialProducts,
   formatPartialProductTotal,
   formatProduct,
+  joinDigits,
   multiplyFactors,
-} from '../shared/products.js';
-import { explainSplit, getProductDistractors } from './twoDigitFactors.js';
+} from '../../../authoring/index.js';
+import { drawProductModel } from '../../../figures/areaModel.js';
+import { explainSplit, listProductDistractors } from './twoDigitFactors.js';
 
 const SITUATIONS = [
   {
@@ -61,7 +62,7 @@ export function createEqualRowsQuestion(random) {
     prompt: formatStory(...factors),
     answer: multiplyFactors(factors),
     unit,
-    distractors: getProductDistractors(factors),
+    distractors: listProductDistractors(factors),
     clue: `Think of ${groupCount} groups of ${factors[1]} ${unit}. Split both numbers into tens and ones.`,
     steps: [
       `Multiply ${formatProduct(factors)}. ${explainSplit(factors)}`,

@@ -3,12 +3,13 @@ import {
   formatList,
   formatOrdinalWords,
   formatText,
+  getOptionLetter,
   getPlaceName,
+  mapResponse,
   sortBy,
   splitIntoPlaces,
 } from '../../../authoring/index.js';
 import { drawNumberLine } from '../../../figures/numberLine/index.js';
-import { getLetter } from '../../../figures/parts/panels.js';
 import { drawPlaceValueChart } from '../../../figures/placeValueChart/index.js';
 import { applyPlaceValueOffByOne } from '../../../misconceptions/rules/placeValue.js';
 import { drawClosePair, explainComparison, formatTrueInequality } from './numberPairs.js';
@@ -44,7 +45,7 @@ export function createLinePositionQuestion(random) {
   const { offset, columnShift, otherOffsets } = random.pickInRotation(LINE_POSITIONS);
   const shifted = applyPlaceValueOffByOne(offset, columnShift);
   const offsets = sortBy([offset, shifted.response, ...otherOffsets], Number);
-  const answer = getLetter(offsets.indexOf(offset));
+  const answer = getOptionLetter(offsets, offset);
   const value = min + offset;
   const lowerTick = value - (value % 1000);
   return createTapFigureQuestion({
@@ -57,7 +58,7 @@ export function createLinePositionQuestion(random) {
       candidateValues: offsets.map((candidateOffset) => min + candidateOffset),
     }),
     answer,
-    distractors: [{ ...shifted, response: getLetter(offsets.indexOf(shifted.response)) }],
+    distractors: [mapResponse(shifted, (response) => getOptionLetter(offsets, response))],
     clue: formatText`Each space is 1,000. Between which two thousands is ${value}?`,
     steps: [
       formatText`The marks count by 1,000, and ${lowerTick} < ${value} < ${lowerTick + 1000}.`,

@@ -1,4 +1,5 @@
 import {
+  areItemsDistinct,
   BLANK,
   createChoiceQuestion,
   createNumericQuestion,
@@ -10,6 +11,7 @@ import {
   formatText,
   getExpandedAddends,
   joinDigits,
+  mapResponse,
   NONZERO_DIGITS,
   replaceDigit,
   sortBy,
@@ -54,7 +56,7 @@ export function createTrueStatementQuestion(random) {
         response: formatFalseInequality(drawUnequalLengthPair(random, 5), symbol),
         misconceptionId: 'leading-digit-comparison',
       },
-      { ...zeroOmitted, response: formatText`${valueWithZero} = ${zeroOmitted.response}` },
+      mapResponse(zeroOmitted, (response) => formatText`${valueWithZero} = ${response}`),
     ],
     clue: 'In each pair, count the digits and find the greater number. Does the open side of the symbol face it?',
     steps: [
@@ -71,7 +73,7 @@ function drawRearrangedValues(random) {
   const otherDigits = random.pickItems([0, ...NONZERO_DIGITS], 4);
   const values = random.drawUntil(
     () => createRange(3).map(() => joinDigits([firstDigit, ...random.shuffleItems(otherDigits)])),
-    (candidates) => new Set(candidates).size === candidates.length,
+    areItemsDistinct,
   );
   return sortBy(values, Number);
 }
@@ -157,7 +159,7 @@ export function createMixedFormsQuestion(random) {
         response: formatChoice(REVERSED_SYMBOLS[symbol], second),
         misconceptionId: 'comparison-symbol-reversed',
       },
-      { ...zerosOmitted, response: formatChoice('>', zerosOmitted.response) },
+      mapResponse(zerosOmitted, (response) => formatChoice('>', response)),
     ],
     wrongChoices: [
       formatChoice(misreadSymbol, getValue(misreadPlaceValue)),

@@ -5,6 +5,7 @@ import {
   drawDistinctDigitNumber,
   formatNumber,
   formatText,
+  formatYesNo,
   joinDigits,
   NONZERO_DIGITS,
   pickChild,
@@ -63,7 +64,7 @@ export function createFirstDigitClaimQuestion(random) {
   const [lesserAmount, greaterAmount] = [lesserPlace, greaterPlace].map(({ digit, placeValue }) =>
     formatNumber(digit * placeValue),
   );
-  const [verdict, wrongVerdict] = isClaimTrue ? ['Yes', 'No'] : ['No', 'Yes'];
+  const [verdict, wrongVerdict] = [isClaimTrue, !isClaimTrue].map(formatYesNo);
   const formatClaim = isClaimTrue ? formatTrueInequality : formatFalseInequality;
   const symbol = random.pickItem(['<', '>']);
   const valueReason = `because ${greaterAmount} is more than ${lesserAmount}.`;

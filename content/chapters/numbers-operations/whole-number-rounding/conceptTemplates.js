@@ -4,9 +4,10 @@ import {
   createTapFigureQuestion,
   formatNumber,
   formatText,
+  getOptionLetter,
+  mapResponse,
 } from '../../../authoring/index.js';
 import { drawNumberLine } from '../../../figures/numberLine/index.js';
-import { getLetter } from '../../../figures/parts/panels.js';
 import {
   applyPlaceValueOffByOne,
   applyRoundingTruncation,
@@ -32,7 +33,7 @@ export function createNearestMultipleQuestion(random) {
   const value = multiples[intervalIndex] + tenthCount * tenth + random.drawInteger(1, tenth - 1);
   const { rounded } = getRounding(value, placeValue);
   const truncation = applyRoundingTruncation(value, placeValue);
-  const getPointLetter = (multiple) => getLetter(multiples.indexOf(multiple));
+  const getPointLetter = (multiple) => getOptionLetter(multiples, multiple);
   const figure = drawNumberLine({
     min,
     max: multiples.at(-1),
@@ -51,9 +52,7 @@ export function createNearestMultipleQuestion(random) {
       altText: formatText`A number line with a dot at ${value}. ${pointDescriptions.join(' ')}`,
     },
     answer: getPointLetter(rounded),
-    distractors: [
-      rounded > value && { ...truncation, response: getPointLetter(truncation.response) },
-    ],
+    distractors: [rounded > value && mapResponse(truncation, getPointLetter)],
     clue: formatText`Look at the two points on either side of ${value}. Which is the shorter trip?`,
     steps: [...explainRounding(value, placeValue), `That is Point ${getPointLetter(rounded)}.`],
   });
@@ -76,7 +75,7 @@ export function createMidpointQuestion(random) {
     }),
     answer: midpoint,
     distractors: [
-      { ...shiftedHalf, response: lower + shiftedHalf.response },
+      mapResponse(shiftedHalf, (response) => lower + response),
       applyIntermediateResultAsAnswer(placeValue / 2),
     ],
     clue: formatText`How far is it from ${lower} to ${upper}? Go half of that distance.`,

@@ -32,7 +32,7 @@ const CARRY_CASES = [
   { digitCount: 6, placeValue: 1000 },
 ];
 
-function createRoundingFields(value, placeValue) {
+function getRoundingFields(value, placeValue) {
   return {
     prompt: formatText`Round ${value} to the **${formatNearestPlace(placeValue)}**.`,
     answer: getRounding(value, placeValue).rounded,
@@ -49,7 +49,7 @@ export function createNamedPlaceQuestion(random) {
     placeValue: placeValue / 10,
   });
   const value = isMidpoint ? getRounding(drawnValue, placeValue).midpoint : drawnValue;
-  const fields = createRoundingFields(value, placeValue);
+  const fields = getRoundingFields(value, placeValue);
   return createNumericQuestion({
     ...fields,
     distractors: [
@@ -64,7 +64,7 @@ export function createCarryQuestion(random) {
   const { digitCount, placeValue } = random.pickInRotation(CARRY_CASES);
   const value = drawCarryValue(random, { digitCount, placeValue });
   return createNumericQuestion({
-    ...createRoundingFields(value, placeValue),
+    ...getRoundingFields(value, placeValue),
     clue: formatText`One neighbor is ${getRounding(value, placeValue).lower}. Add ${placeValue} to find the other neighbor.`,
     explanationPicture: drawRoundingLine(value, placeValue),
   });

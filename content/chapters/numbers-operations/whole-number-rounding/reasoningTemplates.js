@@ -1,9 +1,12 @@
 import {
+  areItemsDistinct,
   createChoiceQuestion,
   createNumericQuestion,
   drawDistinctDigitNumber,
   formatText,
+  formatYesNo,
   getPlaceName,
+  mapResponses,
   pickChild,
 } from '../../../authoring/index.js';
 import {
@@ -70,7 +73,7 @@ export function createWhichPlaceQuestion(random) {
     ROUNDING_PLACE_VALUES.map((place) => getRounding(value, place).rounded);
   const value = random.drawUntil(
     () => drawDistinctDigitNumber(random, 6),
-    (candidate) => new Set(listRoundedValues(candidate)).size === ROUNDING_PLACE_VALUES.length,
+    (candidate) => areItemsDistinct(listRoundedValues(candidate)),
   );
   const { rounded } = getRounding(value, placeValue);
   return createChoiceQuestion({
@@ -99,19 +102,16 @@ export function createRoundingClaimQuestion(random) {
   const { rounded } = getRounding(value, placeValue);
   const distractors = listRoundingDistractors(value, placeValue);
   const claim = random.pickInRotation([rounded, ...distractors.map(({ response }) => response)]);
-  const formatVerdict = (result) =>
-    formatText`${result === claim ? 'Yes' : 'No'}, it rounds to ${result}.`;
+  const formatChoice = (result) =>
+    formatText`${formatYesNo(result === claim)}, it rounds to ${result}.`;
   return createChoiceQuestion({
     prompt: formatText`${child.name} says, “To the ${formatNearestPlace(placeValue)}, ${value} rounds to ${claim}.” Is ${child.subject} right?`,
-    answer: formatVerdict(rounded),
-    distractors: distractors.map((distractor) => ({
-      ...distractor,
-      response: formatVerdict(distractor.response),
-    })),
+    answer: formatChoice(rounded),
+    distractors: mapResponses(distractors, formatChoice),
     clue: formatText`Round ${value} yourself first. Then compare your number with ${child.name}’s.`,
     steps: [
       ...explainRounding(value, placeValue),
-      `Is ${child.name} right? ${formatVerdict(rounded)}`,
+      `Is ${child.name} right? ${formatChoice(rounded)}`,
     ],
   });
 }

@@ -1,5 +1,5 @@
-import { createRandom } from '../../../authoring/random.js';
-import { getTapResponses, shuffleCandidates } from './tapResponses.js';
+import { createRandom } from './random.js';
+import { getLetter, getTapResponses, shuffleCandidates, shuffleOptions } from './tapOptions.js';
 
 const candidates = [
   { degrees: 40, misconceptionId: 'acute-obtuse-swap' },
@@ -34,5 +34,17 @@ describe('getTapResponses', () => {
     expect(() => getTapResponses(candidates, ({ degrees }) => degrees >= 90)).toThrow(
       'isCorrect must hold for 1 candidate, but holds for 2',
     );
+  });
+});
+
+describe('shuffleOptions', () => {
+  it('returns the letters of the answer and the distractor', () => {
+    const { options, answer, distractors } = shuffleOptions(createRandom('seed', 0), {
+      answer: '1/2',
+      distractors: [{ response: '2/1', misconceptionId: 'numerator-denominator-swap' }],
+      wrongOptions: ['1/3', '1/4'],
+    });
+    expect(answer).toBe(getLetter(options.indexOf('1/2')));
+    expect(distractors[0].response).toBe(getLetter(options.indexOf('2/1')));
   });
 });

@@ -1,10 +1,5 @@
-import {
-  formatSum,
-  formatText,
-  getExpandedAddends,
-  splitIntoPlaces,
-} from '../../../authoring/index.js';
-import { drawAreaModel } from '../../../figures/areaModel.js';
+import { getExpandedAddends } from './placeValue.js';
+import { formatSum, formatText } from './wording.js';
 
 export function multiplyFactors([first, second]) {
   return first * second;
@@ -25,11 +20,6 @@ export function formatProductSum(factorPairs) {
   return formatSum(factorPairs.map((factors) => `(${formatProduct(factors)})`));
 }
 
-/** Gives 4 for 400: the part of a number with its place value lost. */
-export function getLeadingDigit(value) {
-  return splitIntoPlaces(value)[0].digit;
-}
-
 /** Returns the factors of each partial product, in the reading order of the area model. */
 export function getPartialFactors([rowFactor, columnFactor]) {
   return getExpandedAddends(rowFactor).flatMap((rowPart) =>
@@ -41,15 +31,6 @@ export function getPartialFactors([rowFactor, columnFactor]) {
 export function formatPartialProductTotal(factors) {
   const partialProducts = getPartialFactors(factors).map(multiplyFactors);
   return formatText`${formatSum(partialProducts)} = ${multiplyFactors(factors)}`;
-}
-
-/** Splits both factors by place. `parameters` are passed on to `drawAreaModel`. */
-export function drawProductModel([rowFactor, columnFactor], parameters) {
-  return drawAreaModel({
-    rowParts: getExpandedAddends(rowFactor),
-    columnParts: getExpandedAddends(columnFactor),
-    ...parameters,
-  });
 }
 
 export function explainPartialProducts(factors) {

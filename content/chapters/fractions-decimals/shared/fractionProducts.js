@@ -1,4 +1,5 @@
 import {
+  convertToPartCount,
   createRange,
   formatDenominatorWords,
   formatFraction,
@@ -99,4 +100,12 @@ export function drawProductJumps({
 /** Draws one bar for each of at most 4 groups. */
 export function drawProductBars({ multiplier, numerator, denominator }) {
   return drawFractionBar({ bars: createRange(multiplier).map(() => ({ numerator, denominator })) });
+}
+
+/** Returns `[sum, mixedNumber]`: the distractors for the number of parts in `product`. */
+export function listPartCountDistractors({ multiplier, numerator, denominator }) {
+  return [
+    applyWholeAsNumeratorUnits({ whole: multiplier, numerator, denominator }),
+    applyProductAsMixedNumber(multiplier, { numerator, denominator }),
+  ].map((distractor) => convertToPartCount(distractor, denominator));
 }

@@ -1,4 +1,5 @@
-import { formatNumber, formatText } from '../../../authoring/index.js';
+import { formatNumber } from '../../src/domain/numberFormat.js';
+import { formatText } from './wording.js';
 
 /** @typedef {{ dividend: number, divisor: number, quotient: number, remainder: number }} Division */
 
@@ -7,22 +8,14 @@ export function createDivision({ divisor, quotient, remainder = 0 }) {
   return { dividend: divisor * quotient + remainder, divisor, quotient, remainder };
 }
 
-/**
- * Draws a division with a remainder. Its divisor, quotient and remainder all differ, so that a
- * response shows which of them the child meant.
- * @returns {Division}
- */
-export function drawRemainderDivision(random, limits) {
-  const { divisor, minQuotient = 3, maxQuotient = 9, minRemainder = 1 } = limits;
-  return random.drawUntil(
-    () =>
-      createDivision({
-        divisor,
-        quotient: random.drawInteger(minQuotient, maxQuotient),
-        remainder: random.drawInteger(minRemainder, divisor - 1),
-      }),
-    ({ quotient, remainder }) => quotient !== remainder && quotient !== divisor,
-  );
+/** @returns {Division} */
+export function divideWithRemainder(dividend, divisor) {
+  return {
+    dividend,
+    divisor,
+    quotient: Math.floor(dividend / divisor),
+    remainder: dividend % divisor,
+  };
 }
 
 /** Gives "38 ÷ 5". */
