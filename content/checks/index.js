@@ -1,4 +1,3 @@
-import { chapters as curriculumChapters } from '../curriculum/chapters.js';
 import { misconceptions } from '../misconceptions/index.js';
 import { BANK_RULES } from './bankRules/index.js';
 import { CHAPTER_RULES } from './chapterRules/index.js';
@@ -17,14 +16,4 @@ export function checkChapter({ chapter, pictures }) {
   const schemaFindings = schemaRule.check(content);
   if (schemaFindings.length > 0) return schemaFindings;
   return CHAPTER_RULES.flatMap((rule) => rule.check(content));
-}
-
-/**
- * Runs the rules that apply to the bank as a whole. It does not run the chapter rules.
- * @param {{ chapters: object[], pictures: object[] }} bank Every built chapter and picture.
- * @returns {import('./rule.js').Finding[]}
- */
-export function checkBank({ chapters, pictures }) {
-  const bank = { chapters, pictures, misconceptions, curriculumChapters };
-  return BANK_RULES.flatMap((rule) => rule.check(bank));
 }

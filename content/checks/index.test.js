@@ -1,6 +1,6 @@
 import { readdirSync } from 'node:fs';
 import { buildChapter, buildQuestion } from '../../test/support/contentCheckFixtures.js';
-import { BANK_RULES, CHAPTER_RULES, checkBank, checkChapter } from './index.js';
+import { BANK_RULES, CHAPTER_RULES, checkChapter } from './index.js';
 
 describe('checkChapter', () => {
   it('names the rule and the item of a finding', () => {
@@ -15,13 +15,6 @@ describe('checkChapter', () => {
   it('returns only schema findings for malformed content', () => {
     const chapter = buildChapter({ questions: [buildQuestion({ explanation: undefined })] });
     expect(checkChapter({ chapter, pictures: [] })).toMatchObject([{ rule: 'schema' }]);
-  });
-});
-
-describe('checkBank', () => {
-  it('reports an incomplete bank', () => {
-    const findings = checkBank({ chapters: [buildChapter()], pictures: [] });
-    expect(findings.map((finding) => finding.rule)).toContain('chapter-count');
   });
 });
 

@@ -12,7 +12,6 @@ const TITLE_HEIGHT = 20;
 const TICK_REACH = 5;
 const LABELED_TICK_REACH = 9;
 const LABEL_GAP = 4;
-const MIN_LABEL_SPACING = 1.5;
 const LETTER_RADIUS = 12;
 const MAX_JUMP_RISE = 24;
 
@@ -23,21 +22,11 @@ function createVerticalSegment(x, topY, bottomY) {
   ];
 }
 
-/** Gives each labeled mark the first `level` at which its label clears the labels before it. */
-function stackLabels(marks) {
-  const stackedMarks = [];
-  for (const mark of marks.filter(({ label }) => label)) {
-    const { width, height } = measureLabel(mark.label);
-    const usedLevels = stackedMarks
-      .filter((other) => Math.abs(other.x - mark.x) < (other.width + width) / 2 + MIN_LABEL_SPACING)
-      .map((other) => other.level);
-    let level = 0;
-    while (usedLevels.includes(level)) level += 1;
-    stackedMarks.push({ ...mark, width, height, level });
-  }
-  const levelHeight = Math.max(0, ...stackedMarks.map((mark) => mark.height + LABEL_GAP));
-  const levelCount = Math.max(0, ...stackedMarks.map((mark) => mark.level + 1));
-  return { marks: stackedMarks, levelHeight, height: levelHeight * levelCount };
+/** Returns the `marks` that have a label, and the height of their row. */
+function layOutLabelRow(marks) {
+  const labeledMarks = marks.filter(({ label }) => label);
+  const heights = labeledMarks.map(({ label }) => measureLabel(label).height + LABEL_GAP);
+  return { marks: labeledMarks, height: Math.max(0, ...heights) };
 }
 
 function layOutTitle({ title }) {
@@ -49,13 +38,13 @@ function layOutTitle({ title }) {
 function layOutPoints({ points }, getX) {
   const color = palette.darkPurple;
   const positionedPoints = points.map((point) => ({ ...point, x: getX(point.value) }));
-  const labels = stackLabels(positionedPoints);
+  const labels = layOutLabelRow(positionedPoints);
   const drawBand = (topY, axisY) => [
-    labels.marks.map(({ label, x, level }) => {
-      const bottomY = topY + labels.height - level * labels.levelHeight;
+    labels.marks.map(({ label, x }) => {
+      const bottomY = topY + labels.height;
       return [
         createLine(createVerticalSegment(x, bottomY, axisY), { stroke: color, strokeWidth: 1.3 }),
-        createLabel(label, { x, y: bottomY - labels.levelHeight / 2, color }),
+        createLabel(label, { x, y: bottomY - labels.height / 2, color }),
       ];
     }),
     positionedPoints.map(({ x }) =>
@@ -94,13 +83,13 @@ function layOutJumps({ jumps }, getX) {
     const rise = Math.min(MAX_JUMP_RISE, 8 + Math.abs(endX - startX) / 5);
     return { startX, endX, rise, label, x: (startX + endX) / 2 };
   });
-  const labels = stackLabels(arcs);
+  const labels = layOutLabelRow(arcs);
   const drawBand = (topY, axisY) => [
     arcs.map((arc) => createCurvedArrow({ ...arc, y: axisY - TICK_REACH - 1 })),
-    labels.marks.map(({ label, x, level }) =>
+    labels.marks.map(({ label, x }) =>
       createLabel(label, {
         x,
-        y: topY + labels.height - (level + 0.5) * labels.levelHeight,
+        y: topY + labels.height / 2,
         color: palette.darkOrange,
       }),
     ),
@@ -123,15 +112,8 @@ function drawAxis({ ticks }, { getX, axisY }) {
   ];
 }
 
-function drawTickLabels({ marks, levelHeight }, topY) {
-  return marks.map(({ label, x, level }) => [
-    level > 0 &&
-      createLine(createVerticalSegment(x, topY, topY + level * levelHeight), {
-        stroke: palette.gridLine,
-        strokeWidth: 1,
-      }),
-    createLabel(label, { x, y: topY + (level + 0.5) * levelHeight }),
-  ]);
+function drawTickLabels({ marks, height }, topY) {
+  return marks.map(({ label, x }) => createLabel(label, { x, y: topY + height / 2 }));
 }
 
 /** Returns `{ elements, regions, axisY, bottomY }`. `getX` maps a value to its x coordinate. */
@@ -144,7 +126,7 @@ export function drawScale(scale, { getX, topY }) {
     bandY += band.height;
   }
   const axisY = bandY + LABELED_TICK_REACH;
-  const tickLabels = stackLabels(scale.ticks.map((tick) => ({ ...tick, x: getX(tick.value) })));
+  const tickLabels = layOutLabelRow(scale.ticks.map((tick) => ({ ...tick, x: getX(tick.value) })));
   const tickLabelY = axisY + LABELED_TICK_REACH + 2;
   const bottomY = tickLabelY + tickLabels.height;
   const regions = scale.candidateValues.map((value, index) => ({

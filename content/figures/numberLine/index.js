@@ -42,8 +42,7 @@ function drawZoomBeam(primary, secondary) {
 
 /**
  * Draws a number line to scale. Every value is a plain number: `3 / 4` for a fraction, and minutes
- * after midnight for a time. One level holds about 13 fraction labels or 9 mixed-number labels;
- * labels that would collide move to a second level.
+ * after midnight for a time. A line holds about 13 fraction labels or 9 mixed-number labels.
  * @param {object} parameters
  * @param {number} [parameters.min] Defaults to 0.
  * @param {number} parameters.max

@@ -23,11 +23,8 @@ describe('drawNumberLine', () => {
     expect(drawNumberLine(line).altText).toContain('Point A is at the mark 3 spaces after 1.');
   });
 
-  it('moves colliding labels to a second level', () => {
-    const line = { max: 10_000, intervalCount: 10 };
-    expect(drawNumberLine(line).height).toBeGreaterThan(
-      drawNumberLine({ ...line, max: 10 }).height,
-    );
+  it('throws when tick labels collide', () => {
+    expect(() => drawNumberLine({ max: 10_000, intervalCount: 10 })).toThrow('overlaps');
   });
 
   it('takes regions from the secondary scale', () => {

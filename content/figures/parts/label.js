@@ -100,12 +100,12 @@ export function measureLabel(text, fontSize = MIN_FONT_SIZE) {
 }
 
 /** Breaks `text` at spaces into lines no wider than `maxWidth`. A mixed number stays whole. */
-export function wrapLabelText(text, maxWidth, fontSize = MIN_FONT_SIZE) {
+export function wrapLabelText(text, maxWidth) {
   const [firstWord, ...words] = String(text).split(/(?<!\d) | (?!\d+\/)/);
   const lines = [firstWord];
   for (const word of words) {
     const extendedLine = `${lines.at(-1)} ${word}`;
-    if (measureLabel(extendedLine, fontSize).width > maxWidth) lines.push(word);
+    if (measureLabel(extendedLine).width > maxWidth) lines.push(word);
     else lines[lines.length - 1] = extendedLine;
   }
   return lines;

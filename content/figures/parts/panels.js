@@ -4,6 +4,7 @@ import { createRect } from '../../drawing/svg.js';
 import { createFigure, FIGURE_WIDTH } from './figure.js';
 import { createLabel } from './label.js';
 
+const COLUMN_COUNT = 2;
 const PANEL_GAP = 8;
 
 /**
@@ -14,19 +15,12 @@ const PANEL_GAP = 8;
  *   inside `box`, an `{ x, y, width, height }` below the panel's letter.
  * @param {string} options.noun Starts each region label, as in "Shape A".
  */
-export function createPanelFigure({
-  type,
-  items,
-  drawItem,
-  noun,
-  panelHeight = 128,
-  columnCount = 2,
-}) {
-  const width = (FIGURE_WIDTH - 2 - PANEL_GAP * (columnCount - 1)) / columnCount;
+export function createPanelFigure({ type, items, drawItem, noun, panelHeight = 128 }) {
+  const width = (FIGURE_WIDTH - 2 - PANEL_GAP * (COLUMN_COUNT - 1)) / COLUMN_COUNT;
   const panels = items.map((item, index) => {
     const letter = getLetter(index);
-    const x = 1 + (index % columnCount) * (width + PANEL_GAP);
-    const y = 1 + Math.floor(index / columnCount) * (panelHeight + PANEL_GAP);
+    const x = 1 + (index % COLUMN_COUNT) * (width + PANEL_GAP);
+    const y = 1 + Math.floor(index / COLUMN_COUNT) * (panelHeight + PANEL_GAP);
     const frame = { x, y, width, height: panelHeight };
     const innerBox = { x: x + 8, y: y + 22, width: width - 16, height: panelHeight - 30 };
     const { elements, description } = drawItem(item, innerBox);

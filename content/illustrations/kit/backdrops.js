@@ -24,9 +24,9 @@ export function drawGround(y, color) {
   return drawShape(`M-5 ${y}H365V165H-5Z`, color);
 }
 
-export function drawMeadow(skyColor) {
+export function drawMeadow() {
   return stackParts({
-    sky: drawBackground(skyColor),
+    sky: drawBackground(),
     farHills: drawFill('M-5 96Q50 66 120 94T240 90T365 92V165H-5Z', palette.lightGreen),
     lawn: drawShape('M-5 114Q90 100 180 110T365 108V165H-5Z', palette.grass),
   });

@@ -6,10 +6,17 @@ import { createElement, createPath } from '../../drawing/svg.js';
 export const LETTERING_FONT_SIZE = 16;
 
 /** Draws a word on a sign, centered on `x`, with its baseline at `y`. */
-export function drawLettering(text, { x = 0, y, fontSize = LETTERING_FONT_SIZE }) {
+export function drawLettering(text, { x = 0, y }) {
   return createElement(
     'text',
-    { x, y, fontSize, textAnchor: 'middle', fill: palette.ink, stroke: 'none' },
+    {
+      x,
+      y,
+      fontSize: LETTERING_FONT_SIZE,
+      textAnchor: 'middle',
+      fill: palette.ink,
+      stroke: 'none',
+    },
     [text],
   );
 }
