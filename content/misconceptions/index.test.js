@@ -18,4 +18,8 @@ describe('misconceptions', () => {
       expect([2, 3]).toContain(studentFeedback.match(/[.?!]”?( |$)/g).length);
     },
   );
+
+  it.each(misconceptions)('words $id for teachers as well as parents', (misconception) => {
+    expect(Object.values(misconception).join(' ')).not.toMatch(/your child/i);
+  });
 });

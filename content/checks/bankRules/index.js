@@ -1,6 +1,7 @@
 import androidResourceNames from './androidResourceNames.js';
 import chapterCount from './chapterCount.js';
 import figureTypes from './figureTypes.js';
+import freeNeedResolution from './freeNeedResolution.js';
 import illustrations from './illustrations.js';
 import kindShares from './kindShares.js';
 import misconceptionAverage from './misconceptionAverage.js';
@@ -14,6 +15,7 @@ export const BANK_RULES = [
   androidResourceNames,
   chapterCount,
   figureTypes,
+  freeNeedResolution,
   illustrations,
   kindShares,
   misconceptionAverage,

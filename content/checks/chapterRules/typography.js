@@ -14,6 +14,7 @@ const FORBIDDEN_PATTERNS = [
   { pattern: /\S* {2,}\S*|^ \S*|\S* $|\w+ [.,](?![\d.])/m, advice: 'remove the extra space' },
   { pattern: /\w+\.\.(?!\.)/, advice: 'remove the second period' },
   { pattern: /"/, advice: 'use curly quotes “ ”' },
+  { pattern: /\w*'\w*/, advice: 'use a curly apostrophe ’' },
   { pattern: /\*\*/, advice: 'close the bold markup on the same line' },
 ];
 

@@ -26,6 +26,7 @@ describe('typography', () => {
     { text: 'A **factor.', expected: 'bold markup' },
     { text: 'Add  them.', expected: 'extra space' },
     { text: 'It ends at 3 p.m..', expected: 'second period' },
+    { text: "Count Mei's coins.", expected: 'curly apostrophe' },
     { text: 'Say "ten".', expected: 'curly quotes' },
   ])('rejects "$text"', ({ text, expected }) => {
     expect(getTextMessages(rule, text)).toEqual(matchMessage(expected));

@@ -13,8 +13,8 @@ const DEGREES_PER_HOUR = 30;
 function describeClockDirection(degrees) {
   const hour = normalizeDegrees(90 - degrees, 180) / DEGREES_PER_HOUR;
   const earlierHour = Math.floor(hour) || 12;
-  if (Number.isInteger(hour)) return `toward ${earlierHour} o'clock`;
-  return `between ${earlierHour} and ${Math.ceil(hour)} o'clock`;
+  if (Number.isInteger(hour)) return `toward ${earlierHour} o’clock`;
+  return `between ${earlierHour} and ${Math.ceil(hour)} o’clock`;
 }
 
 function layOutStreet({ name, sign, degrees }) {

@@ -80,14 +80,14 @@ export function createHalfOfWholeQuestion(random) {
   const secondHalf = random.drawInteger(minHalf, maxHalf);
   const secondWhole = 2 * secondHalf;
   return createNumericQuestion({
-    prompt: `Half of ${first.name}'s ${whole} is ${firstHalf} ${unit}. ${second.name}'s whole ${whole} is ${secondWhole} ${unit}. How many ${unit} are in 1/2 of ${second.name}'s ${whole}?`,
+    prompt: `Half of ${first.name}’s ${whole} is ${firstHalf} ${unit}. ${second.name}’s whole ${whole} is ${secondWhole} ${unit}. How many ${unit} are in 1/2 of ${second.name}’s ${whole}?`,
     answer: secondHalf,
     unit,
     distractors: [{ response: firstHalf, misconceptionId: 'whole-size-ignored' }],
     clue: `The size of a half depends on its whole. Whose ${whole} does the question ask about?`,
     steps: [
-      `${first.name}'s whole ${whole} is ${2 * firstHalf} ${unit}, and ${second.name}'s is ${secondWhole}. Different wholes have different halves.`,
-      `Half of ${second.name}'s ${whole} is ${secondWhole} ÷ 2 = ${secondHalf} ${unit}.`,
+      `${first.name}’s whole ${whole} is ${2 * firstHalf} ${unit}, and ${second.name}’s is ${secondWhole}. Different wholes have different halves.`,
+      `Half of ${second.name}’s ${whole} is ${secondWhole} ÷ 2 = ${secondHalf} ${unit}.`,
     ],
   });
 }

@@ -67,7 +67,7 @@ export function createSmallerPiecesQuestion(random) {
       `Two ${whole}s are the same size.`,
       `${first.name} splits one into ${base.denominator} equal ${piece}s and ${verb}s ${base.numerator} of them.`,
       `${second.name} splits the other into ${scaled.denominator} equal ${piece}s.`,
-      `How many ${piece}s must ${second.name} ${verb} to match ${first.name}'s amount?`,
+      `How many ${piece}s must ${second.name} ${verb} to match ${first.name}’s amount?`,
     ].join(' '),
     answer: scaled.numerator,
     unit: `${piece}s`,

@@ -35,7 +35,7 @@ const EQUATION_STORIES = [
     denominator: 10,
     reason: 'The plant is the shorter one, so the stick matches the plant plus the gap.',
     formatStory: ({ name }, [height, gap]) =>
-      `${name}'s plant is ${height} meter tall. It is ${gap} meter shorter than the stick beside it. How tall is the stick?`,
+      `${name}’s plant is ${height} meter tall. It is ${gap} meter shorter than the stick beside it. How tall is the stick?`,
   },
   {
     isTotalUnknown: false,
@@ -123,7 +123,7 @@ export function createUnknownBraceQuestion(random) {
     distractors: [{ response: opposite, misconceptionId: 'keyword-operation-inverted' }],
     clue: `First find the letters for ${larger} and ${smaller}. What do the other two letters mark?`,
     steps: [
-      `Letter ${largerLetter} marks ${first.name}'s ${larger} ${unit}, and letter ${smallerLetter} marks ${second.name}'s ${smaller} ${unit}.`,
+      `Letter ${largerLetter} marks ${first.name}’s ${larger} ${unit}, and letter ${smallerLetter} marks ${second.name}’s ${smaller} ${unit}.`,
       `The question asks for ${meaning}, which is letter ${answer}.`,
     ],
   });

@@ -43,10 +43,10 @@ export function drawComparisonTapes({ first, second, larger, smaller, letters })
       tapTarget: 'brace',
     }),
     altText: [
-      `${first.name}'s tape is above ${second.name}'s shorter tape, and their left ends line up.`,
-      `Brace ${largerLetter} spans ${first.name}'s tape.`,
-      `Brace ${smallerLetter} spans ${second.name}'s tape.`,
-      `Brace ${gapLetter} runs from the end of ${second.name}'s tape to the end of ${first.name}'s.`,
+      `${first.name}’s tape is above ${second.name}’s shorter tape, and their left ends line up.`,
+      `Brace ${largerLetter} spans ${first.name}’s tape.`,
+      `Brace ${smallerLetter} spans ${second.name}’s tape.`,
+      `Brace ${gapLetter} runs from the end of ${second.name}’s tape to the end of ${first.name}’s.`,
       `Brace ${totalLetter} joins the two tapes.`,
     ].join(' '),
   };

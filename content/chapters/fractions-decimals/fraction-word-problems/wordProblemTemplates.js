@@ -130,7 +130,7 @@ export function createComparisonStoryQuestion(random) {
       },
       ...applyRegroupingRules(larger, smaller),
     ],
-    clue: `Sketch ${first.name}'s tape above ${second.name}'s. Which operation finds the gap between them?`,
+    clue: `Sketch ${first.name}’s tape above ${second.name}’s. Which operation finds the gap between them?`,
     steps: [
       `The gap is missing, so find ${larger} − ${smaller}.`,
       ...explainMixedDifference(larger, smaller),

@@ -14,7 +14,7 @@ const SITUATIONS = [
     denominator: 8,
     unit: 'slices',
     formatStory: ({ name }, amount) =>
-      `After ${name}'s party, ${amount} pizzas are left. Each slice is 1/8 of a pizza. How many slices are left?`,
+      `After ${name}’s party, ${amount} pizzas are left. Each slice is 1/8 of a pizza. How many slices are left?`,
   },
   {
     denominator: 3,
@@ -32,7 +32,7 @@ const SITUATIONS = [
     denominator: 6,
     unit: 'wedges',
     formatStory: ({ name }, amount) =>
-      `${name}'s team eats ${amount} oranges. Each wedge is 1/6 of an orange. How many wedges does the team eat?`,
+      `${name}’s team eats ${amount} oranges. Each wedge is 1/6 of an orange. How many wedges does the team eat?`,
   },
 ];
 

@@ -32,7 +32,7 @@ export function createSlicesEatenQuestion(random) {
   const remainingCount = denominator - eatenCount;
   const fraction = createFraction(eatenCount, denominator);
   return createFractionQuestion({
-    prompt: `A ${food} was cut into equal ${piece}s. ${child.name}'s family ate ${eatenCount} ${piece}s, and ${remainingCount} are left. What fraction of the ${food} did the family eat?`,
+    prompt: `A ${food} was cut into equal ${piece}s. ${child.name}’s family ate ${eatenCount} ${piece}s, and ${remainingCount} are left. What fraction of the ${food} did the family eat?`,
     answer: fraction,
     distractors: [applyPartToPartFraction(fraction), applyNumeratorDenominatorSwap(fraction)],
     clue: `How many ${piece}s were in the whole ${food} before anyone ate?`,

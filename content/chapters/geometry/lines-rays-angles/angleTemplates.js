@@ -42,7 +42,6 @@ const CORNER_COUNT_CASES = [
   { shape: SHAPES.obtuseTriangle, angleType: 'acute' },
   { shape: SHAPES.pentagon, angleType: 'obtuse' },
   { shape: SHAPES.rightTrapezoid, angleType: 'right' },
-  { shape: SHAPES.acuteTriangle, angleType: 'acute' },
   { shape: SHAPES.kite, angleType: 'obtuse' },
   { shape: SHAPES.hexagon, angleType: 'obtuse' },
   { shape: SHAPES.kite, angleType: 'acute' },
@@ -52,6 +51,7 @@ const RAY_LENGTH_CASES = [
   { shortName: 'A', longName: 'B', shortRayDegrees: 70, longRayDegrees: 25 },
   { shortName: 'B', longName: 'A', shortRayDegrees: 120, longRayDegrees: 35 },
   { shortName: 'A', longName: 'B', shortRayDegrees: 90, longRayDegrees: 90 },
+  { shortName: 'B', longName: 'A', shortRayDegrees: 80, longRayDegrees: 30 },
 ];
 
 const TILTED_ANGLES = [

@@ -30,14 +30,14 @@ export default [
     createQuestion: createEverydayModelQuestion,
   },
   { id: 'angle-count', difficulty: 1, questionCount: 4, createQuestion: createAngleCountQuestion },
-  { id: 'shape-angle', difficulty: 2, questionCount: 7, createQuestion: createShapeAngleQuestion },
+  { id: 'shape-angle', difficulty: 2, questionCount: 6, createQuestion: createShapeAngleQuestion },
   {
     id: 'endpoint-count',
     difficulty: 3,
     questionCount: 4,
     createQuestion: createEndpointCountQuestion,
   },
-  { id: 'ray-length', difficulty: 2, questionCount: 3, createQuestion: createRayLengthQuestion },
+  { id: 'ray-length', difficulty: 2, questionCount: 4, createQuestion: createRayLengthQuestion },
   {
     id: 'tilted-angle',
     difficulty: 3,

@@ -42,7 +42,7 @@ export function createWrongColumnQuestion(random) {
     tapTarget: 'column',
   });
   return createTapFigureQuestion({
-    prompt: `One digit in ${child.name}'s sum is wrong. Tap the column with the wrong digit.`,
+    prompt: `One digit in ${child.name}’s sum is wrong. Tap the column with the wrong digit.`,
     figure,
     answer: placeValue,
     clue: 'Add the numbers yourself, starting with the ones. Compare each digit as you go.',

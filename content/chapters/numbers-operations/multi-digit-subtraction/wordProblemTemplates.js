@@ -28,7 +28,7 @@ const TRIP_SITUATIONS = [
   {
     names: ['Monday', 'Friday'],
     story:
-      "A pilot makes two long flights. How many miles longer is Monday's flight than Friday's?",
+      'A pilot makes two long flights. How many miles longer is Monday’s flight than Friday’s?',
   },
 ];
 

@@ -25,7 +25,7 @@ export function createColumnDiagnosisQuestion(random, fields) {
   const result = distractor?.response ?? work.result;
   const formatChoice = (text) => `${capitalizeText(child.subject)} ${text}.`;
   return createChoiceQuestion({
-    prompt: `Check ${child.name}'s work. Which sentence is true?`,
+    prompt: `Check ${child.name}’s work. Which sentence is true?`,
     picture: drawColumnArithmetic({ ...work, result }),
     answer: formatChoice(description),
     // A child with the same misconception gets the same result, and so finds no mistake.
