@@ -46,7 +46,7 @@ export function createWrongArgument({ response, misconceptionId }, formatReason)
 
 /**
  * Creates a choice question that asks whether `child` is right. The choice made from `claim` starts
- * with "Yes" and the others with "No". The verdict is appended to the last step.
+ * with "Yes" and the others with "No". The conclusion is appended to the last step.
  * @param {object} fields The fields of `createChoiceQuestion`, and:
  * @param {{ name: string, subject: string }} fields.child
  * @param {string} fields.prompt Tells what the child claims. "Is she right?" is appended.

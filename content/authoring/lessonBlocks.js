@@ -1,3 +1,5 @@
+import { WATCH_OUT_PREFIX } from '../../src/domain/lesson.js';
+
 export function createTextBlock(body) {
   return { type: 'text', body, picture: null };
 }
@@ -13,5 +15,5 @@ export function createExampleBlock({ problem, steps, picture = null }) {
 }
 
 export function createWatchOutBlock(body) {
-  return createTextBlock(`**Watch out!** ${body}`);
+  return createTextBlock(WATCH_OUT_PREFIX + body);
 }

@@ -1,6 +1,6 @@
 import { splitLines } from './mathText.js';
 
-const WATCH_OUT_PREFIX = '**Watch out!** ';
+export const WATCH_OUT_PREFIX = '**Watch out!** ';
 
 /** Returns the text of a "Watch out" block without its heading, or null for any other block. */
 export function getWatchOutText({ body }) {

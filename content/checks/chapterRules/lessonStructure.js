@@ -1,4 +1,4 @@
-import { getWatchOutText } from '../../../src/domain/lesson.js';
+import { getWatchOutText, WATCH_OUT_PREFIX } from '../../../src/domain/lesson.js';
 import { splitLines } from '../../../src/domain/mathText.js';
 import { createChapterRule } from '../rule.js';
 
@@ -28,6 +28,6 @@ export default createChapterRule('lesson-structure', ({ lessonBlocks }, { pictur
         steps.length < MIN_EXAMPLE_STEP_COUNT &&
         `example "${problem}" needs at least ${MIN_EXAMPLE_STEP_COUNT} steps`,
     ),
-    !hasWatchOut && 'lesson needs a "Watch out!" block (createWatchOutBlock)',
+    !hasWatchOut && `lesson needs a text block that starts with "${WATCH_OUT_PREFIX}"`,
   ];
 });
