@@ -1,4 +1,5 @@
 import { buildAssignment, MISCONCEPTION_ID } from '../../test/support/domainBuilders.js';
+import { buildPlayer } from '../../test/support/progressBuilders.js';
 import {
   addAssignment,
   cancelAssignment,

@@ -2,11 +2,16 @@ import { useState } from 'react';
 import Calculator from '@/components/calculator/Calculator';
 import Screen from '@/components/common/Screen';
 
-export default function CalculatorScreen({ navigation }) {
+// Holds the state, so that a key press does not re-render the screen around it.
+function StandaloneCalculator() {
   const [state, setState] = useState();
+  return <Calculator state={state} onStateChange={setState} />;
+}
+
+export default function CalculatorScreen({ navigation }) {
   return (
     <Screen title="Calculator" onBack={navigation.goBack} isScrollable={false}>
-      <Calculator state={state} onStateChange={setState} />
+      <StandaloneCalculator />
     </Screen>
   );
 }

@@ -23,7 +23,7 @@ describe('the calculator from the drawer', () => {
     await openMenuItem('Calculator');
   });
 
-  it('shows Error for 1 ÷ 0, and C clears it (acceptance check 8)', async () => {
+  it('shows Error for 1 ÷ 0, and C clears it', async () => {
     await pressControls(['1', 'Divided by', '0', 'Equals']);
     expect(getCalculatorResult()).toHaveTextContent('Error');
 
@@ -168,4 +168,15 @@ describe('a drawing made during a quiz', () => {
     expect(screen.getByLabelText('Undo')).toBeDisabled();
     expect(getShownStrokes()).toEqual([]);
   });
+});
+
+it('keeps the calculator’s result until the question changes', async () => {
+  await launchToQuiz([findQuestionOfKind('numeric')]);
+  await pressControls(['Calculator', '7', 'Close', 'Calculator']);
+  expect(getCalculatorResult()).toHaveTextContent('7');
+
+  await pressControl('Close');
+  await answerQuestion();
+  await pressControl('Calculator');
+  expect(getCalculatorResult()).toHaveTextContent('0');
 });

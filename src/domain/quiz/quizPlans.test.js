@@ -60,7 +60,10 @@ it.each([
   'credits the $expectedId assignment when the older has the scores $scores',
   ({ scores, expectedId }) => {
     const player = buildPlayer({
-      assignments: [buildAssignment({ id: 'older', scores }), buildAssignment({ id: 'newer' })],
+      assignments: [
+        buildAssignment({ id: 'older', misconceptionId: MISCONCEPTION_ID, scores }),
+        buildAssignment({ id: 'newer' }),
+      ],
     });
     const plan = createQuizPlan(
       player,
