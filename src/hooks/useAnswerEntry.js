@@ -1,5 +1,6 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useCallback, useState } from 'react';
+import { createStore } from 'zustand/vanilla';
 import { applyKeypadKey, createAnswerEntry, getEntryResponse } from '@/domain/answerEntry';
 import { hasCompletedStreak } from '@/domain/quiz/quizQueries';
 import { selectActivePlayer } from '@/stores/playerStore';
@@ -11,18 +12,25 @@ export function useAnswerEntry(question, removedChoices) {
   const { playerStore } = useAppContext();
   const { getGrade, submitResponse } = useQuizActions();
   const playSound = usePlaySound();
-  const [entry, setEntry] = useState(() => createAnswerEntry(question));
+  // Only AnswerInput subscribes, so a key press does not render the whole question again.
+  const [entryStore] = useState(() => createStore(() => createAnswerEntry(question)));
   const [errorMessage, setErrorMessage] = useState(null);
 
-  const pressKey = useCallback((key) => {
-    setEntry((currentEntry) => applyKeypadKey(currentEntry, key));
-    setErrorMessage(null);
-  }, []);
+  const pressKey = useCallback(
+    (key) => {
+      entryStore.setState((entry) => applyKeypadKey(entry, key));
+      setErrorMessage(null);
+    },
+    [entryStore],
+  );
 
-  function changeEntry(changes) {
-    setEntry({ ...entry, ...changes });
-    setErrorMessage(null);
-  }
+  const changeEntry = useCallback(
+    (changes) => {
+      entryStore.setState(changes);
+      setErrorMessage(null);
+    },
+    [entryStore],
+  );
 
   function celebrateAnswer() {
     const { quiz } = selectActivePlayer(playerStore.getState());
@@ -31,6 +39,7 @@ export function useAnswerEntry(question, removedChoices) {
   }
 
   function checkAnswer() {
+    const entry = entryStore.getState();
     // Fifty-fifty may have removed the selected choice.
     const response = removedChoices.includes(entry.value) ? '' : getEntryResponse(entry);
     const { verdict, message } = getGrade(response);
@@ -38,8 +47,8 @@ export function useAnswerEntry(question, removedChoices) {
     else submitResponse(response);
     if (verdict === 'correct') celebrateAnswer();
     // A second chance starts empty, so that Check cannot spend it on the same answer.
-    if (verdict === 'incorrect') setEntry(createAnswerEntry(question));
+    if (verdict === 'incorrect') entryStore.setState(createAnswerEntry(question));
   }
 
-  return { entry, errorMessage, pressKey, changeEntry, checkAnswer };
+  return { entryStore, errorMessage, pressKey, changeEntry, checkAnswer };
 }

@@ -1,5 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import QuizHeader from '@/components/quiz/QuizHeader';
 import QuizQuestion from '@/components/quiz/QuizQuestion';
 import { useDialogStore, useQuizActions } from '@/hooks/useAppContext';
@@ -34,10 +34,13 @@ export default function QuizScreen({ navigation }) {
     if (isShowingResults) navigation.replace('Results');
   }, [isShowingResults, navigation]);
 
-  function openTool(pressedTool) {
-    if (pressedTool === 'calculator') markAidUsed('calculatorUsed');
-    setTool(pressedTool);
-  }
+  const openTool = useCallback(
+    (pressedTool) => {
+      if (pressedTool === 'calculator') markAidUsed('calculatorUsed');
+      setTool(pressedTool);
+    },
+    [markAidUsed],
+  );
 
   return (
     <QuizQuestion

@@ -4,6 +4,7 @@ import Keypad from '@/components/common/Keypad';
 import Row from '@/components/common/Row';
 import StatusMessage from '@/components/common/StatusMessage';
 import { useDisplay } from '@/hooks/useDisplay';
+import AnswerInput from './AnswerInput';
 import { ANSWER_INPUTS } from './answerInputs';
 
 /**
@@ -13,13 +14,11 @@ import { ANSWER_INPUTS } from './answerInputs';
  */
 export default function AnswerControls({ question, answer, isKeypadCompact, helpBar }) {
   const { isShort } = useDisplay();
-  const { Input, extraKey } = ANSWER_INPUTS[question.kind];
+  const { extraKey } = ANSWER_INPUTS[question.kind];
   const isTyped = extraKey !== undefined;
 
   const message = answer.errorMessage && <StatusMessage message={answer.errorMessage} />;
-  const field = isTyped && (
-    <Input question={question} entry={answer.entry} onChange={answer.changeEntry} />
-  );
+  const field = isTyped && <AnswerInput question={question} answer={answer} />;
   const keypad = isTyped && (
     <Keypad extraKey={extraKey} isCompact={isKeypadCompact} onKeyPress={answer.pressKey} />
   );

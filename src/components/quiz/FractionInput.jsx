@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '@/components/common/AppText';
 import PressableSurface from '@/components/common/PressableSurface';
@@ -10,9 +11,7 @@ const FIELD_LABELS = {
   denominator: 'Bottom number',
 };
 
-function FractionField({ field, entry, onChange }) {
-  const text = entry[field];
-  const isActive = entry.activeField === field;
+const FractionField = memo(function FractionField({ field, text, isActive, onChange }) {
   return (
     <PressableSurface
       variant={isActive ? 'selected' : 'secondary'}
@@ -30,17 +29,26 @@ function FractionField({ field, entry, onChange }) {
       )}
     </PressableSurface>
   );
-}
+});
 
 export default function FractionInput({ question, entry, onChange }) {
+  const renderField = (field) => (
+    <FractionField
+      field={field}
+      text={entry[field]}
+      isActive={entry.activeField === field}
+      onChange={onChange}
+    />
+  );
+
   return (
     <Row style={styles.row}>
       <Row>
-        <FractionField field="whole" entry={entry} onChange={onChange} />
+        {renderField('whole')}
         <View style={styles.stack}>
-          <FractionField field="numerator" entry={entry} onChange={onChange} />
+          {renderField('numerator')}
           <View style={styles.bar} />
-          <FractionField field="denominator" entry={entry} onChange={onChange} />
+          {renderField('denominator')}
         </View>
       </Row>
       {question.unit !== null && <AppText variant="choice">{question.unit}</AppText>}

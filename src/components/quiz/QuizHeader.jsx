@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import AppText from '@/components/common/AppText';
 import IconButton from '@/components/common/IconButton';
@@ -5,6 +6,15 @@ import ProgressBar from '@/components/common/ProgressBar';
 import Row from '@/components/common/Row';
 import { getQuizPosition } from '@/domain/quiz/quizQueries';
 import { useDisplay } from '@/hooks/useDisplay';
+
+// The buttons are memoized because every answer renders the header again.
+const LeaveButton = memo(function LeaveButton({ onLeave }) {
+  return <IconButton icon="close" label="Leave quiz" onPress={onLeave} />;
+});
+
+const ToolButton = memo(function ToolButton({ tool, onOpenTool, ...buttonProps }) {
+  return <IconButton onPress={() => onOpenTool(tool)} {...buttonProps} />;
+});
 
 export default function QuizHeader({ quiz, onLeave, onOpenTool }) {
   const { isNarrow } = useDisplay();
@@ -14,7 +24,7 @@ export default function QuizHeader({ quiz, onLeave, onOpenTool }) {
 
   return (
     <Row>
-      <IconButton icon="close" label="Leave quiz" onPress={onLeave} />
+      <LeaveButton onLeave={onLeave} />
       <Row
         accessible
         aria-label={`Question ${number} of ${isDiagnostic ? 'at most ' : ''}${total}`}
@@ -29,9 +39,9 @@ export default function QuizHeader({ quiz, onLeave, onOpenTool }) {
         </AppText>
       </Row>
       {!isDiagnostic && (
-        <IconButton icon="calculate" label="Calculator" onPress={() => onOpenTool('calculator')} />
+        <ToolButton tool="calculator" icon="calculate" label="Calculator" onOpenTool={onOpenTool} />
       )}
-      <IconButton icon="gesture" label="Blackboard" onPress={() => onOpenTool('blackboard')} />
+      <ToolButton tool="blackboard" icon="gesture" label="Blackboard" onOpenTool={onOpenTool} />
     </Row>
   );
 }

@@ -8,7 +8,7 @@ import { useDisplay } from '@/hooks/useDisplay';
 import { useScrollIntoView } from '@/hooks/useScrollIntoView';
 import AnswerControls from './AnswerControls';
 import AnswerFeedback from './AnswerFeedback';
-import { ANSWER_INPUTS } from './answerInputs';
+import AnswerInput from './AnswerInput';
 import ClueCard from './ClueCard';
 import FeedbackControls from './FeedbackControls';
 import HelpBar from './HelpBar';
@@ -52,7 +52,6 @@ export default function QuizQuestion({
     );
   }
 
-  const { Input } = ANSWER_INPUTS[question.kind];
   const isAnswering = current.phase === 'answering';
   const firstTry = current.phase !== 'answered' && getCurrentAttempt(quiz);
   // A short screen has no room for the help bar among the fixed controls.
@@ -82,12 +81,7 @@ export default function QuizQuestion({
         <>
           {current.clued && <ClueCard clue={question.clue} onLayout={scrollIntoView} />}
           {!isTypedQuestion(question) && (
-            <Input
-              question={question}
-              choices={choices}
-              entry={answer.entry}
-              onChange={answer.changeEntry}
-            />
+            <AnswerInput question={question} choices={choices} answer={answer} />
           )}
           {isShort && helpBar}
         </>
