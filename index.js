@@ -5,11 +5,14 @@ import { createUnreachableBillingService } from '@/services/billing';
 import { createDeviceServices } from '@/services/deviceServices';
 import { createFeedbackService } from '@/services/feedbackApi';
 
+// Release builds block cleartext, so an `http` address is reported like a missing one.
+const feedbackUrl = process.env.EXPO_PUBLIC_FEEDBACK_URL;
+
 const services = {
   ...createDeviceServices(),
   ads: createEmptyAdService(),
   billing: createUnreachableBillingService(),
-  feedback: createFeedbackService(process.env.EXPO_PUBLIC_FEEDBACK_URL),
+  feedback: createFeedbackService(feedbackUrl?.startsWith('https://') ? feedbackUrl : undefined),
 };
 
 function ReleaseRoot() {

@@ -24,9 +24,12 @@ function LoadedApp() {
 
   return (
     <>
-      <ErrorBoundary>
-        <RootNavigator />
-      </ErrorBoundary>
+      {/* Its own provider, so that screens drop their bottom inset while the banner covers it. */}
+      <SafeAreaProvider>
+        <ErrorBoundary>
+          <RootNavigator />
+        </ErrorBoundary>
+      </SafeAreaProvider>
       {isSaveFailing && <SaveFailureBanner />}
       <DialogHost />
     </>

@@ -7,7 +7,10 @@ export function useAccessibilityFocus(isEnabled) {
   const viewRef = useRef(null);
 
   useEffect(() => {
-    if (isEnabled) moveAccessibilityFocus(viewRef.current);
+    if (!isEnabled) return undefined;
+    // This effect can run before Fabric mounts the native view, which then drops the event.
+    const frameId = requestAnimationFrame(() => moveAccessibilityFocus(viewRef.current));
+    return () => cancelAnimationFrame(frameId);
   }, [isEnabled, moveAccessibilityFocus]);
 
   return viewRef;

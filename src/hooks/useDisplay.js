@@ -3,8 +3,8 @@ import { createContext, useContext } from 'react';
 export const DisplayContext = createContext(null);
 
 /**
- * @returns {{ fontScale: number, textScale: number, isNarrow: boolean, isShort: boolean, isTall: boolean, isMotionReduced: boolean }}
- *   `fontScale` is the app's setting, and `textScale` includes the operating system's. `isNarrow`
+ * @returns {{ textScale: number, isNarrow: boolean, isShort: boolean, isTall: boolean, isMotionReduced: boolean }}
+ *   `textScale` is the app's font scale multiplied by the operating system's. `isNarrow`
  *   and `isShort` say that the window is small for its text, so a layout should stack or shrink.
  */
 export function useDisplay() {

@@ -1,6 +1,7 @@
 import { createDrawerNavigator } from '@react-navigation/drawer';
 import { StyleSheet } from 'react-native';
 import DrawerMenu from '@/components/home/DrawerMenu';
+import { useDisabledBackSwipe } from '@/hooks/useDisabledBackSwipe';
 import HomeScreen from '@/screens/HomeScreen';
 import { colors } from '@/theme/tokens';
 
@@ -9,6 +10,9 @@ const Drawer = createDrawerNavigator();
 const renderDrawerContent = ({ navigation }) => <DrawerMenu navigation={navigation} />;
 
 export default function HomeDrawer() {
+  // The swipe that opens the drawer would otherwise return to the player picker.
+  useDisabledBackSwipe();
+
   const screenOptions = {
     headerShown: false,
     drawerType: 'front',

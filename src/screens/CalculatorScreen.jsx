@@ -1,11 +1,16 @@
 import { useState } from 'react';
 import Calculator from '@/components/calculator/Calculator';
 import Screen from '@/components/common/Screen';
+import TextScaleLimit from '@/components/common/TextScaleLimit';
 
 // Holds the state, so that a key press does not re-render the screen around it.
 function StandaloneCalculator() {
   const [state, setState] = useState();
-  return <Calculator state={state} onStateChange={setState} />;
+  return (
+    <TextScaleLimit>
+      <Calculator state={state} onStateChange={setState} />
+    </TextScaleLimit>
+  );
 }
 
 export default function CalculatorScreen({ navigation }) {

@@ -30,10 +30,14 @@ export function createPrintingService() {
 
     /** @param {string} options.fileName A result of `createFileName`. */
     async sharePdf({ html, fileName }) {
-      const rendering = printToFileAsync(getPrintOptions(html));
-      const { uri } = await rejectAfterTimeout(rendering, RENDER_TIMEOUT_MS);
+      const rendering = printToFileAsync({ ...getPrintOptions(html), base64: true });
+      const { uri, base64 } = await rejectAfterTimeout(rendering, RENDER_TIMEOUT_MS);
       const file = getExportFile(fileName);
-      await new File(uri).move(file, { overwrite: true });
+      // Expo Go on Android denies access to `uri`, so `move` would throw there and `exists` is false.
+      file.create({ overwrite: true });
+      file.write(base64, { encoding: 'base64' });
+      const renderedFile = new File(uri);
+      if (renderedFile.exists) renderedFile.delete();
       await shareAsync(file.uri, { mimeType: 'application/pdf' });
     },
 

@@ -43,8 +43,16 @@ describe('the printing service', () => {
     await expect(printing.printHtml(HTML)).rejects.toBe(error);
   });
 
-  it('shares the PDF under the given name', async () => {
-    printToFileAsync.mockResolvedValueOnce({ uri: createCacheFile('1f3a.pdf', '%PDF').uri });
+  it('deletes the rendered PDF after copying it', async () => {
+    const renderedFile = createCacheFile('1f3a.pdf', '%PDF');
+    printToFileAsync.mockResolvedValueOnce({ uri: renderedFile.uri, base64: btoa('%PDF') });
+    await printing.sharePdf({ html: HTML, fileName: 'Report-Ava.pdf' });
+
+    expect(renderedFile.exists).toBe(false);
+  });
+
+  it('shares the PDF under the given name, without access to the rendered file', async () => {
+    printToFileAsync.mockResolvedValueOnce({ uri: 'file:///Print/1f3a.pdf', base64: btoa('%PDF') });
     await printing.sharePdf({ html: HTML, fileName: 'Report-Sam.pdf' });
     const file = new File(shareAsync.mock.lastCall[0]);
 

@@ -12,6 +12,8 @@ export const fontSources = {
 
 /** The limit on the app's font scale multiplied by the operating system's. */
 export const MAX_TEXT_SCALE = 2;
+/** The same limit for keypads, headers and footers. It equals the largest font size setting. */
+export const MAX_FIXED_TEXT_SCALE = 1.4;
 
 // Each weight is a family of its own: on Android, `fontWeight` would select the system font.
 const bodyFont = { family: 'PlusJakartaSans_500Medium', boldFamily: 'PlusJakartaSans_700Bold' };

@@ -1,8 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform } from 'react-native';
 import { getSpokenText } from '@/domain/spokenText';
 import { getAnswerControls } from '../support/answerControls';
-import { flushPromises } from '../support/appDriver';
+import { flushPromises, pressControl } from '../support/appDriver';
 import { findQuestionOfKind, getAllQuestions } from '../support/progressBuilders';
 import {
   answerQuestion,
@@ -10,6 +10,13 @@ import {
   launchToQuiz,
   submitResponse,
 } from '../support/quizDriver';
+
+function getAnnouncement({ props }) {
+  return Platform.select({
+    android: props['aria-live'] === 'polite' && props['aria-label'],
+    ios: AccessibilityInfo.announceForAccessibilityWithOptions.mock.lastCall?.[0],
+  });
+}
 
 // A query by role finds only what a screen reader can focus.
 async function activateControl({ role, name }) {
@@ -56,12 +63,14 @@ it('announces a verdict', async () => {
   await launchToQuiz([findQuestionOfKind('numeric')]);
   await submitResponse(getShownQuestion().answer);
 
-  const { props } = screen.getByTestId('verdict');
-  const announcement = Platform.select({
-    android: props['aria-live'] === 'polite' && props['aria-label'],
-    ios: AccessibilityInfo.announceForAccessibilityWithOptions.mock.lastCall?.[0],
-  });
-  expect(announcement).toMatch(/^Correct\./);
+  expect(getAnnouncement(screen.getByTestId('verdict'))).toMatch(/^Correct\./);
+});
+
+it('announces the typed answer', async () => {
+  await launchToQuiz([findQuestionOfKind('numeric')]);
+  await pressControl('7');
+
+  expect(getAnnouncement(screen.getByLabelText('Your answer: 7'))).toBe('Your answer: 7');
 });
 
 it('moves the focus to each new question', async () => {
@@ -69,5 +78,7 @@ it('moves the focus to each new question', async () => {
   await answerQuestion();
 
   const { prompt, spokenPrompt } = getShownQuestion();
-  expect(focusedViews.at(-1).props['aria-label']).toBe(getSpokenText(spokenPrompt ?? prompt));
+  await waitFor(() =>
+    expect(focusedViews.at(-1).props['aria-label']).toBe(getSpokenText(spokenPrompt ?? prompt)),
+  );
 });

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { parseExample } from '@/domain/lesson';
 import { splitLines } from '@/domain/mathText';
 import { getSpokenText } from '@/domain/spokenText';
@@ -21,6 +22,16 @@ it('reveals an example one step at a time', () => {
   fireEvent.press(screen.getAllByLabelText('Show first step')[0]);
 
   expect(steps.filter(isShown)).toEqual([steps[0]]);
+});
+
+it('announces a revealed step on iOS, which has no live regions', () => {
+  const { steps } = parseExample(chapter.lessonBlocks.find((block) => block.type === 'example'));
+
+  fireEvent.press(screen.getAllByLabelText('Show first step')[0]);
+
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions.mock.lastCall?.[0]).toBe(
+    Platform.select({ ios: getSpokenText(steps[0]) }),
+  );
 });
 
 it('shows every line of the summary on its tab', async () => {

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { getWrongResponse } from '../../dev/simulation/responses';
 import { launchToHome, openPlayer, pressControl, relaunchApp } from '../support/appDriver';
 import { getChapterQuestions } from '../support/progressBuilders';
@@ -64,7 +65,8 @@ describe('after 5 of 10', () => {
   it('leads back to the lesson', async () => {
     await pressControl('Look at the lesson');
 
-    expect(screen.getByRole('tab', { name: 'Lesson' })).toBeSelected();
+    const tabRole = Platform.select({ ios: 'button', android: 'tab' });
+    expect(screen.getByRole(tabRole, { name: 'Lesson' })).toBeSelected();
   });
 
   it('opens a missed question to its answer and explanation', async () => {

@@ -42,7 +42,7 @@ function CalculatorKey({ name, group, symbol, icon, label, columnSpan = 1, onKey
   );
 }
 
-/** Fills its parent, and scrolls only when the system's text scale makes the keys too tall. */
+/** Fills its parent, and scrolls only when the window is too short for the keys. */
 function CalculatorKeypad({ onKeyPress }) {
   return (
     <ScrollView

@@ -1,22 +1,18 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, radii, spacing } from '@/theme/tokens';
 import AppText from './AppText';
+import LiveRegion from './LiveRegion';
 
 const MAX_LARGE_TEXT_LENGTH = 7;
 
 /** Shows what has been typed on the Keypad. */
 export default function AnswerBox({ label, text }) {
   return (
-    <View
-      accessible
-      aria-live="polite"
-      aria-label={`${label}: ${text || 'empty'}`}
-      style={styles.box}
-    >
+    <LiveRegion announcement={`${label}: ${text || 'empty'}`} style={styles.box}>
       <AppText variant={text.length > MAX_LARGE_TEXT_LENGTH ? 'label' : 'heading'} isCentered>
         {text}
       </AppText>
-    </View>
+    </LiveRegion>
   );
 }
 

@@ -1,10 +1,11 @@
 import { StyleSheet, Text } from 'react-native';
 import { useDisplay } from '@/hooks/useDisplay';
 import { colors } from '@/theme/tokens';
-import { MAX_TEXT_SCALE, textVariants } from '@/theme/typography';
+import { textVariants } from '@/theme/typography';
 
 /**
- * All text goes through this component, which applies the font size setting.
+ * All text goes through this component, which applies the font size setting and the system's font
+ * scale. Native scaling is off, because Android's `maxFontSizeMultiplier` ignores `lineHeight`.
  * @param {keyof textVariants} [props.variant]
  * @param {number} [props.sizeRatio] Scales the variant, as for the terms of a fraction.
  */
@@ -17,18 +18,18 @@ export default function AppText({
   style,
   ...textProps
 }) {
-  const { fontScale } = useDisplay();
+  const { textScale } = useDisplay();
   const { family, boldFamily, fontSize, lineHeight } = textVariants[variant];
   const variantStyle = {
     color,
     fontFamily: isBold ? boldFamily : family,
-    fontSize: fontSize * fontScale * sizeRatio,
-    lineHeight: lineHeight * fontScale * sizeRatio,
+    fontSize: fontSize * textScale * sizeRatio,
+    lineHeight: lineHeight * textScale * sizeRatio,
   };
 
   return (
     <Text
-      maxFontSizeMultiplier={MAX_TEXT_SCALE / fontScale}
+      allowFontScaling={false}
       style={[styles.text, isCentered && styles.centered, variantStyle, style]}
       {...textProps}
     />

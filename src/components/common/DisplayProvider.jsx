@@ -21,8 +21,8 @@ export default function DisplayProvider({ children }) {
   const isShort = height / Math.max(textScale, 1) < SHORT_HEIGHT;
   const isTall = height / Math.max(textScale, 1) >= TALL_HEIGHT;
   const display = useMemo(
-    () => ({ fontScale, textScale, isNarrow, isShort, isTall, isMotionReduced }),
-    [fontScale, textScale, isNarrow, isShort, isTall, isMotionReduced],
+    () => ({ textScale, isNarrow, isShort, isTall, isMotionReduced }),
+    [textScale, isNarrow, isShort, isTall, isMotionReduced],
   );
 
   return <DisplayContext value={display}>{children}</DisplayContext>;

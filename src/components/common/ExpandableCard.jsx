@@ -1,9 +1,10 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { spacing } from '@/theme/tokens';
 import Card from './Card';
 import Icon from './Icon';
 import PressableSurface from './PressableSurface';
+import TextColumn from './TextColumn';
 
 /** A card whose `header` shows and hides its children. `label` names it for screen readers. */
 export default function ExpandableCard({ label, header, isInitiallyExpanded = false, children }) {
@@ -17,9 +18,9 @@ export default function ExpandableCard({ label, header, isInitiallyExpanded = fa
         onPress={() => setExpanded(!isExpanded)}
         style={styles.toggle}
       >
-        <View aria-hidden style={styles.header}>
+        <TextColumn aria-hidden style={styles.header}>
           {header}
-        </View>
+        </TextColumn>
         <Icon name={isExpanded ? 'expand-less' : 'expand-more'} />
       </PressableSurface>
       {isExpanded && children}
@@ -28,6 +29,6 @@ export default function ExpandableCard({ label, header, isInitiallyExpanded = fa
 }
 
 const styles = StyleSheet.create({
-  toggle: { flexDirection: 'row', alignItems: 'center', gap: spacing.tiny },
-  header: { flex: 1, gap: spacing.tiny },
+  toggle: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.tiny },
+  header: { gap: spacing.tiny },
 });

@@ -5,6 +5,7 @@ import { colors, MAX_CONTENT_WIDTH, spacing } from '@/theme/tokens';
 import AppText from './AppText';
 import IconButton from './IconButton';
 import Row from './Row';
+import TextScaleLimit from './TextScaleLimit';
 
 /**
  * The frame of every screen: safe area, content width, a scrolling body and a fixed footer.
@@ -47,7 +48,9 @@ export default function Screen({
         {onBack && (
           <Row style={[columnStyle, styles.header]}>
             <IconButton icon="arrow-back" label="Back" onPress={onBack} />
-            <View style={styles.fill}>{!isTitleInBody && titleText}</View>
+            <View style={styles.fill}>
+              <TextScaleLimit>{!isTitleInBody && titleText}</TextScaleLimit>
+            </View>
             {headerAction}
           </Row>
         )}
@@ -67,7 +70,7 @@ export default function Screen({
         )}
         {footer && (
           <View style={[columnStyle, styles.footer, isShort && styles.dividedFooter]}>
-            {footer}
+            <TextScaleLimit>{footer}</TextScaleLimit>
           </View>
         )}
       </View>

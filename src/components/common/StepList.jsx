@@ -4,6 +4,7 @@ import { colors, radii, spacing } from '@/theme/tokens';
 import AppText from './AppText';
 import MathText from './MathText';
 import Row from './Row';
+import TextColumn from './TextColumn';
 
 /** Numbers the lines of a worked solution. */
 export default function StepList({ steps, color }) {
@@ -11,7 +12,7 @@ export default function StepList({ steps, color }) {
   return (
     <View style={styles.list}>
       {steps.map((step, index) => (
-        <Row key={index}>
+        <Row key={index} isSpread>
           <View
             style={[styles.badge, { width: badgeSize, height: badgeSize, backgroundColor: color }]}
           >
@@ -19,7 +20,9 @@ export default function StepList({ steps, color }) {
               {index + 1}
             </AppText>
           </View>
-          <MathText text={step} style={styles.step} />
+          <TextColumn>
+            <MathText text={step} />
+          </TextColumn>
         </Row>
       ))}
     </View>
@@ -29,5 +32,4 @@ export default function StepList({ steps, color }) {
 const styles = StyleSheet.create({
   list: { gap: spacing.medium },
   badge: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
-  step: { flex: 1 },
 });

@@ -1,7 +1,10 @@
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '@/theme/tokens';
 import AppText from './AppText';
 import PressableSurface from './PressableSurface';
+
+// iOS has no trait for `tab`, so VoiceOver would present a tab as plain text.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 /** @param {string[]} props.labels */
 export default function Tabs({ labels, selectedLabel, onSelect }) {
@@ -13,7 +16,7 @@ export default function Tabs({ labels, selectedLabel, onSelect }) {
           <PressableSurface
             key={label}
             variant="plain"
-            role="tab"
+            role={TAB_ROLE}
             aria-label={label}
             aria-selected={isSelected}
             onPress={() => onSelect(label)}

@@ -1,12 +1,12 @@
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useDisplay } from '@/hooks/useDisplay';
 import { colors, radii, spacing } from '@/theme/tokens';
-import { MAX_TEXT_SCALE, textVariants } from '@/theme/typography';
+import { textVariants } from '@/theme/typography';
 import AppText from './AppText';
 import StatusMessage from './StatusMessage';
 
 export default function TextField({ label, errorMessage, multiline = false, ...inputProps }) {
-  const { fontScale } = useDisplay();
+  const { textScale } = useDisplay();
   return (
     <View style={styles.field}>
       <AppText variant="label" aria-hidden>
@@ -15,10 +15,10 @@ export default function TextField({ label, errorMessage, multiline = false, ...i
       <TextInput
         aria-label={label}
         multiline={multiline}
-        maxFontSizeMultiplier={MAX_TEXT_SCALE / fontScale}
+        allowFontScaling={false}
         style={[
           styles.input,
-          { fontSize: textVariants.body.fontSize * fontScale },
+          { fontSize: textVariants.body.fontSize * textScale },
           multiline && styles.multilineInput,
           errorMessage && styles.invalidInput,
         ]}

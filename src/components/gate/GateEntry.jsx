@@ -7,6 +7,7 @@ import Keypad from '@/components/common/Keypad';
 import Row from '@/components/common/Row';
 import Screen from '@/components/common/Screen';
 import StatusMessage from '@/components/common/StatusMessage';
+import TextScaleLimit from '@/components/common/TextScaleLimit';
 import { useDisplay } from '@/hooks/useDisplay';
 import { spacing } from '@/theme/tokens';
 
@@ -54,14 +55,16 @@ export default function GateEntry({
   );
 
   return (
-    <Screen title={title} onBack={onClose} footer={footer}>
-      {!isShort && (
-        <View style={styles.mascot}>
-          <Mascot mood="thinking" size={120} />
-        </View>
-      )}
-      {children}
-    </Screen>
+    <TextScaleLimit>
+      <Screen title={title} onBack={onClose} footer={footer}>
+        {!isShort && (
+          <View style={styles.mascot}>
+            <Mascot mood="thinking" size={120} />
+          </View>
+        )}
+        {children}
+      </Screen>
+    </TextScaleLimit>
   );
 }
 

@@ -4,6 +4,7 @@ import AppText from '@/components/common/AppText';
 import Button from '@/components/common/Button';
 import Card from '@/components/common/Card';
 import Screen from '@/components/common/Screen';
+import TextScaleLimit from '@/components/common/TextScaleLimit';
 import { createRecoveryCode, formatRecoveryCode, PIN_LENGTH } from '@/domain/parentalGate';
 import { usePinStore, useServices } from '@/hooks/useAppContext';
 import { useConfirmDiscard } from '@/hooks/useConfirmDiscard';
@@ -31,14 +32,16 @@ function RecoveryCodeStep({ pin, onSaved }) {
     >
       <Card tone="clue">
         <AppText isCentered>Write this down, then save.</AppText>
-        <AppText
-          variant="title"
-          aria-label={[...recoveryCode].join(' ')}
-          isCentered
-          testID="recovery-code"
-        >
-          {formatRecoveryCode(recoveryCode)}
-        </AppText>
+        <TextScaleLimit>
+          <AppText
+            variant="title"
+            aria-label={[...recoveryCode].join(' ')}
+            isCentered
+            testID="recovery-code"
+          >
+            {formatRecoveryCode(recoveryCode)}
+          </AppText>
+        </TextScaleLimit>
       </Card>
       {status === 'enabled' && <AppText isBold>It replaces your old code.</AppText>}
       <AppText>

@@ -3,12 +3,14 @@ import AppText from '@/components/common/AppText';
 import Button from '@/components/common/Button';
 import Card from '@/components/common/Card';
 import Icon from '@/components/common/Icon';
+import { announceOnIos } from '@/components/common/LiveRegion';
 import MathText from '@/components/common/MathText';
 import Overline from '@/components/common/Overline';
 import Picture from '@/components/common/Picture';
 import Row from '@/components/common/Row';
 import StepList from '@/components/common/StepList';
 import { getWatchOutText, parseExample } from '@/domain/lesson';
+import { getSpokenText } from '@/domain/spokenText';
 import { colors, themeColors } from '@/theme/tokens';
 
 function TextBlock({ block }) {
@@ -41,6 +43,12 @@ function FigureBlock({ block }) {
 function ExampleBlock({ block, themeId, stepCount, onShowStep }) {
   const { problem, steps } = parseExample(block);
   const { main, tint, edge } = themeColors[themeId];
+
+  function showNextStep() {
+    onShowStep();
+    announceOnIos(getSpokenText(steps[stepCount]));
+  }
+
   return (
     <Card style={{ backgroundColor: tint, borderColor: edge }}>
       <Overline text="Example" color={main} />
@@ -57,7 +65,7 @@ function ExampleBlock({ block, themeId, stepCount, onShowStep }) {
           isSmall
           color={main}
           label={stepCount === 0 ? 'Show first step' : 'Show next step'}
-          onPress={onShowStep}
+          onPress={showNextStep}
           style={[styles.stepButton, { borderColor: edge }]}
         />
       )}

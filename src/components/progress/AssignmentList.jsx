@@ -1,9 +1,9 @@
-import { StyleSheet, View } from 'react-native';
 import AppText from '@/components/common/AppText';
 import Card from '@/components/common/Card';
 import IconButton from '@/components/common/IconButton';
 import Row from '@/components/common/Row';
 import Section from '@/components/common/Section';
+import TextColumn from '@/components/common/TextColumn';
 import { library } from '@/content/library';
 import {
   ASSIGNMENT_PASSING_SCORE,
@@ -50,10 +50,10 @@ function AssignmentCard({ player, assignment }) {
 
   return (
     <Card tone={CARD_TONES[status]}>
-      <Row>
-        <View style={styles.title}>
+      <Row isSpread>
+        <TextColumn>
           <AppText variant="label">{title}</AppText>
-        </View>
+        </TextColumn>
         {status !== 'done' && (
           <IconButton
             icon="delete-outline"
@@ -84,7 +84,3 @@ export default function AssignmentList({ player }) {
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  title: { flex: 1 },
-});

@@ -5,6 +5,7 @@ import Card from '@/components/common/Card';
 import MathText from '@/components/common/MathText';
 import Picture from '@/components/common/Picture';
 import Screen from '@/components/common/Screen';
+import TextScaleLimit from '@/components/common/TextScaleLimit';
 import { getPicture } from '@/content/pictures';
 import { spacing } from '@/theme/tokens';
 import TapFigure from './TapFigure';
@@ -57,7 +58,9 @@ export function QuizToolOverlay({
       </Card>
       <View style={styles.tool}>
         {tool === 'calculator' ? (
-          <Calculator state={calculation} onStateChange={onCalculationChange} onClose={onClose} />
+          <TextScaleLimit>
+            <Calculator state={calculation} onStateChange={onCalculationChange} onClose={onClose} />
+          </TextScaleLimit>
         ) : (
           <Blackboard drawing={drawing} onDrawingChange={onDrawingChange} onClose={onClose} />
         )}

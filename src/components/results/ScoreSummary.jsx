@@ -5,6 +5,7 @@ import Card from '@/components/common/Card';
 import ScaleIn from '@/components/common/ScaleIn';
 import StarRating from '@/components/common/StarRating';
 import StatusMessage from '@/components/common/StatusMessage';
+import TextScaleLimit from '@/components/common/TextScaleLimit';
 import AwardRow from '@/components/quiz/AwardRow';
 import { hasCompletedAssignment } from '@/domain/assignments';
 import { getQuizScore } from '@/domain/quiz/quizQueries';
@@ -39,14 +40,16 @@ export default function ScoreSummary({ player }) {
             <StarRating starCount={starCount} size={64} />
           </ScaleIn>
         )}
-        <AppText
-          variant="score"
-          role="heading"
-          aria-label={`${score} out of ${QUIZ_QUESTION_COUNT}`}
-          isCentered
-        >
-          {`${score} / ${QUIZ_QUESTION_COUNT}`}
-        </AppText>
+        <TextScaleLimit>
+          <AppText
+            variant="score"
+            role="heading"
+            aria-label={`${score} out of ${QUIZ_QUESTION_COUNT}`}
+            isCentered
+          >
+            {`${score} / ${QUIZ_QUESTION_COUNT}`}
+          </AppText>
+        </TextScaleLimit>
         <AppText color={colors.mutedText} isCentered>
           {getEncouragement(starCount, player.name)}
         </AppText>
