@@ -1,7 +1,7 @@
 import { createRange } from '../../../src/domain/collections.js';
 import { formatCount } from '../../../src/domain/numberFormat.js';
 import { palette } from '../../drawing/palette.js';
-import { createCircle, createGroup, createRect } from '../../drawing/svg.js';
+import { createCircle, createGroup, createLines, createRect } from '../../drawing/svg.js';
 import { createCurvedArrow } from '../parts/curvedArrow.js';
 import { createFigure } from '../parts/figure.js';
 import { CHART_INSET, drawChartFrame, getPlace, layOutChart } from './chartFrame.js';
@@ -78,9 +78,14 @@ function drawCell({ column, disks, tradedDisks }, grid) {
       fill: isReceived ? palette.yellow : column.period.fill,
     }),
   );
+  const slashes = tradedDisks.map(({ x, y }) => [
+    { x: x - radius, y: y + radius },
+    { x: x + radius, y: y - radius },
+  ]);
   return [
     tradedDisks.length > 0 && drawRing(tradedDisks, grid),
     createGroup(circles, { strokeWidth: 1.3 }),
+    createLines(slashes, { strokeWidth: 1.8 }),
   ];
 }
 
@@ -140,8 +145,8 @@ function describeChart(rows, regroupArrows) {
  * @param {number[][]} parameters.rows The disk count of each column, before any regrouping. A count
  *   may exceed 9. Use one row per addend or per equal group.
  * @param {Array<{ from: number, to: number }>} [parameters.regroupArrows] Trades between adjacent place
- *   values, for a one-row chart. The traded disks (ten, or one) are ringed, and the disks received
- *   (one, or ten) are added in yellow. Trades may chain, as in subtraction across zeros.
+ *   values, for a one-row chart. The traded disks (ten, or one) are ringed and crossed out, and
+ *   the disks received are added in yellow. Trades may chain, as in subtraction across zeros.
  */
 export function drawPlaceValueDisks({ placeValues, rows, regroupArrows = [] }) {
   const layout = layOutChart(placeValues.map(getPlace));

@@ -7,7 +7,6 @@ import { layOutRectangle } from './layouts.js';
 import {
   describeSideLabels,
   drawCenterLabel,
-  drawRectangleInBox,
   drawSideLabels,
   formatSideLength,
   resolveRectangle,
@@ -82,7 +81,8 @@ export function drawRectangleBorder({ cutout, ...parameters }) {
     type: 'rectangleGrid',
     height,
     elements: [
-      drawRectangleInBox(rectangle, box),
+      createRect({ ...box, fill: palette.lightOrange }),
+      drawSideLabels(rectangle.sideLabels, box),
       createRect({ ...innerBox, fill: palette.white }),
       drawCenterLabel(`${cutout.name}\n${sizeText}`, innerBox),
     ],

@@ -25,7 +25,7 @@ export default {
       caption: 'Sam has not reached 1/2 yet. Rosa is past it, so 2/3 > 3/8.',
     }),
     createTextBlock(
-      'An easy number to compare with, like 1/2 or 1, is a **benchmark**. To test a fraction, take half of its denominator. Half of 8 is 4, so 4/8 is exactly half. Sam has gone only 3 eighths.',
+      'An easy number to compare with, like 1/2 or 1, is a **benchmark**. To test a fraction, compare its numerator with half of its denominator. Half of 8 is 4, so 4/8 is exactly half. Since 3 is less than 4, Sam’s 3/8 is less than half. With a numerator above 4, he would be past half.',
     ),
     createExampleBlock({
       problem: 'Which is greater, 5/12 or 3/5?',

@@ -20,7 +20,7 @@ export default {
           { partCount: 100, shadedCount: 30, hatchedCount: 6, label: '36/100' },
         ],
       }),
-      caption: '1.36 is 1 whole, 3 columns of tenths, and 6 more hundredths.',
+      caption: 'Each column is one tenth. So 1.36 is 1 whole, 3 tenths, and 6 hundredths.',
     }),
     createTextBlock(
       'Place value keeps going to the right of the ones. Ten tenths make 1 one, and ten hundredths make 1 tenth. The **decimal point** shows where the wholes end and the parts begin.',
@@ -35,7 +35,7 @@ export default {
         max: 2,
         intervalCount: 10,
         labelFormat: 'decimal',
-        labeledTicks: [1, 1.5, 2],
+        labeledTicks: [1, 2],
         secondaryScale: {
           min: 1.3,
           max: 1.4,

@@ -177,7 +177,7 @@ export function createDiagramTotalQuestion(random) {
   const fields = getProductFields(product, unit);
   return createFractionQuestion({
     ...fields,
-    prompt: `The diagram shows ${subject}. Each part is ${formatGroupAmount(product, unit)}. ${question}`,
+    prompt: `The diagram shows ${subject}. Each one is ${formatGroupAmount(product, unit)}. ${question}`,
     picture: drawGroupTape(product, `? ${fields.unit}`),
     clue: `Count the equal parts. How many ${product.pieceName} are in each part?`,
     steps: [`The diagram has ${product.multiplier} equal parts.`, ...explainProduct(product, unit)],

@@ -37,7 +37,7 @@ const ESTIMATE_SITUATIONS = [
   {
     action: 'makes',
     groups: 'bows',
-    link: 'Each takes',
+    link: 'The ribbon for each is',
     unit: 'yard',
     total: 'length of ribbon',
     denominators: [6],

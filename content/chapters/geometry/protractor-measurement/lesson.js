@@ -38,15 +38,15 @@ export default {
     }),
     createExampleBlock({
       problem: 'Neither ray is on a 0. What is the measure of the angle?',
-      picture: drawReadings(INNER_SCALE, [20, 100]),
+      picture: drawReadings(INNER_SCALE, [20, 70]),
       steps: [
-        'Read both rays on the same scale. Count the long marks from the inner 0. The rays are at 20 and 100.',
+        'Read both rays on the same scale. Count the long marks from the inner 0. The rays are at 20 and 70.',
         'The first 20 degrees are not inside the angle, so take them away.',
-        '100 − 20 = 80. The angle measures **80°**.',
+        '70 − 20 = 50. The angle measures **50°**.',
       ],
     }),
     createWatchOutBlock(
-      'A ray crosses both scales, so it shows two numbers, like 60 and 120. Decide first whether the angle is acute or obtuse. Then only one number makes sense.',
+      'When one ray is on 0, the other ray shows two numbers, like 60 and 120. Decide first whether the angle is acute or obtuse. Then only one number makes sense.',
     ),
   ],
   summary: [

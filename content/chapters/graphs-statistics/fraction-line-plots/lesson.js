@@ -65,7 +65,7 @@ export default {
       ],
     }),
     createWatchOutBlock(
-      'The tallest stack is not the longest bug! The tall stack at 2/8 just means that many bugs have that length. They are some of the smallest bugs on the plot.',
+      'The tallest stack does not always show the longest bug! The tall stack at 2/8 just means that many bugs have that length. They are some of the smallest bugs on the plot.',
     ),
   ],
   summary: [

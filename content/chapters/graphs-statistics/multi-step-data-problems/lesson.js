@@ -36,7 +36,7 @@ export default {
         bars: GRADES.map(({ label, estimate }) => ({ label, value: estimate })),
       }),
       caption:
-        'This graph rounds them to the nearest hundred. That makes it handy for estimates. Each step is 200 books.',
+        'This graph shows each number of books rounded to the nearest hundred. That makes it handy for estimates. Each step is 200 books.',
     }),
     createTextBlock(
       'Before you calculate, make a plan. Which rows or bars does the question need? What must you find first? About how big should the answer be? An estimate will warn you if a step goes wrong.',

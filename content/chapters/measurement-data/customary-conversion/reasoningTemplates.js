@@ -66,7 +66,7 @@ export function createPetWeightsQuestion(random) {
   });
   const targetIndex = measures.indexOf(target);
   return createTapFigureQuestion({
-    prompt: `A vet weighs four pets. Tap the row of the **${superlative}** ${animal}.`,
+    prompt: `A vet weighs each ${animal} in this table. Tap the row of the **${superlative}** one.`,
     figure: drawDataTable({
       headers: [capitalizeText(animal), 'Weight'],
       rows: measures.map((measure, index) => [names[index], formatShortMeasure(measure)]),

@@ -58,7 +58,7 @@ export function createTimelineJumpsQuestion(random) {
   const fields = getDurationFields(interval);
   return createNumericQuestion({
     ...fields,
-    prompt: `The jumps show a ${event} from start to end. How many **minutes** long is the ${event}?`,
+    prompt: `The jumps in this sketch show a ${event} from start to end. How many **minutes** long is the ${event}?`,
     picture: drawTimeline(interval),
     distractors: [
       ...fields.distractors,

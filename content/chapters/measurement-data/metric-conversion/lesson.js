@@ -30,7 +30,7 @@ export default {
       'How small are the small units? Your fingertip is about 1 **centimeter** (cm) wide. A paper clip has a mass of about 1 **gram** (g). One **milliliter** (mL) is about 20 drops of water.',
     ),
     createTextBlock(
-      'Now picture the large units. A **kilogram** feels like a thick book. A **liter** fills a big water bottle. A **meter** is about one giant step.',
+      'Now picture the large units. A **kilogram** feels like a thick book. A **liter** fills a big water bottle. A **meter** is about one giant step. A **kilometer** takes about 15 minutes to walk. A meter can be either kind of unit. It is large next to a centimeter, but small next to a kilometer.',
     ),
     createTextBlock(
       'How many meters long is the trail? Each kilometer is another group of 1,000 meters, so multiply.',

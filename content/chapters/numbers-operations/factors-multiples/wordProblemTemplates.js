@@ -22,7 +22,7 @@ const PACK_SITUATIONS = [
 const ARRANGEMENT_SITUATIONS = [
   { verb: 'sets up', items: 'chairs', group: 'row', itemCount: 24 },
   { verb: 'plants', items: 'tulips', group: 'row', itemCount: 16 },
-  { verb: 'sorts', items: 'coins', group: 'pile', itemCount: 30 },
+  { verb: 'stacks', items: 'coins', group: 'pile', itemCount: 30 },
   { verb: 'lays out', items: 'photos', group: 'row', itemCount: 21 },
   { verb: 'parks', items: 'toy cars', group: 'line', itemCount: 18 },
 ];

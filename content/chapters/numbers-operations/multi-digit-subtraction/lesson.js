@@ -18,7 +18,7 @@ export default {
         rows: [[2, 4, 3, 5]],
         regroupArrows: [{ from: 100, to: 10 }],
       }),
-      caption: 'Break the circled hundred into 10 tens. Now there are 3 hundreds and 13 tens.',
+      caption: 'Break the crossed-out hundred into 10 tens. Now there are 3 hundreds and 13 tens.',
     }),
     createTextBlock(
       'This trade is called **regrouping**. It is like changing a dollar into ten dimes. You have more pieces, but the amount is the same. The number is still 2,435.',

@@ -23,7 +23,7 @@ const ARGUMENTS_BY_VALUE = {
   1: [
     {
       numberClass: 'neither prime nor composite',
-      reason: 'It has just one factor, so it is neither.',
+      reason: 'With one factor, it is neither prime nor composite.',
     },
     {
       numberClass: 'prime',
@@ -46,7 +46,7 @@ const ARGUMENTS_BY_VALUE = {
     },
     {
       numberClass: 'neither prime nor composite',
-      reason: 'It has no factors at all, so it is neither.',
+      reason: 'With no factors, it is neither prime nor composite.',
       misconceptionId: 'trivial-factors-omitted',
     },
     { numberClass: 'prime', reason: 'It has only one digit, so it is prime.' },

@@ -14,7 +14,7 @@ export function createResultMeaningQuestion(random) {
   const story = drawStory(random, { minQuotient, maxQuotient: minQuotient + 2 });
   const { quotient, remainder, group, groups, items } = story;
   const meanings = [
-    { value: remainder, text: `The ${items} that are left over` },
+    { value: remainder, text: `The ${items} left over at the end` },
     { value: quotient, text: `The ${groups} that are completely full` },
   ];
   const [asked, other] = random.pickInRotation([meanings, meanings.toReversed()]);

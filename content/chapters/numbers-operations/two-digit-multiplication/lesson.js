@@ -15,7 +15,8 @@ export default {
     ),
     createFigureBlock({
       picture: drawProductModel([26, 34]),
-      caption: 'Split the rows into 20 + 6. Split the seats in a row into 30 + 4.',
+      caption:
+        'Split the rows into 20 + 6. Split the seats in a row into 30 + 4. This is a sketch, so the boxes are not drawn to scale.',
     }),
     createTextBlock(
       'Each part of one factor multiplies each part of the other. That makes **four partial products**. Every seat is in exactly one section, so add them: 600 + 80 + 180 + 24 = 884 seats.',

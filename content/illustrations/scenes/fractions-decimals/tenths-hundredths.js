@@ -11,7 +11,7 @@ import { materialTones } from '../../../art/tones.js';
 import { palette } from '../../../drawing/palette.js';
 import { createRect } from '../../../drawing/svg.js';
 import { drawBackground, drawTabletop } from '../../kit/backdrops.js';
-import { layOutPile } from '../../kit/layout.js';
+import { layOutGrid, layOutPile } from '../../kit/layout.js';
 import { drawCoin } from '../../kit/objects.js';
 import { createScene } from '../../kit/scene.js';
 
@@ -44,13 +44,18 @@ export default function drawTenthsHundredthsScene() {
     parts: {
       backdrop: [drawBackground(palette.lightPurple), drawTabletop(118)],
       piggyBank: drawPiggyBank({ x: 166, y: 144 }),
-      fallingDime: drawCoin({ ...DIME, x: 158, y: 29 }),
       dimes: layOutPile({ ...DIME, x: 52, y: 125, rowCount: 2, stepX: 37, stepY: 32 }).map(
         drawCoin,
       ),
-      pennies: layOutPile({ ...PENNY, x: 294, y: 125, rowCount: 3, stepX: 38, stepY: 33 }).map(
-        drawCoin,
-      ),
+      pennies: layOutGrid({
+        ...PENNY,
+        x: 274,
+        y: 87,
+        rowCount: 2,
+        columnCount: 2,
+        stepX: 39,
+        stepY: 38,
+      }).map(drawCoin),
       sparkles: [
         { x: 120, y: 30 },
         { x: 196, y: 22 },

@@ -8,7 +8,7 @@ import { createScene } from '../../kit/scene.js';
 
 const barGraph = stackParts({
   gridLines: drawStroke('M-42-26H44M-42-42H44M-42-58H44M-42-74H44', palette.gridLine),
-  bars: [64, 48, 16, 32].map((height, index) =>
+  bars: [64, 48, 16, 40].map((height, index) =>
     drawSmallShape(`M${-36 + index * 21} -10v${-height}h14v${height}Z`, getAccentColor(index)),
   ),
   axes: drawStroke('M-43-76V-10H46'),

@@ -10,10 +10,13 @@ import { createScene } from '../../kit/scene.js';
 
 const SHELL_COLORS = [materialTones.rose, palette.white, palette.orange, palette.lightPurple];
 
-function drawShellPile(options) {
-  return layOutPile({ ...options, stepX: 23, stepY: 15 }).map((transform, index) =>
-    drawShell({ ...transform, color: SHELL_COLORS[index % SHELL_COLORS.length] }),
-  );
+function drawShellPile({ shellCount, ...options }) {
+  const transforms = layOutPile({ ...options, stepX: 16, stepY: 11, scale: 0.7 });
+  return transforms
+    .slice(-shellCount)
+    .map((transform, index) =>
+      drawShell({ ...transform, color: SHELL_COLORS[index % SHELL_COLORS.length] }),
+    );
 }
 
 export default function drawComparisonWordProblemsScene() {
@@ -29,9 +32,9 @@ export default function drawComparisonWordProblemsScene() {
       ],
       sea: drawWater(66),
       sand: drawShape('M-5 102Q80 90 170 100T365 96V165H-5Z', palette.lightYellow),
-      smallPile: drawShellPile({ x: 104, y: 148, rowCount: 2 }),
-      bigPile: drawShellPile({ x: 236, y: 148, rowCount: 4 }),
-      crab: drawCrab({ x: 158, y: 132, scale: 0.85 }),
+      smallPile: drawShellPile({ x: 104, y: 148, rowCount: 3, shellCount: 6 }),
+      bigPile: drawShellPile({ x: 234, y: 148, rowCount: 7, shellCount: 24 }),
+      crab: drawCrab({ x: 152, y: 128, scale: 0.85 }),
       children: [
         drawChild('leo', { x: 46, y: 148, rightArm: 'low' }),
         drawChild('maya', { x: 316, y: 148, leftArm: 'raised', rightArm: 'raised' }),
