@@ -9,7 +9,8 @@ import { FONT_SCALES, MAX_SPEECH_RATE, MIN_SPEECH_RATE } from '../domain/setting
 /** Ids become parts of storage keys, so they exclude the key separator. */
 export const idSchema = z.string().regex(/^[a-zA-Z0-9-]{1,64}$/);
 // `datetime()` would compile this same pattern again for every value.
-export const timestampSchema = z.string().regex(z.datetimeRegex({}), 'Invalid datetime');
+const TIMESTAMP_PATTERN = z.datetimeRegex({});
+export const timestampSchema = z.string().regex(TIMESTAMP_PATTERN, 'Invalid datetime');
 
 const countSchema = z.number().int().nonnegative().safe();
 const scoreSchema = countSchema.max(QUIZ_QUESTION_COUNT);
@@ -70,18 +71,26 @@ const quizSchema = z.object({
   }),
 });
 
-const chapterSummarySchema = z.object({
-  mastery: z.number().min(0).max(1),
-  quizCount: countSchema,
-  bestScore: scoreSchema,
-  triedCount: countSchema,
-  correctCount: countSchema,
-  lastPlayed: timestampSchema,
-  sequenceNumber: countSchema,
-  reviewSchedule: z
-    .object({ stage: countSchema.max(MAX_REVIEW_STAGE), startedAt: timestampSchema })
-    .nullable(),
-});
+const isTimestamp = (value) => typeof value === 'string' && TIMESTAMP_PATTERN.test(value);
+const isCount = (value, max = Number.MAX_SAFE_INTEGER) =>
+  Number.isInteger(value) && value >= 0 && value <= max;
+const isReviewSchedule = (schedule) =>
+  isCount(schedule?.stage, MAX_REVIEW_STAGE) && isTimestamp(schedule.startedAt);
+
+// A predicate, because launch validates 1,740 summaries for a class and `z.object` is too slow.
+const chapterSummarySchema = z.custom(
+  (summary) =>
+    typeof summary?.mastery === 'number' &&
+    summary.mastery >= 0 &&
+    summary.mastery <= 1 &&
+    isCount(summary.quizCount) &&
+    isCount(summary.bestScore, QUIZ_QUESTION_COUNT) &&
+    isCount(summary.triedCount) &&
+    isCount(summary.correctCount) &&
+    isTimestamp(summary.lastPlayed) &&
+    isCount(summary.sequenceNumber) &&
+    (summary.reviewSchedule === null || isReviewSchedule(summary.reviewSchedule)),
+);
 
 const needSchema = z.object({
   misconceptionId: idSchema,
