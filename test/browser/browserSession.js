@@ -33,7 +33,7 @@ export async function startBrowserSession() {
       ...storageEntries,
       createStorageEntry(SETTINGS_RECORD, { ...DEFAULT_SETTINGS, fontScale }),
     ];
-    const localStorage = entries.map(([name, value]) => ({ name, value }));
+
     const page = await browser.newPage({
       baseURL: server.url,
       viewport,
@@ -41,12 +41,14 @@ export async function startBrowserSession() {
       hasTouch: true,
       isMobile: true,
       reducedMotion: 'reduce',
-      storageState: {
-        cookies: [],
-        origins: [{ origin: new URL(server.url).origin, localStorage }],
-      },
     });
     await page.addInitScript(addSpeechVoice);
+    // Playwright's `storageState` sometimes drops the last keys of a large data set.
+    await page.goto('/metadata.json');
+    await page.evaluate(
+      (items) => items.forEach((item) => window.localStorage.setItem(...item)),
+      entries,
+    );
     return page;
   }
 
