@@ -12,6 +12,8 @@ export function createSoundService() {
 
   /** @param {keyof SOUND_SOURCES} name */
   async function playSound(name) {
+    // Loading expo-audio and creating a player block the thread, so the screen updates first.
+    await new Promise((resolve) => setTimeout(resolve, 0));
     try {
       audioModeUpdate ??= setAudioModeAsync({
         playsInSilentMode: false,
