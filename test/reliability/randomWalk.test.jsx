@@ -9,6 +9,7 @@ import {
   changeAppState,
   flushPromises,
   launchToHome,
+  openMenuItem,
   passGate,
   relaunchApp,
 } from '../support/appDriver';
@@ -32,11 +33,14 @@ const TEXTS = [
 const FORWARD_CONTROL_PATTERN =
   /^(Next|Practice|Retry|Keep playing|Save|Finish your quiz:.*)$|\d%$|of 3 stars/;
 
+const MENU_ITEM_NAMES = ['Progress', 'Settings', 'Feedback', 'Calculator', 'Blackboard'];
+
 const getRandom = seedrandom.alea(SEED);
 const pickItem = (items) => pickRandomItem(items, getRandom);
 const backHandlers = new Set();
 
 const pressCounts = new Map();
+let tapPosition = 0;
 
 /** Favoring untried controls takes the walk to every screen. */
 function pickLeastPressedControl(controls) {
@@ -55,9 +59,15 @@ function pressRandomControl({ tapCount = 1, isForward = false } = {}) {
     isForward && forwardControls.length > 0
       ? pickItem(forwardControls)
       : pickLeastPressedControl(controls);
-  // One batch, so that the later taps arrive before the next render and bypass the tap guard.
+  // The taps of one action share a position, as a finger's do. A forward control gets none, so the
+  // tap guard lets each through and the stores must ignore the repeats themselves.
+  tapPosition += 100;
+  const event = forwardControls.includes(control)
+    ? undefined
+    : { nativeEvent: { pageX: tapPosition, pageY: 0 } };
+  // One batch, so that the later taps arrive before the next render.
   return act(async () => {
-    for (let index = 0; index < tapCount; index += 1) fireEvent.press(control);
+    for (let index = 0; index < tapCount; index += 1) fireEvent.press(control, event);
   });
 }
 
@@ -96,15 +106,26 @@ async function changeClockInBackground({ clock }) {
   await changeAppState('active');
 }
 
+/** Leaves the quiz loop, in which a walk would otherwise spend nearly all of its actions. */
+async function relaunchToMenuItem(services) {
+  await relaunchApp(services);
+  const [playerTile] = screen.queryAllByLabelText(/, \d+%$/);
+  if (!playerTile) return;
+  await act(async () => fireEvent.press(playerTile));
+  await openMenuItem(pickItem(MENU_ITEM_NAMES));
+  await exploreScreen();
+}
+
 const WEIGHTED_ACTIONS = [
   { weight: 18, performAction: moveForward },
   { weight: 18, performAction: exploreScreen },
   { weight: 3, performAction: () => pressRandomControl({ tapCount: 2 }) },
   { weight: 3, performAction: () => pressRandomControl({ tapCount: 2, isForward: true }) },
   { weight: 3, performAction: typeRandomText },
-  { weight: 5, performAction: pressSystemBack },
+  { weight: 3, performAction: pressSystemBack },
   { weight: 1, performAction: changeClockInBackground },
   { weight: 1, performAction: relaunchApp },
+  { weight: 1, performAction: relaunchToMenuItem },
 ].flatMap(({ weight, performAction }) => Array(weight).fill(performAction));
 
 function expectWorkingScreen() {
