@@ -3,7 +3,7 @@ import { getAssignmentStatus } from './assignments.js';
 import { groupBy, sortBy } from './collections.js';
 import { isChapterPlayable } from './entitlements.js';
 import { getNeedChapter, getNeeds } from './needs.js';
-import { getMasteryPercentage } from './progress.js';
+import { getLastPlayed, getMasteryPercentage } from './progress.js';
 
 export const MIN_CLASS_SIZE = 2;
 const MIN_GROUP_SIZE = 2;
@@ -13,17 +13,13 @@ const MIN_GROUP_SIZE = 2;
  *   `themePercentages` is keyed by theme id, and `lastPlayed` is an ISO timestamp.
  */
 export function getClassRow(player, library) {
-  const timestamps = [
-    ...Object.values(player.chapterSummaries).map((summary) => summary.lastPlayed),
-    ...player.diagnosticResults.map((result) => result.finishedAt),
-  ];
   const percentageEntries = library.themes.map(({ id }) => [
     id,
     getMasteryPercentage(player, library.getThemeChapters(id)),
   ]);
   return {
     themePercentages: Object.fromEntries(percentageEntries),
-    lastPlayed: timestamps.sort().at(-1) ?? null,
+    lastPlayed: getLastPlayed(player),
     needCount: getNeeds(player, 'active', library).length,
     needsAdult: player.assignments.map(getAssignmentStatus).includes('needsAdult'),
   };

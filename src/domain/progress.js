@@ -37,3 +37,12 @@ export function getNeedsPracticeChapters(player, chapters, entitlements) {
     ...unplayedChapters,
   ].slice(0, NEEDS_PRACTICE_COUNT);
 }
+
+/** Returns the ISO timestamp of the latest practice, review or check-up, or null without one. */
+export function getLastPlayed(player) {
+  const timestamps = [
+    ...Object.values(player.chapterSummaries).map((summary) => summary.lastPlayed),
+    ...player.diagnosticResults.map((result) => result.finishedAt),
+  ];
+  return timestamps.sort().at(-1) ?? null;
+}

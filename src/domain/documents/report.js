@@ -1,7 +1,12 @@
 import { groupBy, sortBy, sumBy } from '../collections.js';
 import { getQuestionChapterId } from '../contentLibrary.js';
 import { getNeeds } from '../needs.js';
-import { getMasteryPercentage, getNeedsPracticeChapters, getStarTotal } from '../progress.js';
+import {
+  getLastPlayed,
+  getMasteryPercentage,
+  getNeedsPracticeChapters,
+  getStarTotal,
+} from '../progress.js';
 import { hasEnoughEvidence } from '../weakChapters.js';
 
 /** An even count keeps each child on a sheet of their own when a class is printed two-sided. */
@@ -66,13 +71,12 @@ export function createReport(player, { library, entitlements }) {
     }));
   const strongChapters = getStrongChapters(player, library);
   const otherChapters = library.chapters.filter((chapter) => !strongChapters.includes(chapter));
-  const playedDates = Object.values(player.chapterSummaries).map((summary) => summary.lastPlayed);
 
   return {
     player,
     totals: getTotals(player, library.chapters),
     starCount: getStarTotal(player, library.chapters),
-    lastPlayed: playedDates.sort().at(-1),
+    lastPlayed: getLastPlayed(player),
     themes: library.themes.map((theme) => addTotals(theme, library.getThemeChapters(theme.id))),
     standards: getTaughtStandards(library).map((standard) =>
       addTotals(standard, standard.chapters),

@@ -37,6 +37,11 @@ describe('createReport', () => {
     expect(getIds(report.practiceChapters)).not.toContain(CHAPTER_ID);
   });
 
+  it('counts a check-up toward lastPlayed', () => {
+    const finishedAt = '2027-01-06T09:00:00.000Z';
+    expect(buildReport({ diagnosticResults: [{ finishedAt }] }).lastPlayed).toBe(finishedAt);
+  });
+
   it('counts every chapter under exactly one standard', () => {
     const chapters = buildReport().standards.flatMap((standard) => standard.chapters);
     expect(getIds(chapters).sort()).toEqual(getIds(library.chapters).sort());
