@@ -14,8 +14,18 @@ export function sortBySequence(records) {
   );
 }
 
+/** Keeps the latest of the `records` that share a key. The result is oldest first. */
+export function keepLatestBy(records, getKey) {
+  const recordsByKey = new Map(sortBySequence(records).map((record) => [getKey(record), record]));
+  return sortBySequence(recordsByKey.values());
+}
+
 export function isAnswered(attempt) {
   return attempt.powerUpUsed !== 'skip';
+}
+
+export function countAnswered(attempts) {
+  return attempts.filter(isAnswered).length;
 }
 
 export function countCorrect(attempts) {

@@ -1,5 +1,5 @@
 // A chapter history is one player's `{ attempts, quizRecords }` in one chapter, each oldest first.
-import { countCorrect, getMasteryAttempts, isAnswered, sortBySequence } from './attempts.js';
+import { countAnswered, countCorrect, getMasteryAttempts, keepLatestBy } from './attempts.js';
 import { groupBy } from './collections.js';
 import { getQuestionChapterId } from './contentLibrary.js';
 
@@ -9,8 +9,7 @@ export const EMPTY_HISTORY = { attempts: [], quizRecords: [] };
 
 // A second chance rewrites its attempt under a higher sequence number, so the later copy wins.
 function upsertById(records, addedRecords) {
-  const orderedRecords = sortBySequence([...records, ...addedRecords]);
-  return sortBySequence(new Map(orderedRecords.map((record) => [record.id, record])).values());
+  return keepLatestBy([...records, ...addedRecords], (record) => record.id);
 }
 
 function pruneAttempts(attempts) {
@@ -48,7 +47,7 @@ export function addQuizToHistory(history, quiz, chapterId) {
     finishedAt: quiz.finishedAt,
     sequenceNumber: attempts.at(-1).sequenceNumber,
     score: countCorrect(attempts),
-    questionCount: attempts.filter(isAnswered).length,
+    questionCount: countAnswered(attempts),
   };
   const hasRecord =
     quiz.finishedAt !== null && quiz.mode !== 'diagnostic' && quizRecord.questionCount > 0;

@@ -13,6 +13,10 @@ export function isChapterPlayable(chapter, entitlements) {
   return chapter.free || hasEntitlement(entitlements, FULL_CONTENT_PRODUCT_ID);
 }
 
+export function getPlayableChapters(chapters, entitlements) {
+  return chapters.filter((chapter) => isChapterPlayable(chapter, entitlements));
+}
+
 /** Returns the first playable chapter after `chapterId`, wrapping from the last to the first. */
 export function getNextPlayableChapter(chapters, chapterId, entitlements) {
   const index = chapters.findIndex((chapter) => chapter.id === chapterId);

@@ -15,6 +15,13 @@ export function getNeeds(player, status, library) {
   return sortBy(needs, (need) => -need.sequenceNumber);
 }
 
+/** Returns the ids of the chapters that hold an example of an active need. */
+export function getActiveNeedChapterIds(player, library) {
+  return getNeeds(player, 'active', library)
+    .flatMap((need) => need.examples)
+    .map((example) => getQuestionChapterId(example.questionId));
+}
+
 /** Returns the ids of the misconceptions whose status `attempts` may have changed. */
 export function getAffectedMisconceptionIds(player, attempts, library) {
   const questions = attempts.flatMap((attempt) => library.getQuestion(attempt.questionId) ?? []);

@@ -1,6 +1,6 @@
 import { getAssignmentStatus, getUnfinishedAssignments } from './assignments.js';
 import { sortBySequence } from './attempts.js';
-import { isChapterPlayable } from './entitlements.js';
+import { getPlayableChapters } from './entitlements.js';
 import { isQuizResumable } from './quiz/quizQueries.js';
 import { getDueChapters } from './reviewSchedule.js';
 
@@ -15,7 +15,7 @@ export function isStartChapterWaiting(player, { startChapterId, sequenceNumber }
  * @returns {{ type: 'resume' | 'assignment' | 'review' | 'startHere' | 'lastChapter' | 'firstChapter', chapterId: string | null, openCount?: number }}
  */
 export function getNextStep(player, { library, entitlements, now }) {
-  const chapters = library.chapters.filter((chapter) => isChapterPlayable(chapter, entitlements));
+  const chapters = getPlayableChapters(library.chapters, entitlements);
   const isPlayable = (chapterId) => chapters.some((chapter) => chapter.id === chapterId);
 
   if (isQuizResumable(player.quiz, { library, entitlements })) {

@@ -27,6 +27,10 @@ export function isSameName(firstName, secondName) {
   return getNameKey(firstName) === getNameKey(secondName);
 }
 
+export function isNameUsed(name, usedNames) {
+  return usedNames.some((usedName) => isSameName(usedName, name));
+}
+
 /** Returns the message to show beside `name`, or null when it is valid. */
 export function getNameError(name, otherNames) {
   const normalizedName = normalizeName(name);
@@ -34,7 +38,7 @@ export function getNameError(name, otherNames) {
   if ([...normalizedName].length > MAX_NAME_LENGTH) {
     return `Use ${MAX_NAME_LENGTH} characters or fewer`;
   }
-  if (otherNames.some((otherName) => isSameName(otherName, name))) return 'Name already used';
+  if (isNameUsed(name, otherNames)) return 'Name already used';
   return null;
 }
 

@@ -1,6 +1,5 @@
 import { sumBy } from './collections.js';
-import { getQuestionChapterId } from './contentLibrary.js';
-import { getNeeds } from './needs.js';
+import { getActiveNeedChapterIds } from './needs.js';
 
 const MIN_TRIED_COUNT_PER_CHAPTER = 8;
 const MIN_ADEQUATE_ACCURACY = 0.6;
@@ -26,9 +25,7 @@ export function hasEnoughEvidence(player) {
  */
 export function getUnexplainedWeakChapters(player, library) {
   const summaries = player.chapterSummaries;
-  const explainedChapterIds = getNeeds(player, 'active', library)
-    .flatMap((need) => need.examples)
-    .map((example) => getQuestionChapterId(example.questionId));
+  const explainedChapterIds = getActiveNeedChapterIds(player, library);
   return library.chapters
     .filter(({ id }) => hasLowAccuracy(summaries[id]) && !explainedChapterIds.includes(id))
     .map((chapter) => {

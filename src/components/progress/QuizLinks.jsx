@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import LinkRow from '@/components/common/LinkRow';
 import { library } from '@/content/library';
-import { isAnswered } from '@/domain/attempts';
+import { countAnswered } from '@/domain/attempts';
 import { getLastFinishedQuiz, getQuizScore } from '@/domain/quiz/quizQueries';
 import { getQuizTitle } from '@/domain/quiz/quizText';
 
 function QuizLink({ title, playerId, quiz }) {
   const navigation = useNavigation();
-  const answeredCount = quiz?.attempts.filter(isAnswered).length;
-  if (!answeredCount) return null;
+  const answeredCount = countAnswered(quiz?.attempts ?? []);
+  if (answeredCount === 0) return null;
 
   const scoreText =
     quiz.mode === 'diagnostic' ? '' : `: ${getQuizScore(quiz)} of ${answeredCount} right`;

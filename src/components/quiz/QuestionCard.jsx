@@ -4,6 +4,7 @@ import Card from '@/components/common/Card';
 import MathText from '@/components/common/MathText';
 import Picture from '@/components/common/Picture';
 import SpeakButton from '@/components/common/SpeakButton';
+import { getSpokenPrompt } from '@/domain/quiz/quizText';
 import { useDisplay } from '@/hooks/useDisplay';
 import { spacing } from '@/theme/tokens';
 
@@ -16,7 +17,7 @@ function QuestionCard({ question, speechText, isReadAutomatically }) {
         <MathText
           variant="prompt"
           text={question.prompt}
-          spokenSource={question.spokenPrompt ?? question.prompt}
+          spokenSource={getSpokenPrompt(question)}
           isFocusedOnMount
           style={isNarrow ? styles.promptInColumn : styles.promptInRow}
         />

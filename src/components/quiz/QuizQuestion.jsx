@@ -3,6 +3,7 @@ import Screen from '@/components/common/Screen';
 import { library } from '@/content/library';
 import { isTypedQuestion } from '@/domain/grading';
 import { getCurrentAttempt, getVisibleChoices } from '@/domain/quiz/quizQueries';
+import { getSpokenPrompt } from '@/domain/quiz/quizText';
 import { useAnswerEntry } from '@/hooks/useAnswerEntry';
 import { useDisplay } from '@/hooks/useDisplay';
 import { useScrollIntoView } from '@/hooks/useScrollIntoView';
@@ -71,7 +72,7 @@ export default function QuizQuestion({
     <Screen header={header} footer={footer} scrollRef={scrollRef}>
       <QuestionCard
         question={question}
-        speechText={[question.spokenPrompt ?? question.prompt, ...choices].join('\n')}
+        speechText={[getSpokenPrompt(question), ...choices].join('\n')}
         isReadAutomatically={player.autoReadOn && isAnswering}
       />
       {firstTry && (

@@ -7,6 +7,7 @@ import Picture from '@/components/common/Picture';
 import Screen from '@/components/common/Screen';
 import TextScaleLimit from '@/components/common/TextScaleLimit';
 import { getPicture } from '@/content/pictures';
+import { getSpokenPrompt } from '@/domain/quiz/quizText';
 import { spacing } from '@/theme/tokens';
 import TapFigure from './TapFigure';
 
@@ -39,7 +40,7 @@ export function QuizToolOverlay({
           <MathText
             variant="choice"
             text={question.prompt}
-            spokenSource={question.spokenPrompt ?? question.prompt}
+            spokenSource={getSpokenPrompt(question)}
           />
           {question.imageId && (
             <FittedFigure size={getPicture(question.imageId)}>

@@ -1,5 +1,5 @@
 import { endOfDay } from 'date-fns/endOfDay';
-import { isSameName, MAX_PLAYER_COUNT } from '../players.js';
+import { isNameUsed, isSameName, MAX_PLAYER_COUNT } from '../players.js';
 import { getUniqueName } from '../uniqueName.js';
 import { getPlayerIds } from './progressMerge.js';
 
@@ -63,8 +63,7 @@ export function planImport(entries, profiles) {
     if (step.action !== 'add') return step;
     if (usedNames.length >= MAX_PLAYER_COUNT) return { ...step, action: 'skipOverLimit' };
 
-    const isNameUsed = usedNames.some((usedName) => isSameName(usedName, step.name));
-    const name = isNameUsed
+    const name = isNameUsed(step.name, usedNames)
       ? getUniqueName(step.name, [...usedNames, ...importedNames])
       : step.name;
     usedNames.push(name);

@@ -1,5 +1,5 @@
 // A progress is one child's `{ player, histories }`, with `histories` keyed by chapter id.
-import { sortBySequence } from '../attempts.js';
+import { keepLatestBy } from '../attempts.js';
 import { EMPTY_HISTORY, mergeHistories } from '../chapterHistory.js';
 import { refreshChapterSummaries } from '../chapterSummary.js';
 import { groupBy, sortBy, unionById } from '../collections.js';
@@ -69,8 +69,8 @@ function mergeAssignments(players, histories) {
 }
 
 function mergeDiagnosticResults(players) {
-  const results = sortBySequence(players.flatMap((player) => player.diagnosticResults));
-  return sortBySequence(new Map(results.map((result) => [result.themeId, result])).values());
+  const results = players.flatMap((player) => player.diagnosticResults);
+  return keepLatestBy(results, (result) => result.themeId);
 }
 
 function getQuizSequenceNumber({ quiz, lastSequenceNumber }) {

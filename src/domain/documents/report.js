@@ -1,6 +1,5 @@
 import { groupBy, sortBy, sumBy } from '../collections.js';
-import { getQuestionChapterId } from '../contentLibrary.js';
-import { getNeeds } from '../needs.js';
+import { getActiveNeedChapterIds, getNeeds } from '../needs.js';
 import {
   getLastPlayed,
   getMasteryPercentage,
@@ -30,9 +29,7 @@ function getTotals(player, chapters) {
 
 /** A chapter in which an active need was seen is no strength, whatever its accuracy. */
 function getStrongChapters(player, library) {
-  const needChapterIds = getNeeds(player, 'active', library)
-    .flatMap((need) => need.examples)
-    .map((example) => getQuestionChapterId(example.questionId));
+  const needChapterIds = getActiveNeedChapterIds(player, library);
   const isStrong = ({ id }) => {
     const summary = player.chapterSummaries[id];
     return (

@@ -2,7 +2,7 @@
 // `{ mode: 'practice', chapterId }`, `{ mode: 'diagnostic', themeId }` and `{ mode: 'review' }`.
 import { getAssignmentStatus, getUnfinishedAssignments } from '../assignments.js';
 import { sortBy } from '../collections.js';
-import { isChapterPlayable } from '../entitlements.js';
+import { getPlayableChapters } from '../entitlements.js';
 import { getNeeds } from '../needs.js';
 import { getDueChapters } from '../reviewSchedule.js';
 import {
@@ -53,9 +53,7 @@ export function wouldAbandonQuiz(player, request, context) {
 
 /** Returns the ids of the playable chapters that `request` draws from. */
 export function getRequestedChapterIds(player, request, context) {
-  const playableChapters = context.library.chapters.filter((chapter) =>
-    isChapterPlayable(chapter, context.entitlements),
-  );
+  const playableChapters = getPlayableChapters(context.library.chapters, context.entitlements);
   const isRequested = ({ id, themeId }) => id === request.chapterId || themeId === request.themeId;
   const chapters =
     request.mode === 'review'

@@ -1,4 +1,4 @@
-import { countCorrect, isAnswered } from '../attempts.js';
+import { countAnswered, countCorrect, isAnswered } from '../attempts.js';
 import { sortBy } from '../collections.js';
 import { getQuestionChapterId } from '../contentLibrary.js';
 import { evaluateDiagnostic, MAX_DIAGNOSTIC_QUESTION_COUNT } from '../diagnostic.js';
@@ -33,7 +33,7 @@ export function getVisibleChoices(question, { choiceOrder, removedChoices }) {
 
 /** Returns the 1-based `number` of the current question. A check-up may end before `total`. */
 export function getQuizPosition(quiz) {
-  const answeredCount = quiz.attempts.filter(isAnswered).length;
+  const answeredCount = countAnswered(quiz.attempts);
   return {
     number: getCurrentAttempt(quiz) ? answeredCount : answeredCount + 1,
     total: quiz.mode === 'diagnostic' ? MAX_DIAGNOSTIC_QUESTION_COUNT : QUIZ_QUESTION_COUNT,
@@ -63,7 +63,7 @@ export function getNextQuestionId(quiz, library) {
     const { nextChapterId } = getDiagnosticState(quiz, library);
     return quiz.queuedQuestionIds.find((id) => getQuestionChapterId(id) === nextChapterId);
   }
-  if (quiz.attempts.filter(isAnswered).length === QUIZ_QUESTION_COUNT) return undefined;
+  if (countAnswered(quiz.attempts) === QUIZ_QUESTION_COUNT) return undefined;
   return quiz.queuedQuestionIds[0];
 }
 

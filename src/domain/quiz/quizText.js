@@ -11,6 +11,11 @@ export function getQuizTitle({ mode, chapterId, themeId }, library) {
   return library.getChapter(chapterId)?.title ?? 'Practice';
 }
 
+/** A question has a `spokenPrompt` when reading its `prompt` aloud would reveal the answer. */
+export function getSpokenPrompt({ prompt, spokenPrompt }) {
+  return spokenPrompt ?? prompt;
+}
+
 /** The text of Share progress. It holds only the name, chapter, score and stars. */
 export function getShareText(playerName, quiz, library) {
   const score = getQuizScore(quiz);
