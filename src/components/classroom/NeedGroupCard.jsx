@@ -3,10 +3,10 @@ import AppText from '@/components/common/AppText';
 import Button from '@/components/common/Button';
 import ExpandableCard from '@/components/common/ExpandableCard';
 import MathText from '@/components/common/MathText';
-import Overline from '@/components/common/Overline';
 import AssignButton from '@/components/progress/AssignButton';
 import ChapterActions from '@/components/progress/ChapterActions';
 import ChapterOverline from '@/components/progress/ChapterOverline';
+import RemediationActivity from '@/components/progress/RemediationActivity';
 import { isChapterPlayable } from '@/domain/entitlements';
 import { useEntitlements } from '@/hooks/useAppContext';
 import { colors } from '@/theme/tokens';
@@ -34,8 +34,7 @@ export default function NeedGroupCard({ group, allPlayers, isInitiallyExpanded }
       isInitiallyExpanded={isInitiallyExpanded}
     >
       <MathText variant="caption" color={colors.mutedText} text={misconception.description} />
-      <Overline text="Try this · 5 minutes" color={colors.success} />
-      <MathText variant="caption" text={misconception.remediationActivity} />
+      <RemediationActivity text={misconception.remediationActivity} />
       <ChapterActions players={players} assignLabel="Assign to group" {...target} />
       {players.length < allPlayers.length && isChapterPlayable(chapter, entitlements) && (
         <AssignButton players={allPlayers} target={target} label="Assign to everyone" />

@@ -13,6 +13,7 @@ import { useEntitlements } from '@/hooks/useAppContext';
 import { colors, radii, spacing } from '@/theme/tokens';
 import ChapterActions from './ChapterActions';
 import ChapterOverline from './ChapterOverline';
+import RemediationActivity from './RemediationActivity';
 
 function NeedExamples({ need, playerName }) {
   const [areAllShown, setAllShown] = useState(false);
@@ -75,8 +76,7 @@ export default function NeedCard({ player, need, isInitiallyExpanded }) {
         {describeNeedFrequency(need)}
       </AppText>
 
-      <Overline text="Try this · 5 minutes" color={colors.success} />
-      <MathText variant="caption" text={remediationActivity} />
+      <RemediationActivity text={remediationActivity} />
       <ChapterActions players={[player]} chapterId={chapter.id} misconceptionId={id} />
       <Overline text="Recent answers" />
       <NeedExamples need={need} playerName={player.name} />
