@@ -4,9 +4,9 @@ import { rebuildPlayerCaches } from '../domain/playerRebuild.js';
 import { createPlayer, getProfile } from '../domain/players.js';
 import { ignoreStorageError, StorageError } from './database.js';
 import { loadAllHistories, saveHistories } from './historyRepository.js';
+import { createMutex } from './mutex.js';
 import { EMPTY_INDEX, loadPlayerIndex } from './playerIndex.js';
 import { getPlayerRecord, parseKey, PLAYER_INDEX_RECORD } from './records.js';
-import { createMutex } from './writeQueue.js';
 
 const addIds = (ids, addedIds) => [...new Set([...ids, ...addedIds])];
 const removeIds = (ids, removedIds) => ids.filter((id) => !removedIds.includes(id));

@@ -1,4 +1,4 @@
-import { createMutex, createWriteQueue } from './writeQueue.js';
+import { createWriteQueue } from './writeQueue.js';
 
 const rejectWrite = () => Promise.reject(new Error('write failed'));
 
@@ -8,22 +8,6 @@ function createRecordingQueue() {
   const createWrite = (name) => jest.fn(async () => writtenNames.push(name));
   return { queue: createWriteQueue(onStatusChange), writtenNames, onStatusChange, createWrite };
 }
-
-describe('createMutex', () => {
-  it('starts a task only after the previous one has settled', async () => {
-    const runExclusively = createMutex();
-    const events = [];
-    runExclusively(() => new Promise(setImmediate).then(() => events.push('slow')));
-    await runExclusively(() => events.push('fast'));
-    expect(events).toEqual(['slow', 'fast']);
-  });
-
-  it('continues after a task rejects', async () => {
-    const runExclusively = createMutex();
-    await expect(runExclusively(rejectWrite)).rejects.toThrow('write failed');
-    await expect(runExclusively(() => 'next')).resolves.toBe('next');
-  });
-});
 
 describe('createWriteQueue', () => {
   it('runs queued and single writes in order', async () => {

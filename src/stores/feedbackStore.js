@@ -10,8 +10,8 @@ import {
   resetDelivery,
 } from '../domain/feedbackQueue.js';
 import { rejectAfterTimeout } from '../services/timeout.js';
+import { createMutex } from '../storage/mutex.js';
 import { FEEDBACK_QUEUE_RECORD } from '../storage/records.js';
-import { createMutex } from '../storage/writeQueue.js';
 
 const SEND_TIMEOUT_MS = 10_000;
 
