@@ -13,7 +13,7 @@ export function createEntitlement(productId) {
 export function createFakeBillingService() {
   const service = { behavior: 'succeed', ownedProductIds: new Set() };
 
-  async function respond(getResult) {
+  async function handleRequest(getResult) {
     if (service.behavior === 'hang') await new Promise(() => {});
     if (service.behavior === 'refuse') throw new Error('the fake store refused the request');
     return getResult();
@@ -27,9 +27,9 @@ export function createFakeBillingService() {
   }
 
   return Object.assign(service, {
-    getProducts: () => respond(() => PRODUCTS),
-    buy: (productId) => respond(() => ({ status: getPurchaseStatus(productId) })),
-    restore: () => respond(() => undefined),
-    getEntitlements: () => respond(() => [...service.ownedProductIds].map(createEntitlement)),
+    getProducts: () => handleRequest(() => PRODUCTS),
+    buy: (productId) => handleRequest(() => ({ status: getPurchaseStatus(productId) })),
+    restore: () => handleRequest(() => undefined),
+    getEntitlements: () => handleRequest(() => [...service.ownedProductIds].map(createEntitlement)),
   });
 }

@@ -56,9 +56,9 @@ const TIME_PATTERN = /\b(\d{1,2}):([0-5]\d)\b/g;
 const MERIDIEM_PATTERN = /\b([ap])\.m(?:\.(?= [a-z]|[,;:?!)])|(?=\.))/g;
 
 // "in" is also a preposition, as in "7 in all" and "Which place is the 7 in?".
-const TEXT_AFTER_INCHES =
+const TEXT_AFTER_INCHES_PATTERN =
   /^(\s*$|\s*[^\w\s$“□]| (long|wide|tall|high|deep|short|by|and|or|of|is|are|to|on|in|from|for|more|less)(er)?\b)/;
-const TEXT_BEFORE_DIGIT = /\b(the|digit) $/i;
+const TEXT_BEFORE_DIGIT_PATTERN = /\b(the|digit) $/i;
 
 function findUnit(text) {
   return UNITS.find(({ symbol, singular, plural }) => [symbol, singular, plural].includes(text));
@@ -83,8 +83,8 @@ function spellUnit(match, quantity, squarePrefix, symbol, index, line) {
   const isPreposition =
     symbol === 'in' &&
     squarePrefix !== 'sq ' &&
-    (TEXT_BEFORE_DIGIT.test(line.slice(0, index)) ||
-      !TEXT_AFTER_INCHES.test(line.slice(index + match.length)));
+    (TEXT_BEFORE_DIGIT_PATTERN.test(line.slice(0, index)) ||
+      !TEXT_AFTER_INCHES_PATTERN.test(line.slice(index + match.length)));
   const { singular, plural } = findUnit(symbol);
   if (isPreposition || symbol === singular) return match;
   return `${quantity} ${squarePrefix ? 'square ' : ''}${quantity === '1' ? singular : plural}`;

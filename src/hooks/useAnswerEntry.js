@@ -32,7 +32,7 @@ export function useAnswerEntry(question, removedChoices) {
     [entryStore],
   );
 
-  function celebrateAnswer() {
+  function playSuccessEffects() {
     const { quiz } = selectActivePlayer(playerStore.getState());
     playSound(hasCompletedStreak(quiz) ? 'powerUp' : 'correct');
     notificationAsync(NotificationFeedbackType.Success);
@@ -45,7 +45,7 @@ export function useAnswerEntry(question, removedChoices) {
     const { verdict, message } = getGrade(response);
     if (verdict === 'invalid') setErrorMessage(message);
     else submitResponse(response);
-    if (verdict === 'correct') celebrateAnswer();
+    if (verdict === 'correct') playSuccessEffects();
     // A second chance starts empty, so that Check cannot spend it on the same answer.
     if (verdict === 'incorrect') entryStore.setState(createAnswerEntry(question));
   }

@@ -41,19 +41,26 @@ export function createStores(services, library) {
   }
 
   const playerRepository = createPlayerRepository(database, library);
-  const shared = { services, library, database, playerRepository, runStorageTask, reportProblem };
+  const dependencies = {
+    services,
+    library,
+    database,
+    playerRepository,
+    runStorageTask,
+    reportProblem,
+  };
 
-  // Each store receives the shared objects and the stores created before it.
+  // Each store receives `dependencies` and the stores created before it.
   const stores = { dialogStore, saveStatusStore };
-  stores.settingsStore = createSettingsStore({ ...shared, ...stores });
-  stores.purchaseStore = createPurchaseStore({ ...shared, ...stores });
-  stores.playerStore = createPlayerStore({ ...shared, ...stores });
-  stores.quizStore = createQuizStore({ ...shared, ...stores });
-  stores.gateStore = createGateStore({ ...shared, ...stores });
-  stores.pinStore = createPinStore({ ...shared, ...stores });
-  stores.speechStore = createSpeechStore({ ...shared, ...stores });
-  stores.feedbackStore = createFeedbackStore({ ...shared, ...stores });
-  stores.backupStore = createBackupStore({ ...shared, ...stores });
-  stores.launchStore = createLaunchStore({ ...shared, ...stores });
+  stores.settingsStore = createSettingsStore({ ...dependencies, ...stores });
+  stores.purchaseStore = createPurchaseStore({ ...dependencies, ...stores });
+  stores.playerStore = createPlayerStore({ ...dependencies, ...stores });
+  stores.quizStore = createQuizStore({ ...dependencies, ...stores });
+  stores.gateStore = createGateStore({ ...dependencies, ...stores });
+  stores.pinStore = createPinStore({ ...dependencies, ...stores });
+  stores.speechStore = createSpeechStore({ ...dependencies, ...stores });
+  stores.feedbackStore = createFeedbackStore({ ...dependencies, ...stores });
+  stores.backupStore = createBackupStore({ ...dependencies, ...stores });
+  stores.launchStore = createLaunchStore({ ...dependencies, ...stores });
   return { ...stores, flushSaves: database.flush };
 }

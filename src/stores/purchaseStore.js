@@ -3,7 +3,7 @@ import { hasEntitlement } from '../domain/entitlements.js';
 import { rejectAfterTimeout } from '../services/timeout.js';
 import { ENTITLEMENTS_RECORD } from '../storage/records.js';
 
-export const STORE_TIMEOUT_MS = 15_000;
+const PRODUCTS_TIMEOUT_MS = 15_000;
 // The store's own sheet may be waiting for a password.
 export const PURCHASE_TIMEOUT_MS = 120_000;
 
@@ -30,7 +30,7 @@ export function createPurchaseStore({ database, services, runStorageTask }) {
     }
 
     /** Resolves to the status that `request` returns, or to `offline` or `failed`. */
-    async function callStore(request, timeoutMs) {
+    async function runBillingRequest(request, timeoutMs) {
       if (!(await network.isOnline())) return 'offline';
       return rejectAfterTimeout(request(), timeoutMs).catch(() => 'failed');
     }
@@ -38,7 +38,7 @@ export function createPurchaseStore({ database, services, runStorageTask }) {
     async function runTransaction(request) {
       if (get().isBusy) return;
       set({ isBusy: true, outcome: null });
-      set({ outcome: await callStore(request, PURCHASE_TIMEOUT_MS), isBusy: false });
+      set({ outcome: await runBillingRequest(request, PURCHASE_TIMEOUT_MS), isBusy: false });
     }
 
     return {
@@ -55,10 +55,10 @@ export function createPurchaseStore({ database, services, runStorageTask }) {
 
       async loadProducts() {
         set({ productsStatus: 'loading' });
-        const productsStatus = await callStore(async () => {
+        const productsStatus = await runBillingRequest(async () => {
           set({ products: await billing.getProducts() });
           return 'loaded';
-        }, STORE_TIMEOUT_MS);
+        }, PRODUCTS_TIMEOUT_MS);
         set({ productsStatus });
       },
 

@@ -16,7 +16,7 @@ import {
 
 const isGateShown = () => screen.queryByText('Ask a grown-up') !== null;
 
-async function missGate() {
+async function submitWrongProduct() {
   pressKeys('1');
   await pressControl('Enter');
 }
@@ -42,19 +42,19 @@ describe('wrong answers', () => {
 
   it('draw a new question', async () => {
     const firstProduct = getGateProduct();
-    await missGate();
+    await submitWrongProduct();
 
     expect(getGateProduct()).not.toBe(firstProduct);
   });
 
   it('close the gate at the third', async () => {
-    for (let index = 0; index < 3; index += 1) await missGate();
+    for (let index = 0; index < 3; index += 1) await submitWrongProduct();
 
     expect(screen.getByText('Hi, Sam!')).toBeOnTheScreen();
   });
 
   it('do not lock the adult out', async () => {
-    for (let index = 0; index < 3; index += 1) await missGate();
+    for (let index = 0; index < 3; index += 1) await submitWrongProduct();
     await openAdultScreen('Settings');
 
     expect(screen.getByText('Sound effects')).toBeOnTheScreen();

@@ -135,7 +135,7 @@ describe('gathering 26 children from six tablets', () => {
   }
 
   /** Leaves out the fields that stay those of the first tablet to bring a child. */
-  async function gatherClass(texts) {
+  async function mergeBackups(texts) {
     const device = await launchDevice({ seed: 'teacher' });
     for (const text of texts) await importBackup(device, text);
     return (await loadProgresses(await relaunchDevice(device))).map(({ player, histories }) => {
@@ -146,7 +146,7 @@ describe('gathering 26 children from six tablets', () => {
 
   it('gives the same result in any order', async () => {
     const texts = await Promise.all(createRange(TABLET_COUNT).map(exportTablet));
-    const expectedClass = await gatherClass(texts);
+    const expectedClass = await mergeBackups(texts);
     expect(
       expectedClass.map(({ name, chapterSummaries }) => [
         name,
@@ -158,7 +158,7 @@ describe('gathering 26 children from six tablets', () => {
       minLength: TABLET_COUNT,
     });
     const property = fc.asyncProperty(orderArbitrary, async (order) => {
-      expect(await gatherClass(order.map((index) => texts[index]))).toEqual(expectedClass);
+      expect(await mergeBackups(order.map((index) => texts[index]))).toEqual(expectedClass);
     });
     await fc.assert(property, { seed: 7, numRuns: 6, endOnFailure: true });
   });

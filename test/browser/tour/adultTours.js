@@ -4,40 +4,40 @@ import { getPlayerEntries, getSampleClassEntries } from './tourStorage.js';
 const progressTour = {
   name: 'progress',
   getStorageEntries: getSampleClassEntries,
-  async run(page, inspect) {
+  async run(page, inspectScreen) {
     await openPlayer(page, 'Aaliyah');
     await openAdultScreen(page, 'Progress');
-    await inspect('progress-overview');
+    await inspectScreen('progress-overview');
     await tapControl(page, 'Needs', 'tab');
-    await inspect('progress-needs');
+    await inspectScreen('progress-needs');
     await tapControl(page, 'Assign');
     await tapControl(page, 'Chapters', 'tab');
-    await inspect('progress-chapters');
+    await inspectScreen('progress-chapters');
     await tapControl(page, 'Overview', 'tab');
     await page.getByText('Needs practice').scrollIntoViewIfNeeded();
-    await inspect('progress-assignments');
+    await inspectScreen('progress-assignments');
     await tapControl(page, 'Latest quiz');
-    await inspect('latest-quiz');
+    await inspectScreen('latest-quiz');
     await tapControl(page, 'Back');
     await tapControl(page, 'Edit player');
-    await inspect('edit-player');
+    await inspectScreen('edit-player');
     await tapControl(page, 'Delete player');
-    await inspect('delete-player');
+    await inspectScreen('delete-player');
   },
 };
 
 const settingsTour = {
   name: 'settings',
   getStorageEntries: getPlayerEntries,
-  async run(page, inspect) {
+  async run(page, inspectScreen) {
     await openPlayer(page, 'Sam');
     await tapControl(page, 'Menu');
-    await inspect('drawer');
+    await inspectScreen('drawer');
     await tapControl(page, 'Settings');
     await passGate(page);
-    await inspect('settings');
+    await inspectScreen('settings');
     await tapControl(page, 'Privacy');
-    await inspect('privacy');
+    await inspectScreen('privacy');
   },
 };
 

@@ -33,41 +33,41 @@ function createMixedBackup(backup) {
 const backupTour = {
   name: 'backup',
   getStorageEntries: getSampleClassEntries,
-  async run(page, inspect) {
+  async run(page, inspectScreen) {
     await openPlayer(page, 'Aaliyah');
     await openAdultScreen(page, 'Settings');
     await tapControl(page, 'Backup and restore');
     const text = JSON.stringify(createMixedBackup(await exportBackup(page)));
     await tapControl(page, 'One player', 'radio');
-    await inspect('backup');
+    await inspectScreen('backup');
     await chooseBackupFile(page, text.slice(0, -100));
-    await inspect('backup-rejected');
+    await inspectScreen('backup-rejected');
     await tapControl(page, 'OK');
     await chooseBackupFile(page, text);
     await getControl(page, 'Import').waitFor();
-    await inspect('import-preview');
+    await inspectScreen('import-preview');
     await tapControl(page, 'Keep both', 'radio');
     await page.getByText(/will gain/).scrollIntoViewIfNeeded();
-    await inspect('import-choices');
+    await inspectScreen('import-choices');
     await tapControl(page, 'Import');
     await getControl(page, 'Done').waitFor();
-    await inspect('import-finished');
+    await inspectScreen('import-finished');
   },
 };
 
 const restoreTour = {
   name: 'restore',
-  async run(page, inspect) {
+  async run(page, inspectScreen) {
     await tapControl(page, 'Add player');
     await tapControl(page, 'Restore a backup');
     await passGate(page);
-    await inspect('restore');
+    await inspectScreen('restore');
     // A read that never ends keeps the progress screen open.
     await page.evaluate(() => {
       File.prototype.text = () => new Promise(() => {});
     });
     await chooseBackupFile(page, '{}');
-    await inspect('backup-progress');
+    await inspectScreen('backup-progress');
   },
 };
 

@@ -21,50 +21,50 @@ const CHAPTER_IDS_BY_KIND = {
 
 const firstRunTour = {
   name: 'first-run',
-  async run(page, inspect) {
-    await inspect('picker-empty');
+  async run(page, inspectScreen) {
+    await inspectScreen('picker-empty');
     await tapControl(page, 'Add player');
     await tapControl(page, 'Save');
-    await inspect('add-player');
+    await inspectScreen('add-player');
     await getControl(page, 'Name', 'textbox').fill('Sam');
     await tapControl(page, 'Save');
     await openPlayer(page, 'Sam');
-    await inspect('home-new');
+    await inspectScreen('home-new');
     await openTheme(page, 'fractions-decimals');
-    await inspect('chapter-list');
+    await inspectScreen('chapter-list');
     await openChapter(page, 'equivalent-fraction-generation');
-    await inspect('gate');
+    await inspectScreen('gate');
     await passGate(page);
-    await inspect('store');
+    await inspectScreen('store');
     await tapControl(page, /^All chapters: Buy/);
-    await inspect('store-purchased');
+    await inspectScreen('store-purchased');
   },
 };
 
 const lessonTour = {
   name: 'lesson',
   getStorageEntries: getPlayerEntries,
-  async run(page, inspect) {
+  async run(page, inspectScreen) {
     await openPlayer(page, 'Sam');
     await openTheme(page, 'fractions-decimals');
     await openChapter(page, 'unit-fraction-multiples');
-    await inspect('lesson');
+    await inspectScreen('lesson');
     await tapControl(page, 'Show first step');
-    await inspect('lesson-example');
+    await inspectScreen('lesson-example');
     await page.getByTestId('picture').nth(1).click();
-    await inspect('picture-enlarged');
+    await inspectScreen('picture-enlarged');
     await tapControl(page, 'Close');
     await tapControl(page, 'Summary', 'tab');
-    await inspect('summary');
+    await inspectScreen('summary');
     await tapControl(page, 'Practice');
     await tapControl(page, 'Leave quiz');
-    await inspect('quiz-leave');
+    await inspectScreen('quiz-leave');
     await tapControl(page, 'Keep playing');
     await finishQuiz(page);
-    await inspect('results');
+    await inspectScreen('results');
     await tapControl(page, 'See my answers');
     await tapControl(page, /^1\. /);
-    await inspect('answers');
+    await inspectScreen('answers');
   },
 };
 
@@ -77,19 +77,19 @@ function createQuestionKindTour([kind, chapterId]) {
   return {
     name: `quiz-${kind}`,
     getStorageEntries: () => getPlayerEntries(buildPlayerInQuiz([findQuestion()], { powerUps })),
-    async run(page, inspect) {
+    async run(page, inspectScreen) {
       await openPlayer(page, 'Sam');
       await tapControl(page, /^Finish your quiz/);
       await tapControl(page, 'Check');
-      await inspect(`quiz-${kind}-empty`);
+      await inspectScreen(`quiz-${kind}-empty`);
       await enterResponse(page, (question) => question.misconceptionResponses[0].response);
-      await inspect(`quiz-${kind}`);
+      await inspectScreen(`quiz-${kind}`);
       await tapControl(page, 'Clue');
-      await inspect(`quiz-${kind}-clue`);
+      await inspectScreen(`quiz-${kind}-clue`);
       await tapControl(page, 'Check');
-      await inspect(`quiz-${kind}-second-chance`);
+      await inspectScreen(`quiz-${kind}-second-chance`);
       await tapControl(page, 'Show me how');
-      await inspect(`quiz-${kind}-explanation`);
+      await inspectScreen(`quiz-${kind}-explanation`);
     },
   };
 }
@@ -97,30 +97,30 @@ function createQuestionKindTour([kind, chapterId]) {
 const lowScoreTour = {
   name: 'low-score',
   getStorageEntries: () => getPlayerEntries(buildPlayerInQuiz(getChapterQuestions('place-value'))),
-  async run(page, inspect) {
+  async run(page, inspectScreen) {
     await openPlayer(page, 'Sam');
     await tapControl(page, /^Finish your quiz/);
     await enterResponse(page);
     await tapControl(page, 'Check');
-    await inspect('quiz-correct');
+    await inspectScreen('quiz-correct');
     await tapControl(page, 'Next');
     await finishQuiz(page, getWrongResponse);
-    await inspect('results-low');
+    await inspectScreen('results-low');
   },
 };
 
 const diagnosticTour = {
   name: 'diagnostic',
   getStorageEntries: getSampleClassEntries,
-  async run(page, inspect) {
-    await inspect('picker');
+  async run(page, inspectScreen) {
+    await inspectScreen('picker');
     await openPlayer(page, 'Sam');
-    await inspect('home');
+    await inspectScreen('home');
     await openTheme(page, 'measurement-data');
     await tapControl(page, 'Check-up');
-    await inspect('check-up');
+    await inspectScreen('check-up');
     await finishQuiz(page);
-    await inspect('check-up-results');
+    await inspectScreen('check-up-results');
   },
 };
 

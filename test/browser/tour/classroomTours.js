@@ -34,65 +34,65 @@ async function submitDigits(page, digits) {
 const classTour = {
   name: 'class',
   getStorageEntries: getClassEntries,
-  async run(page, inspect) {
+  async run(page, inspectScreen) {
     await openPlayer(page, 'Aaliyah');
     await openAdultScreen(page, 'Progress');
     await tapControl(page, 'Class', 'tab');
-    await inspect('class');
+    await inspectScreen('class');
     await scrollToHeading(page, 'Class mastery by theme');
-    await inspect('class-table');
+    await inspectScreen('class-table');
     await scrollToHeading(page, 'Small groups');
-    await inspect('class-groups');
+    await inspectScreen('class-groups');
     await tapControl(page, 'Pick a chapter for this group');
-    await inspect('assign-chapter');
+    await inspectScreen('assign-chapter');
     await tapControl(page, /^Assign to: /);
-    await inspect('assign-chapter-players');
+    await inspectScreen('assign-chapter-players');
   },
 };
 
 const addSeveralPlayersTour = {
   name: 'add-several-players',
   getStorageEntries: getPlayerEntries,
-  async run(page, inspect) {
+  async run(page, inspectScreen) {
     await openPlayer(page, 'Sam');
     await openAdultScreen(page, 'Settings');
     await tapControl(page, 'Add several players');
-    await inspect('add-several-empty');
+    await inspectScreen('add-several-empty');
     await getControl(page, 'Names, one per line', 'textbox').fill(NAME_LIST);
-    await inspect('add-several-preview');
+    await inspectScreen('add-several-preview');
     await tapControl(page, 'Add 3 players');
-    await inspect('add-several-added');
+    await inspectScreen('add-several-added');
   },
 };
 
 const adultPinTour = {
   name: 'adult-pin',
   getStorageEntries: getPlayerEntries,
-  async run(page, inspect) {
+  async run(page, inspectScreen) {
     await openPlayer(page, 'Sam');
     await openAdultScreen(page, 'Settings');
     await tapControl(page, 'Adult PIN');
-    await inspect('pin-off');
+    await inspectScreen('pin-off');
     await tapControl(page, 'Set a PIN');
     await submitDigits(page, PIN);
     await tapDigits(page, PIN);
-    await inspect('pin-confirm');
+    await inspectScreen('pin-confirm');
     await tapControl(page, 'Enter');
-    await inspect('pin-recovery-code');
+    await inspectScreen('pin-recovery-code');
     const recoveryCode = await page.getByTestId('recovery-code').innerText();
     await tapControl(page, 'Save PIN');
-    await inspect('pin-on');
+    await inspectScreen('pin-on');
 
     await page.reload();
     await openPlayer(page, 'Sam');
     await openAdultScreen(page, 'Settings');
     await submitDigits(page, '1111');
-    await inspect('gate-pin');
+    await inspectScreen('gate-pin');
     await tapControl(page, 'Forgot the PIN?');
     await tapDigits(page, recoveryCode.replace(' ', ''));
-    await inspect('gate-recovery');
+    await inspectScreen('gate-recovery');
     await tapControl(page, 'Enter');
-    await inspect('gate-pin-reset');
+    await inspectScreen('gate-pin-reset');
   },
 };
 
@@ -103,10 +103,10 @@ const unreadablePinTour = {
     ['adultPinMarker', 'true'],
     ['secureStorage:adultPin', 'invalid JSON'],
   ],
-  async run(page, inspect) {
+  async run(page, inspectScreen) {
     await openPlayer(page, 'Sam');
     await openAdultScreen(page, 'Settings');
-    await inspect('gate-pin-unreadable');
+    await inspectScreen('gate-pin-unreadable');
   },
 };
 

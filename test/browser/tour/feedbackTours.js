@@ -21,29 +21,29 @@ const feedbackTour = {
     const failedItem = buildItem({ status: 'failed', failureReason: 'unreachable' });
     return [...getPlayerEntries(), buildQueueEntry([failedItem])];
   },
-  async run(page, inspect) {
+  async run(page, inspectScreen) {
     await openPlayer(page, 'Sam');
     await openAdultScreen(page, 'Feedback');
-    await inspect('feedback');
+    await inspectScreen('feedback');
     await sendMessage(page, 'My class would love a chapter on Roman numerals.');
     await getControl(page, 'Delete').scrollIntoViewIfNeeded();
-    await inspect('feedback-history');
+    await inspectScreen('feedback-history');
   },
 };
 
 const reportProblemTour = {
   name: 'report-problem',
   getStorageEntries: () => getPlayerEntries(buildPlayerInQuiz([findQuestionOfKind('fraction')])),
-  async run(page, inspect) {
+  async run(page, inspectScreen) {
     await openPlayer(page, 'Sam');
     await tapControl(page, /^Finish your quiz/);
     await enterResponse(page);
     await tapControl(page, 'Check');
     await tapControl(page, 'Report a problem');
     await passGate(page);
-    await inspect('report-problem');
+    await inspectScreen('report-problem');
     await sendMessage(page, 'Typo');
-    await inspect('report-problem-invalid');
+    await inspectScreen('report-problem-invalid');
   },
 };
 

@@ -1,5 +1,5 @@
-// A tour is `{ name, getStorageEntries?, run(page, inspect) }`. It starts at the player picker, and
-// calls `inspect(screenName)` at each screen. The layout test and the screenshots share the tours.
+// A tour is `{ name, getStorageEntries?, run(page, inspectScreen) }`. It starts at the player picker, and
+// calls `inspectScreen(screenName)` at each screen. The layout test and the screenshots share the tours.
 import { adultTours } from './adultTours.js';
 import { backupTours } from './backupTours.js';
 import { childTours } from './childTours.js';

@@ -30,18 +30,18 @@ async function drawWithEveryTool(page) {
 const drawerToolsTour = {
   name: 'drawer-tools',
   getStorageEntries: getPlayerEntries,
-  async run(page, inspect) {
+  async run(page, inspectScreen) {
     await openPlayer(page, 'Sam');
     await openMenuItem(page, 'Calculator');
     await tapDigits(page, 1250);
     await tapControl(page, 'Times');
     await tapDigits(page, 36);
     await tapControl(page, 'Equals');
-    await inspect('calculator');
+    await inspectScreen('calculator');
     await tapControl(page, 'Back');
     await openMenuItem(page, 'Blackboard');
     await drawWithEveryTool(page);
-    await inspect('blackboard');
+    await inspectScreen('blackboard');
   },
 };
 
@@ -51,20 +51,20 @@ const quizToolsTour = {
     const question = getAllQuestions().find(({ imageId, choices }) => imageId && choices);
     return getPlayerEntries(buildPlayerInQuiz([question]));
   },
-  async run(page, inspect) {
+  async run(page, inspectScreen) {
     await openPlayer(page, 'Sam');
     await tapControl(page, /^Finish your quiz/);
     await tapControl(page, 'Calculator');
-    await inspect('quiz-calculator');
+    await inspectScreen('quiz-calculator');
     await tapControl(page, 'Minus');
     await tapDigits(page, '9876543210987654');
     await tapControl(page, 'Squared');
     await tapControl(page, 'Add to memory');
-    await inspect('quiz-calculator-long');
+    await inspectScreen('quiz-calculator-long');
     await tapControl(page, 'Close');
     await tapControl(page, 'Blackboard');
     await drawWithEveryTool(page);
-    await inspect('quiz-blackboard');
+    await inspectScreen('quiz-blackboard');
   },
 };
 
