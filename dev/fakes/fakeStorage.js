@@ -1,3 +1,5 @@
+import { sumBy } from '../../src/domain/collections.js';
+
 // The app keeps each value under 1 MB, because Android cannot read one over about 2 MB.
 const MAX_VALUE_LENGTH = 1_000_000;
 const MAX_TOTAL_LENGTH = 256_000_000;
@@ -9,7 +11,7 @@ const MAX_TOTAL_LENGTH = 256_000_000;
  */
 export function createFakeStorage(entries = []) {
   const values = new Map(entries);
-  let totalLength = [...values.values()].reduce((sum, value) => sum + value.length, 0);
+  let totalLength = sumBy([...values.values()], (value) => value.length);
   const getStoredLength = (key) => values.get(key)?.length ?? 0;
 
   const storage = {

@@ -1,6 +1,7 @@
 import { FULL_CONTENT_PRODUCT_ID } from '../../src/domain/entitlements.js';
 import { getProfile } from '../../src/domain/players.js';
 import { encodeValue } from '../../src/storage/database.js';
+import { EMPTY_INDEX } from '../../src/storage/playerIndex.js';
 import {
   ENTITLEMENTS_RECORD,
   getChapterHistoryRecord,
@@ -29,10 +30,6 @@ export function createStorageEntries(progresses) {
         createStorageEntry(getChapterHistoryRecord(player.id, chapterId), history),
       ),
     ]),
-    createStorageEntry(PLAYER_INDEX_RECORD, {
-      profiles,
-      discardedPlayerIds: [],
-      stalePlayerIds: [],
-    }),
+    createStorageEntry(PLAYER_INDEX_RECORD, { ...EMPTY_INDEX, profiles }),
   ];
 }
