@@ -1,9 +1,9 @@
 import {
-  buildAssignment,
   buildNamedPlayer,
   buildNeedInChapter,
   buildSummary,
 } from '../../test/support/classBuilders.js';
+import { buildAssignment } from '../../test/support/domainBuilders.js';
 import { buildPlayer, createContext, library } from '../../test/support/progressBuilders.js';
 import { getClassRow, getNeedGroups } from './classProgress.js';
 
@@ -46,7 +46,7 @@ describe('getClassRow', () => {
     { scores: [4, 7], expected: true },
     { scores: [4, 7, 8], expected: false },
   ])('sets needsAdult to $expected after assignment scores $scores', ({ scores, expected }) => {
-    const player = buildPlayer({ assignments: [buildAssignment(scores)] });
+    const player = buildPlayer({ assignments: [buildAssignment({ scores })] });
 
     expect(getClassRow(player, library).needsAdult).toBe(expected);
   });

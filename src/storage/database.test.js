@@ -1,11 +1,10 @@
 import { z } from 'zod/v3';
 import { createFakeStorage } from '../../dev/fakes/fakeStorage.js';
+import { rejectAccess } from '../../test/support/storageFaults.js';
 import { createDatabase, encodeValue, FORMAT_VERSION, ignoreStorageError } from './database.js';
 
 const RECORD = { key: 'count', schema: z.number() };
 const NEWER_TEXT = JSON.stringify({ formatVersion: FORMAT_VERSION + 1, data: 1 });
-
-const rejectAccess = () => Promise.reject(new Error('storage failed'));
 
 function openDatabase(textsByKey = {}) {
   const storage = createFakeStorage(Object.entries(textsByKey));

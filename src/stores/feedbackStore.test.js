@@ -1,6 +1,7 @@
 import { createFakeServices } from '../../dev/fakes/fakeServices.js';
 import { buildItem, buildItems, buildQueueEntry } from '../../test/support/feedbackBuilders.js';
 import { library } from '../../test/support/progressBuilders.js';
+import { rejectAccess } from '../../test/support/storageFaults.js';
 import { MAX_QUEUE_LENGTH } from '../domain/feedbackQueue.js';
 import { createFeedbackService } from '../services/feedbackApi.js';
 import { createStores } from './createStores.js';
@@ -14,7 +15,6 @@ jest.useFakeTimers();
 const getState = () => stores.feedbackStore.getState();
 const getStoredItems = () => JSON.parse(services.storage.values.get('feedbackQueue')).data;
 const flushPromises = () => jest.advanceTimersByTimeAsync(0);
-const rejectAccess = () => Promise.reject(new Error('storage is unavailable'));
 
 async function launchStores(storedItems) {
   if (storedItems) services.storage.values.set(...buildQueueEntry(storedItems));

@@ -1,11 +1,11 @@
 import { createFakeServices } from '../../dev/fakes/fakeServices.js';
+import { rejectAccess } from '../../test/support/storageFaults.js';
 import { createDialogStore } from './dialogStore.js';
 import { createPinStore } from './pinStore.js';
 
 const CREDENTIALS = { pin: '0246', recoveryCode: '12345678' };
 const NEXT_CREDENTIALS = { pin: '1357', recoveryCode: '87654321' };
 
-const rejectAccess = () => Promise.reject(new Error('storage is unavailable'));
 let services;
 
 async function loadPinState() {

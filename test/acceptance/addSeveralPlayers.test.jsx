@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { launchToHome, openAdultScreen, pressControl, typeText } from '../support/appDriver';
+import { rejectAccess } from '../support/storageFaults';
 import { getPlayerNames, relaunchDevice } from '../support/storeDriver';
 
 const FIELD_NAME = 'Names, one per line';
@@ -50,7 +51,7 @@ it('refuses a very long paste without losing the earlier text', async () => {
 });
 
 it('reports a failed save and keeps the text', async () => {
-  services.storage.beforeWrite = () => Promise.reject(new Error('storage is full'));
+  services.storage.beforeWrite = rejectAccess;
   await typeText(FIELD_NAME, 'Ava');
   await pressControl('Add 1 player');
   expect(screen.getByText('That was not saved')).toBeOnTheScreen();

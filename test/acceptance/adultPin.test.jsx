@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 import {
-  changeAppState,
   flushPromises,
   launchToHome,
   openAdultScreen,
@@ -10,14 +9,15 @@ import {
   pressControl,
   pressKeys,
   relaunchApp,
+  suspendApp,
   typeText,
 } from '../support/appDriver';
+import { rejectAccess } from '../support/storageFaults';
 
 const PIN = '0246';
 const OTHER_PIN = '1357';
 let services;
 
-const rejectAccess = () => Promise.reject(new Error('secure storage is unavailable'));
 const isSettingsShown = () => screen.queryByText('Sound effects') !== null;
 
 async function submitDigits(digits) {
@@ -40,10 +40,8 @@ async function relaunchAndMultiply() {
   await openAdultScreen('Settings');
 }
 
-async function expirePass() {
-  await changeAppState('background');
-  services.clock.advanceMs(60_000);
-  await changeAppState('active');
+function expirePass() {
+  return suspendApp(services, 60_000);
 }
 
 async function openSetup() {

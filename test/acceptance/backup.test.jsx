@@ -1,9 +1,8 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { createRange } from '@/domain/collections';
 import { parseBackup } from '@/storage/backupFormat';
-import { createFakeServices } from '../../dev/fakes/fakeServices';
-import { createStorageEntries } from '../../dev/simulation/storageEntries';
 import {
+  createServicesWithPlayers,
   getPlayerTile,
   launchApp,
   openAdultScreen,
@@ -14,19 +13,13 @@ import {
 } from '../support/appDriver';
 import { BACKUP_TEXT, editBackup } from '../support/backupFixture';
 import { buildPlayer } from '../support/progressBuilders';
+import { rejectAccess } from '../support/storageFaults';
 
 const WAIT_OPTIONS = { timeout: 60_000 };
 
-const rejectAccess = () => Promise.reject(new Error('access failed'));
-
 async function launchToBackup(names = ['Sam']) {
-  const progresses = names.map((name, index) => ({
-    player: buildPlayer({ id: `local-${index}`, name }),
-    histories: {},
-  }));
-  const services = await launchApp(
-    createFakeServices({ storageEntries: createStorageEntries(progresses) }),
-  );
+  const players = names.map((name, index) => buildPlayer({ id: `local-${index}`, name }));
+  const services = await launchApp(createServicesWithPlayers(players));
   await openPlayer(names[0]);
   await openAdultScreen('Settings');
   await pressControl('Backup and restore');

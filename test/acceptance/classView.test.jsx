@@ -1,9 +1,8 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { getSpokenText } from '@/domain/spokenText';
 import misconceptions from '../../content/generated/misconceptions.json';
-import { createFakeServices } from '../../dev/fakes/fakeServices';
-import { createStorageEntries } from '../../dev/simulation/storageEntries';
 import {
+  createServicesWithPlayers,
   flushPromises,
   launchApp,
   launchToHome,
@@ -12,12 +11,8 @@ import {
   pressControl,
   typeText,
 } from '../support/appDriver';
-import {
-  buildAssignment,
-  buildNamedPlayer,
-  buildNeedInChapter,
-  buildSummary,
-} from '../support/classBuilders';
+import { buildNamedPlayer, buildNeedInChapter, buildSummary } from '../support/classBuilders';
+import { buildAssignment } from '../support/domainBuilders';
 import { library } from '../support/progressBuilders';
 import { getPlayers, relaunchDevice } from '../support/storeDriver';
 
@@ -29,17 +24,14 @@ const chapterSummaries = Object.fromEntries(geometryChapters.map(({ id }) => [id
 const PLAYERS = [
   buildNamedPlayer('Ava', { needs, chapterSummaries }),
   buildNamedPlayer('Ben', { needs }),
-  buildNamedPlayer('Sam', { assignments: [buildAssignment([4, 5])] }),
+  buildNamedPlayer('Sam', {
+    assignments: [buildAssignment({ chapterId: 'place-value', scores: [4, 5] })],
+  }),
 ];
 let services;
 
-function createClassServices(players) {
-  const progresses = players.map((player) => ({ player, histories: {} }));
-  return createFakeServices({ storageEntries: createStorageEntries(progresses) });
-}
-
 beforeEach(() => {
-  services = createClassServices(PLAYERS);
+  services = createServicesWithPlayers(PLAYERS);
 });
 
 async function openClassTab() {
@@ -99,7 +91,7 @@ describe('the Class tab', () => {
     const sharedNeeds = misconceptions
       .slice(0, 6)
       .map(({ id }) => buildNeedInChapter(id, freeChapter.id));
-    services = createClassServices(
+    services = createServicesWithPlayers(
       ['Ava', 'Sam'].map((name) => buildNamedPlayer(name, { needs: sharedNeeds })),
     );
     await openClassTab();

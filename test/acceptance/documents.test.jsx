@@ -1,20 +1,23 @@
 import { screen } from '@testing-library/react-native';
 import { renderContentText } from '@/domain/documents/documentHtml';
-import { createFakeServices } from '../../dev/fakes/fakeServices';
 import { getMisconceptionResponse } from '../../dev/simulation/responses';
-import { createStorageEntries } from '../../dev/simulation/storageEntries';
-import { launchToHome, openAdultScreen, pressControl, relaunchApp } from '../support/appDriver';
+import {
+  createServicesWithPlayers,
+  launchToHome,
+  openAdultScreen,
+  pressControl,
+  relaunchApp,
+} from '../support/appDriver';
 import { SPECIAL_NAMES } from '../support/documentBuilders';
 import { createPrefixPattern } from '../support/patterns';
 import { buildPlayer, library } from '../support/progressBuilders';
 import { finishQuiz, startPractice } from '../support/quizDriver';
 
 function launchWithClassmates() {
-  const progresses = SPECIAL_NAMES.map((name, index) => ({
-    player: buildPlayer({ id: `classmate-${index}`, name }),
-    histories: {},
-  }));
-  return launchToHome(createFakeServices({ storageEntries: createStorageEntries(progresses) }));
+  const players = SPECIAL_NAMES.map((name, index) =>
+    buildPlayer({ id: `classmate-${index}`, name }),
+  );
+  return launchToHome(createServicesWithPlayers(players));
 }
 
 async function openWorksheet() {

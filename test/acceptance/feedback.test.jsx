@@ -15,6 +15,7 @@ import {
 import { buildItem, buildQueueEntry } from '../support/feedbackBuilders';
 import { findQuestionOfKind } from '../support/progressBuilders';
 import { getShownQuestion, launchToQuiz, openChapter, submitResponse } from '../support/quizDriver';
+import { rejectAccess } from '../support/storageFaults';
 
 const MESSAGE = 'Please add Roman numerals.';
 const failedItem = buildItem({ status: 'failed', failedTryCount: 5, failureReason: 'unreachable' });
@@ -88,7 +89,7 @@ describe('the form', () => {
 
   it('keeps the text, without a confirmation, when saving fails', async () => {
     const services = await launchToFeedback();
-    services.storage.beforeWrite = () => Promise.reject(new Error('the device is full'));
+    services.storage.beforeWrite = rejectAccess;
     await sendMessage();
     expect(screen.getByText('That was not saved')).toBeOnTheScreen();
     await pressControl('OK');

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import {
   addPlayer,
-  changeAppState,
   getGateProduct,
   launchApp,
   launchToHome,
@@ -11,6 +10,7 @@ import {
   passGate,
   pressControl,
   pressKeys,
+  suspendApp,
   typeText,
 } from '../support/appDriver';
 
@@ -19,12 +19,6 @@ const isGateShown = () => screen.queryByText('Ask a grown-up') !== null;
 async function submitWrongProduct() {
   pressKeys('1');
   await pressControl('Enter');
-}
-
-async function stayInBackground({ clock }, durationMs) {
-  await changeAppState('background');
-  clock.advanceMs(durationMs);
-  await changeAppState('active');
 }
 
 it.each(['Progress', 'Settings', 'Feedback', 'Store'])('stands in place of %s', async (name) => {
@@ -88,7 +82,7 @@ describe('a pass', () => {
     async ({ durationMs, expected }) => {
       const services = await launchToHome();
       await openAdultScreen('Settings');
-      await stayInBackground(services, durationMs);
+      await suspendApp(services, durationMs);
 
       expect(isGateShown()).toBe(expected);
     },
@@ -100,7 +94,7 @@ describe('an expired pass', () => {
     const services = await launchToHome();
     await openAdultScreen('Settings');
     await pressControl('Privacy');
-    await stayInBackground(services, 60_000);
+    await suspendApp(services, 60_000);
     await pressControl('Back');
 
     expect(screen.getByText('Hi, Sam!')).toBeOnTheScreen();
@@ -111,7 +105,7 @@ describe('an expired pass', () => {
     await addPlayer('Sam');
     await openEditPlayer('Sam');
     await pressControl('Delete player');
-    await stayInBackground(services, 60_000);
+    await suspendApp(services, 60_000);
 
     expect(screen.queryByTestId('dialog')).toBeNull();
   });
@@ -121,7 +115,7 @@ describe('an expired pass', () => {
     await addPlayer('Sam');
     await openEditPlayer('Sam');
     await typeText('Name', 'Samira');
-    await stayInBackground(services, 60_000);
+    await suspendApp(services, 60_000);
     await passGate();
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Samira');

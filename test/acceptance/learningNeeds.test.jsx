@@ -1,10 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { getSpokenText } from '@/domain/spokenText';
-import { createFakeServices } from '../../dev/fakes/fakeServices';
 import { getMisconceptionResponse, getWrongResponse } from '../../dev/simulation/responses';
-import { createStorageEntries } from '../../dev/simulation/storageEntries';
 import {
   changeAppState,
+  createServicesWithPlayers,
   launchToHome,
   openAdultScreen,
   openPlayer,
@@ -21,7 +20,7 @@ const addDenominators = (question) =>
   getMisconceptionResponse(question, misconception.id) ?? question.answer;
 
 function launchUnlocked() {
-  return launchToHome(createFakeServices({ storageEntries: createStorageEntries([]) }));
+  return launchToHome(createServicesWithPlayers([]));
 }
 
 async function practiceChapter(chapterId, getResponse) {

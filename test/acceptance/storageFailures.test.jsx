@@ -1,10 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { FORMAT_VERSION } from '@/storage/database';
-import { createFakeServices } from '../../dev/fakes/fakeServices';
-import { createStorageEntries } from '../../dev/simulation/storageEntries';
-import { rejectAccess } from '../reliability/faultInjection';
 import {
   addPlayer,
+  createServicesWithPlayers,
   getPlayerTile,
   launchApp,
   pressControl,
@@ -18,15 +16,14 @@ import {
   launchToQuiz,
   resumeQuiz,
 } from '../support/quizDriver';
+import { rejectAccess } from '../support/storageFaults';
 
 const BANNER_TEXT = 'Not saved yet. Is this device full?';
 const NEWER_TEXT = JSON.stringify({ formatVersion: FORMAT_VERSION + 1, data: {} });
 const questions = getChapterQuestions('place-value');
 
-function createServicesWithPlayers() {
-  const players = [buildPlayer({ id: 'ava', name: 'Ava' }), buildPlayer()];
-  const progresses = players.map((player) => ({ player, histories: {} }));
-  return createFakeServices({ storageEntries: createStorageEntries(progresses) });
+function createTwoPlayerServices() {
+  return createServicesWithPlayers([buildPlayer({ id: 'ava', name: 'Ava' }), buildPlayer()]);
 }
 
 describe('a failed save', () => {
@@ -76,7 +73,7 @@ describe('a failed save', () => {
 
 describe('damaged data', () => {
   async function launchWithDamagedPlayer() {
-    const services = createServicesWithPlayers();
+    const services = createTwoPlayerServices();
     services.storage.values.set('player/sam', '{"formatVersion":');
     return launchApp(services);
   }
@@ -96,8 +93,8 @@ describe('damaged data', () => {
 
 describe('a player who does not open', () => {
   async function launchWithUnreadablePlayer() {
-    const services = createServicesWithPlayers();
-    services.storage.beforeRead = (key) => key === 'player/sam' && rejectAccess(key);
+    const services = createTwoPlayerServices();
+    services.storage.beforeRead = (key) => key === 'player/sam' && rejectAccess();
     return launchApp(services);
   }
 
@@ -126,7 +123,7 @@ describe('a player who does not open', () => {
 
 describe('a launch that fails', () => {
   it('asks for an update when a newer version wrote the data, and writes nothing', async () => {
-    const services = createServicesWithPlayers();
+    const services = createTwoPlayerServices();
     const { values } = services.storage;
     values.forEach((_text, key) => values.set(key, NEWER_TEXT));
     const expectedValues = new Map(values);
@@ -137,7 +134,7 @@ describe('a launch that fails', () => {
   });
 
   it('reaches the picker with "Try again" once storage can be read, with no stale message', async () => {
-    const services = createServicesWithPlayers();
+    const services = createTwoPlayerServices();
     services.storage.beforeRead = rejectAccess;
     await launchApp(services);
     services.storage.beforeRead = () => {};

@@ -16,8 +16,9 @@ import {
   openQuiz,
   relaunchDevice,
 } from '../support/storeDriver.js';
-import { copyDevice, rejectAccess } from './faultInjection.js';
+import { copyDevice } from './faultInjection.js';
 import { AD_REMOVAL_PRODUCT_ID } from '../../src/domain/entitlements.js';
+import { rejectAccess } from '../support/storageFaults.js';
 
 const CHAPTER_IDS = ['place-value', NEED_CHAPTER_ID];
 const FEEDBACK = { category: 'Other', message: 'A message for the author.' };
@@ -31,7 +32,7 @@ const raiseVersion = ({ values }, key) =>
 const removeValue = ({ values }, key) => values.delete(key);
 
 function failReads(storage, key) {
-  storage.beforeRead = (readKey) => readKey === key && rejectAccess(key);
+  storage.beforeRead = (readKey) => readKey === key && rejectAccess();
 }
 
 let initialDevice;

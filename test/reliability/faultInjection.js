@@ -1,3 +1,4 @@
+import { rejectAccess } from '../support/storageFaults.js';
 import { launchDevice, relaunchDevice } from '../support/storeDriver.js';
 
 /** Every copy of `device` draws the same questions and ids, so each run makes the same writes. */
@@ -7,10 +8,6 @@ export function copyDevice({ services }) {
     storageEntries: services.storage.values,
     date: services.clock.date,
   });
-}
-
-export function rejectAccess(key) {
-  throw new Error(`injected storage fault at key "${key}"`);
 }
 
 /** Calls `runWithFault(device, setFault)` with the fault at write 0, 1, …, until none is reached. */

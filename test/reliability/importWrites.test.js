@@ -15,10 +15,11 @@ import {
   practiceChapter,
   relaunchDevice,
 } from '../support/storeDriver.js';
-import { copyDevice, failEachWrite, rejectAccess, stopAtEachWrite } from './faultInjection.js';
+import { copyDevice, failEachWrite, stopAtEachWrite } from './faultInjection.js';
 import { rebuildPlayerCaches } from '../../src/domain/playerRebuild.js';
 import { mergeHistories } from '../../src/domain/chapterHistory.js';
 import { library } from '../support/progressBuilders.js';
+import { rejectAccess } from '../support/storageFaults.js';
 
 let initialDevice;
 let sourceDevice;
@@ -115,7 +116,7 @@ it('restores a deleted player without the keys that the deletion failed to remov
   const device = await copyDevice(initialDevice);
   const text = await exportBackup(device);
   await practiceChapter(device, 'Sam', 'multi-digit-addition');
-  device.services.storage.beforeWrite = (key) => key !== 'playerIndex' && rejectAccess(key);
+  device.services.storage.beforeWrite = (key) => key !== 'playerIndex' && rejectAccess();
   await device.playerStore.getState().deletePlayer(findPlayer(device, 'Sam').id);
   expect(getPlayerNames(device)).toEqual(['Ava']);
 

@@ -17,8 +17,9 @@ import {
   practiceChapter,
   relaunchDevice,
 } from '../support/storeDriver.js';
-import { copyDevice, failEachWrite, rejectAccess, stopAtEachWrite } from './faultInjection.js';
+import { copyDevice, failEachWrite, stopAtEachWrite } from './faultInjection.js';
 import { refreshNeeds } from '../../src/domain/needs.js';
+import { rejectAccess } from '../support/storageFaults.js';
 
 const CHAPTER_IDS = ['place-value', 'multi-digit-addition', NEED_CHAPTER_ID];
 const OTHER_REQUEST = { mode: 'practice', chapterId: 'multiplicative-comparison' };

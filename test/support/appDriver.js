@@ -3,12 +3,19 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import App from '@/App';
 import { createFakeServices } from '../../dev/fakes/fakeServices';
+import { createStorageEntries } from '../../dev/simulation/storageEntries';
 
 /** Lets storage calls and the renders that follow them finish. */
 export function flushPromises() {
   return act(
     () => new Promise((resolve) => jest.requireActual('node:timers').setImmediate(resolve)),
   );
+}
+
+/** Returns the services of an unlocked device that holds `players`, without histories. */
+export function createServicesWithPlayers(players) {
+  const progresses = players.map((player) => ({ player, histories: {} }));
+  return createFakeServices({ storageEntries: createStorageEntries(progresses) });
 }
 
 /** Returns the fake `services` that the app runs on. */
@@ -49,6 +56,13 @@ export async function changeAppState(appState) {
   );
   act(() => liveCalls.forEach(([, listener]) => listener(appState)));
   await flushPromises();
+}
+
+/** Moves the app to the background, advances the clock by `durationMs`, and resumes the app. */
+export async function suspendApp({ clock }, durationMs) {
+  await changeAppState('background');
+  clock.advanceMs(durationMs);
+  await changeAppState('active');
 }
 
 export function getGateProduct() {

@@ -1,4 +1,4 @@
-import { buildNeed } from './documentBuilders.js';
+import { buildBankNeed } from './documentBuilders.js';
 import { buildPlayer, getChapterQuestions } from './progressBuilders.js';
 
 export function buildNamedPlayer(name, overrides) {
@@ -9,7 +9,7 @@ export function buildNamedPlayer(name, overrides) {
 export function buildNeedInChapter(misconceptionId, chapterId) {
   const questionId = getChapterQuestions(chapterId)[0].id;
   return {
-    ...buildNeed(misconceptionId),
+    ...buildBankNeed(misconceptionId),
     examples: [{ attemptId: 'attempt', questionId, response: '1' }],
   };
 }
@@ -25,17 +25,5 @@ export function buildSummary(overrides) {
     sequenceNumber: 1,
     reviewSchedule: null,
     ...overrides,
-  };
-}
-
-/** Returns an assignment of place value with a finished quiz for each of `scores`. */
-export function buildAssignment(scores) {
-  return {
-    id: 'assignment',
-    chapterId: 'place-value',
-    misconceptionId: null,
-    createdAt: '2027-01-04T12:00:00.000Z',
-    quizScores: scores.map((score, index) => ({ id: `quiz-${index}`, score })),
-    isCancelled: false,
   };
 }

@@ -25,7 +25,8 @@ export function buildChapterSummary({ correctCount, triedCount }) {
   return { mastery, correctCount, triedCount, quizCount: 4, bestScore: 8, lastPlayed: PLAYED_AT };
 }
 
-export function buildNeed(misconceptionId, status = 'active') {
+/** Returns a need for a misconception of the real bank, seen in the chapter that teaches it. */
+export function buildBankNeed(misconceptionId, status = 'active') {
   const questionId = `${library.getMisconception(misconceptionId).chapterId}.template.0`;
   const counts = { sequenceNumber: 1, matchCount: 4, attemptCount: 8 };
   return { misconceptionId, status, ...counts, updatedAt: PLAYED_AT, examples: [{ questionId }] };
@@ -45,6 +46,8 @@ export function buildLongestReport() {
   return buildReport({
     name: 'W'.repeat(MAX_NAME_LENGTH),
     chapterSummaries: Object.fromEntries(summaryEntries),
-    needs: misconceptions.map(({ id }, index) => buildNeed(id, index < 30 ? 'active' : 'resolved')),
+    needs: misconceptions.map(({ id }, index) =>
+      buildBankNeed(id, index < 30 ? 'active' : 'resolved'),
+    ),
   });
 }

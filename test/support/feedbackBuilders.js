@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { createStorageEntry } from '../../dev/simulation/storageEntries.js';
 import { createFeedbackItem } from '../../src/domain/feedbackQueue.js';
-import { encodeValue } from '../../src/storage/database.js';
 import { FEEDBACK_QUEUE_RECORD } from '../../src/storage/records.js';
 
 export function buildPayload(overrides) {
@@ -26,5 +26,5 @@ export function buildItems(itemCount, overrides) {
 
 /** Returns the `[key, value]` storage entry of a queue with `items`. */
 export function buildQueueEntry(items) {
-  return [FEEDBACK_QUEUE_RECORD.key, encodeValue(items)];
+  return createStorageEntry(FEEDBACK_QUEUE_RECORD, items);
 }

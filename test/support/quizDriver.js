@@ -1,8 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { createFakeServices } from '../../dev/fakes/fakeServices';
-import { createStorageEntries } from '../../dev/simulation/storageEntries';
 import { getAnswerControls } from './answerControls';
-import { launchApp, openPlayer, pressControl } from './appDriver';
+import { createServicesWithPlayers, launchApp, openPlayer, pressControl } from './appDriver';
 import { createPrefixPattern } from './patterns';
 import { buildPlayerInQuiz, library } from './progressBuilders';
 
@@ -31,8 +29,7 @@ export async function resumeQuiz() {
 /** Launches an unlocked app into a quiz of Sam's that begins with `questions`. Returns the services. */
 export async function launchToQuiz(questions, playerOverrides) {
   const player = buildPlayerInQuiz(questions, playerOverrides);
-  const storageEntries = createStorageEntries([{ player, histories: {} }]);
-  const services = await launchApp(createFakeServices({ storageEntries }));
+  const services = await launchApp(createServicesWithPlayers([player]));
   await resumeQuiz();
   return services;
 }

@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 import {
   buildChapterSummary,
-  buildNeed,
+  buildBankNeed,
   buildReport,
 } from '../../../test/support/documentBuilders.js';
 import { library } from '../../../test/support/progressBuilders.js';
@@ -26,7 +26,7 @@ describe('formatGradebookCsv', () => {
     const summary = buildChapterSummary({ correctCount: 20, triedCount: 30 });
     const row = getRow({
       chapterSummaries: { 'fraction-addition-subtraction': summary },
-      needs: [buildNeed('denominators-added')],
+      needs: [buildBankNeed('denominators-added')],
     });
 
     expect(row).toMatchObject({

@@ -1,6 +1,6 @@
 import {
   buildChapterSummary,
-  buildNeed,
+  buildBankNeed,
   buildReport,
 } from '../../../test/support/documentBuilders.js';
 import { library } from '../../../test/support/progressBuilders.js';
@@ -27,7 +27,7 @@ describe('createReport', () => {
 
   it('lists no strength in a chapter with an active need', () => {
     const report = buildPlayedReport({ correctCount: 36, triedCount: 40 }, [
-      buildNeed('denominators-added'),
+      buildBankNeed('denominators-added'),
     ]);
     expect(report.strongChapters).toEqual([]);
   });

@@ -1,6 +1,6 @@
 import {
   buildLongestReport,
-  buildNeed,
+  buildBankNeed,
   buildReport,
 } from '../../../test/support/documentBuilders.js';
 import { library } from '../../../test/support/progressBuilders.js';
@@ -21,14 +21,14 @@ describe('renderReportHtml', () => {
   });
 
   it('gives the activity for an active need', () => {
-    expect(renderReport(buildReport({ needs: [buildNeed(misconception.id)] }))).toContain(
+    expect(renderReport(buildReport({ needs: [buildBankNeed(misconception.id)] }))).toContain(
       renderContentText(misconception.remediationActivity),
     );
   });
 
   it('names a resolved need as fixed', () => {
     expect(
-      renderReport(buildReport({ needs: [buildNeed(misconception.id, 'resolved')] })),
+      renderReport(buildReport({ needs: [buildBankNeed(misconception.id, 'resolved')] })),
     ).toContain(`<b>Already fixed:</b> ${misconception.title}`);
   });
 

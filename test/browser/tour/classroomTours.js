@@ -1,6 +1,7 @@
 import { createSampleClass } from '../../../dev/sampleClass/sampleClass.js';
 import { createStorageEntries } from '../../../dev/simulation/storageEntries.js';
-import { buildAssignment, buildNamedPlayer, buildSummary } from '../../support/classBuilders.js';
+import { buildNamedPlayer, buildSummary } from '../../support/classBuilders.js';
+import { buildAssignment } from '../../support/domainBuilders.js';
 import { buildPlayer, library } from '../../support/progressBuilders.js';
 import { getControl, openAdultScreen, openPlayer, tapControl, tapDigits } from '../pageDriver.js';
 import { getPlayerEntries } from './tourStorage.js';
@@ -13,7 +14,7 @@ function getClassEntries() {
   const widestPlayer = buildPlayer({
     name: 'Alexandria Rodriguez',
     chapterSummaries: Object.fromEntries(library.chapters.map(({ id }) => [id, buildSummary()])),
-    assignments: [buildAssignment([4, 5])],
+    assignments: [buildAssignment({ chapterId: 'place-value', scores: [4, 5] })],
   });
   return createStorageEntries([
     ...createSampleClass(library, new Date()),
