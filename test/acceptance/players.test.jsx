@@ -1,9 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createRange } from '@/domain/collections';
-import { createFakeServices } from '../../dev/fakes/fakeServices';
-import { createStorageEntries } from '../../dev/simulation/storageEntries';
 import {
   addPlayer,
+  createServicesWithPlayers,
   flushPromises,
   getPlayerTile,
   launchApp,
@@ -90,11 +89,10 @@ describe('adding a player', () => {
   });
 
   it('explains the limit of 50 players', async () => {
-    const progresses = createRange(50).map((index) => ({
-      player: buildPlayer({ id: `player-${index}`, name: `Player ${index}` }),
-      histories: {},
-    }));
-    await launchApp(createFakeServices({ storageEntries: createStorageEntries(progresses) }));
+    const players = createRange(50).map((index) =>
+      buildPlayer({ id: `player-${index}`, name: `Player ${index}` }),
+    );
+    await launchApp(createServicesWithPlayers(players));
     await pressControl('Add player');
 
     expect(screen.getByText(/up to 50 players/)).toBeOnTheScreen();

@@ -11,15 +11,15 @@ export function copyDevice({ services }) {
 }
 
 /** Calls `runWithFault(device, setFault)` with the fault at write 0, 1, …, until none is reached. */
-async function collectPerWrite(initialDevice, runWithFault) {
+async function collectResultsPerWrite(initialDevice, runWithFault) {
   const results = [];
   for (let faultIndex = 0; ; faultIndex += 1) {
     const device = await copyDevice(initialDevice);
     let writeCount = 0;
     const result = await runWithFault(device, (fault) => {
-      device.services.storage.beforeWrite = (key) => {
+      device.services.storage.beforeWrite = () => {
         writeCount += 1;
-        return writeCount === faultIndex + 1 ? fault(key) : undefined;
+        return writeCount === faultIndex + 1 ? fault() : undefined;
       };
     });
     if (writeCount === 0) throw new Error('action made no storage write');
@@ -33,7 +33,7 @@ async function collectPerWrite(initialDevice, runWithFault) {
  * @returns {Promise<Array<{ stoppedDevice, device }>>} `device` is the relaunched one.
  */
 export function stopAtEachWrite(initialDevice, action) {
-  return collectPerWrite(initialDevice, async (stoppedDevice, setFault) => {
+  return collectResultsPerWrite(initialDevice, async (stoppedDevice, setFault) => {
     const stop = new Promise((resolveStop) => setFault(() => new Promise(() => resolveStop())));
     await Promise.race([action(stoppedDevice), stop]);
     return { stoppedDevice, device: await relaunchDevice(stoppedDevice) };
@@ -45,7 +45,7 @@ export function stopAtEachWrite(initialDevice, action) {
  * @returns {Promise<Array<{ device, result, wasBannerShown }>>} `result` is that of `action`.
  */
 export function failEachWrite(initialDevice, action) {
-  return collectPerWrite(initialDevice, async (device, setFault) => {
+  return collectResultsPerWrite(initialDevice, async (device, setFault) => {
     let wasBannerShown = false;
     device.saveStatusStore.subscribe(({ isFailing }) => {
       wasBannerShown ||= isFailing;
