@@ -1,5 +1,5 @@
 // Summarizes several players from their cached fields. Nothing here loads an attempt.
-import { getAssignmentStatus } from './assignments.js';
+import { getAssignmentStatus, getUnfinishedAssignments } from './assignments.js';
 import { groupBy, sortBy } from './collections.js';
 import { isChapterPlayable } from './entitlements.js';
 import { getNeedChapter, getNeeds } from './needs.js';
@@ -21,7 +21,7 @@ export function getClassRow(player, library) {
     themePercentages: Object.fromEntries(percentageEntries),
     lastPlayed: getLastPlayed(player),
     needCount: getNeeds(player, 'active', library).length,
-    needsAdult: player.assignments.map(getAssignmentStatus).includes('needsAdult'),
+    needsAdult: getUnfinishedAssignments(player).map(getAssignmentStatus).includes('needsAdult'),
   };
 }
 
