@@ -1,4 +1,3 @@
-import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '@/components/common/AppText';
 import Card from '@/components/common/Card';
@@ -29,8 +28,6 @@ function SecondChanceOffer() {
 }
 
 function Verdict({ quiz, question }) {
-  // The verdict is shown first, and the worked steps follow in a background render.
-  const isInitialRender = useDeferredValue(false, true);
   const attempt = getCurrentAttempt(quiz);
   const title = attempt.correct
     ? PRAISE_TITLES[getQuizScore(quiz) % PRAISE_TITLES.length]
@@ -60,7 +57,7 @@ function Verdict({ quiz, question }) {
           isCorrect={attempt.correct}
           speechText={speechLines.join('\n')}
         />
-        {!isInitialRender && <Explanation question={question} attempt={attempt} />}
+        <Explanation question={question} attempt={attempt} />
       </Card>
     </>
   );
