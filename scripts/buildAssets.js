@@ -1,9 +1,10 @@
-// Writes the mascot, theme icons, avatars, app icons and sounds to assets/.
+// Writes the mascot, theme icons, avatars, app icons, sounds and icon font to assets/.
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
 import wavefile from 'wavefile';
 import { AVATAR_SIZE, avatars } from '../content/art/avatars/index.js';
+import { buildIconFont } from '../content/art/iconFont.js';
 import { MASCOT_SIZE, mascots } from '../content/art/mascot.js';
 import { serializeSquare } from '../content/art/shapes.js';
 import { SAMPLE_RATE, sounds } from '../content/art/sounds.js';
@@ -51,6 +52,12 @@ async function writeSounds() {
   }
 }
 
+async function writeIconFont() {
+  const { fontBytes, glyphMap } = await buildIconFont();
+  await writeAsset('fonts/icons.ttf', fontBytes);
+  await writeAsset('fonts/icon_glyphs.json', `${JSON.stringify(glyphMap, null, 2)}\n`);
+}
+
 await writeDrawings(mascots, { directory: 'mascot', size: MASCOT_SIZE, pixelWidth: 420 });
 await writeDrawings(themeIcons, { directory: 'themes', size: THEME_ICON_SIZE, pixelWidth: 216 });
 await writeDrawings(avatars, { directory: 'avatars', size: AVATAR_SIZE, pixelWidth: 288 });
@@ -58,3 +65,4 @@ await writeAppIcon('icon.png', { size: APP_ICON_SIZE, background: palette.cream 
 await writeAppIcon('adaptive_icon.png', { size: ADAPTIVE_ICON_SIZE });
 await writeAppIcon('splash.png', { size: MASCOT_SIZE });
 await writeSounds();
+await writeIconFont();
