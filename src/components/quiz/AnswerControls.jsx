@@ -3,6 +3,7 @@ import Button from '@/components/common/Button';
 import Keypad from '@/components/common/Keypad';
 import Row from '@/components/common/Row';
 import StatusMessage from '@/components/common/StatusMessage';
+import { isTypedQuestion } from '@/domain/grading';
 import { useDisplay } from '@/hooks/useDisplay';
 import AnswerInput from './AnswerInput';
 import { ANSWER_INPUTS } from './answerInputs';
@@ -15,7 +16,7 @@ import { ANSWER_INPUTS } from './answerInputs';
 export default function AnswerControls({ question, answer, isKeypadCompact, helpBar }) {
   const { isShort } = useDisplay();
   const { extraKey } = ANSWER_INPUTS[question.kind];
-  const isTyped = extraKey !== undefined;
+  const isTyped = isTypedQuestion(question);
 
   const message = answer.errorMessage && <StatusMessage message={answer.errorMessage} />;
   const field = isTyped && <AnswerInput question={question} answer={answer} />;
